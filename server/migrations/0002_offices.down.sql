@@ -1,0 +1,1 @@
+DROP TABLE holidays, office_closed_days, office_schedules, offices;
