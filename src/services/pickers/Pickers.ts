@@ -1,0 +1,20 @@
+/** A temporary file: pass `uri` to `FileStorage.importFile` at once. */
+export interface PickedFile {
+  uri: string;
+  fileName: string;
+  /** `application/octet-stream` if the source states no type. */
+  mimeType: string;
+  /** Read from the file itself. */
+  sizeBytes: number;
+}
+
+export type PickResult =
+  { status: 'picked'; files: PickedFile[] } | { status: 'cancelled' } | { status: 'denied' };
+
+/** A photo arrives as an upright JPEG with no metadata, at most 2,400 pixels on its long edge. */
+export interface Pickers {
+  /** Returns any number of files, byte for byte. */
+  pickFiles(mimeTypes: readonly string[]): Promise<PickResult>;
+  pickPhotos(maxCount: number): Promise<PickResult>;
+  takePhoto(): Promise<PickResult>;
+}
