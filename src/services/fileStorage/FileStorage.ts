@@ -28,6 +28,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export interface FileStorage {
   /** Resolves to null if the file is missing. */
   readText(path: FilePath): Promise<string | null>;
+  readBytes(path: FilePath): Promise<Uint8Array>;
   writeText(path: FilePath, text: string): Promise<void>;
   /** Copies the file at `sourceUri`, the `uri` of a `PickedFile`, to `path`. */
   importFile(sourceUri: string, path: FilePath): Promise<FileInfo>;
