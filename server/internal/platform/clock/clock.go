@@ -1,0 +1,18 @@
+// Package clock supplies the current time, so that tests can set it.
+package clock
+
+import "time"
+
+// Clock is a source of the current time.
+type Clock interface {
+	// Now returns the time in UTC, truncated to PostgreSQL's microsecond precision.
+	Now() time.Time
+}
+
+// System is the operating system's clock.
+type System struct{}
+
+// Now implements Clock.
+func (System) Now() time.Time {
+	return time.Now().UTC().Truncate(time.Microsecond)
+}

@@ -1,0 +1,56 @@
+// Package httpx holds the HTTP middleware and response helpers that the API and the back office share.
+package httpx
+
+import (
+	"context"
+	"errors"
+	"math"
+	"net/http"
+	"strconv"
+
+	"github.com/gin-gonic/gin"
+
+	"otklik/server/internal/platform/problem"
+)
+
+type problemBody struct {
+	Title  string               `json:"title"`
+	Status int                  `json:"status"`
+	Code   string               `json:"code"`
+	Detail string               `json:"detail,omitempty"`
+	Errors []problem.FieldError `json:"errors,omitempty"`
+}
+
+// WriteProblem aborts the request with err as RFC 9457 problem details,
+// and records err for the request's log line.
+func WriteProblem(c *gin.Context, err error) {
+	_ = c.Error(err)
+	c.Abort()
+	if c.Writer.Written() {
+		return
+	}
+	refusal := problem.FromError(err)
+	if errors.Is(err, context.Canceled) {
+		// The client disconnected, which is not a server error.
+		refusal = problem.ErrRequestTimeout
+	}
+
+	header := c.Writer.Header()
+	header.Del("Content-Length")
+	header.Del("Content-Disposition")
+	header.Set("Content-Type", "application/problem+json")
+	header.Set("Cache-Control", "no-store")
+	if refusal.RetryAfter > 0 {
+		header.Set("Retry-After", strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))
+	}
+	if refusal.Status == http.StatusUnauthorized {
+		header.Set("WWW-Authenticate", "Bearer")
+	}
+	c.JSON(refusal.Status, problemBody{
+		Title:  http.StatusText(refusal.Status),
+		Status: refusal.Status,
+		Code:   refusal.Code,
+		Detail: refusal.Detail,
+		Errors: refusal.Fields,
+	})
+}

@@ -1,0 +1,111 @@
+// Package storage keeps files in a directory or an S3-compatible bucket.
+package storage
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"net/url"
+	"os"
+	"path"
+	"path/filepath"
+
+	"github.com/google/uuid"
+	"gocloud.dev/blob"
+	"gocloud.dev/blob/fileblob"
+	_ "gocloud.dev/blob/s3blob" // Registers the s3:// scheme.
+	"gocloud.dev/gcerrors"
+)
+
+// ErrNotFound means that no blob has the key.
+var ErrNotFound = errors.New("blob not found")
+
+// Bucket stores blobs by key.
+type Bucket struct {
+	blobs *blob.Bucket
+	// directory is the root of a file:// bucket, and empty for any other.
+	directory string
+}
+
+// OpenBucket opens a file:// or s3:// URL. It creates a missing directory.
+func OpenBucket(ctx context.Context, storageURL string) (*Bucket, error) {
+	parsed, err := url.Parse(storageURL)
+	if err != nil {
+		return nil, fmt.Errorf("setting STORAGE_URL is invalid: %w", err)
+	}
+	bucket := &Bucket{}
+	switch {
+	case parsed.Scheme == "s3":
+		bucket.blobs, err = blob.OpenBucket(ctx, storageURL)
+	case parsed.Scheme == "file" && parsed.Host == "" && parsed.Path != "":
+		bucket.directory = parsed.Path
+		// Without NoTempDir, the rename fails when the temporary directory is on another mount.
+		bucket.blobs, err = fileblob.OpenBucket(parsed.Path, &fileblob.Options{
+			CreateDir: true, DirFileMode: 0o700, NoTempDir: true, Metadata: fileblob.MetadataDontWrite,
+		})
+	default:
+		err = errors.New("expected file:///ABSOLUTE/PATH or s3://BUCKET")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("setting STORAGE_URL is invalid: %w", err)
+	}
+	return bucket, nil
+}
+
+// GenerateKey returns a random key under prefix. Its middle segment keeps directories small.
+func GenerateKey(prefix string) string {
+	name := uuid.NewString()
+	return path.Join(prefix, name[:3], name)
+}
+
+// Write stores content under key. The blob is durable when Write returns nil,
+// and a failed write publishes no partial blob.
+func (b *Bucket) Write(ctx context.Context, key, contentType string, content io.Reader) error {
+	if err := b.blobs.Upload(ctx, key, content, &blob.WriterOptions{ContentType: contentType}); err != nil {
+		return fmt.Errorf("write blob %s: %w", key, err)
+	}
+	if b.directory == "" {
+		return nil
+	}
+	// fileblob never calls fsync, and it may have created any directory on the key's path.
+	for name := key; name != path.Dir(name); name = path.Dir(name) {
+		if err := syncPath(filepath.Join(b.directory, name)); err != nil {
+			return err
+		}
+	}
+	return syncPath(b.directory)
+}
+
+// Open returns the blob's content, or ErrNotFound. A read after Seek fetches only that range.
+func (b *Bucket) Open(ctx context.Context, key string) (io.ReadSeekCloser, error) {
+	reader, err := b.blobs.NewReader(ctx, key, nil)
+	if gcerrors.Code(err) == gcerrors.NotFound {
+		err = ErrNotFound
+	}
+	if err != nil {
+		return nil, fmt.Errorf("open blob %s: %w", key, err)
+	}
+	return reader, nil
+}
+
+// Delete removes the blob. A missing blob is not an error.
+func (b *Bucket) Delete(ctx context.Context, key string) error {
+	if err := b.blobs.Delete(ctx, key); err != nil && gcerrors.Code(err) != gcerrors.NotFound {
+		return fmt.Errorf("delete blob %s: %w", key, err)
+	}
+	return nil
+}
+
+// Close releases the bucket's resources.
+func (b *Bucket) Close() error {
+	return b.blobs.Close()
+}
+
+func syncPath(name string) error {
+	file, err := os.Open(filepath.Clean(name))
+	if err != nil {
+		return fmt.Errorf("sync blob: %w", err)
+	}
+	return errors.Join(file.Sync(), file.Close())
+}
