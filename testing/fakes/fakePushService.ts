@@ -1,0 +1,40 @@
+import type { PushMessage, PushService } from '@/src/services';
+
+import type { DeviceState } from './DeviceState';
+import { Emitter } from './Emitter';
+
+export const FAKE_PUSH_TOKEN = 'fake-push-token';
+
+export interface FakePushService extends PushService {
+  isRegistered(): boolean;
+  /** Delivers a remote message to the open app. */
+  emitMessage(message: PushMessage): void;
+  pressNotification(message: PushMessage): void;
+}
+
+export function createFakePushService(device: DeviceState): FakePushService {
+  const messages = new Emitter<PushMessage>();
+  const presses = new Emitter<PushMessage>();
+  let isRegistered = false;
+
+  return {
+    isRegistered: () => isRegistered,
+    emitMessage: messages.emit,
+    pressNotification: presses.emit,
+    onMessage: messages.subscribe,
+    onNotificationPress: presses.subscribe,
+    getPermissionStatus: async () => device.settings.notificationPermission,
+    async register() {
+      isRegistered = device.requestPermission('notificationPermission');
+      return isRegistered ? { status: 'granted', token: FAKE_PUSH_TOKEN } : { status: 'denied' };
+    },
+    async unregister() {
+      isRegistered = false;
+    },
+    async showNotification(message) {
+      if (device.settings.notificationPermission === 'granted') {
+        device.recordActivity('shownNotifications', message);
+      }
+    },
+  };
+}
