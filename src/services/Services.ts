@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AppearanceService } from './appearance/AppearanceService';
 import type { BackgroundWork } from './backgroundWork/BackgroundWork';
 import type { Connectivity } from './connectivity/Connectivity';
 import type { DatePickerProps } from './datePicker/DatePickerProps';
@@ -32,4 +33,5 @@ export interface Services {
   push: PushService;
   backgroundWork: BackgroundWork;
   eventStream: EventStream;
+  appearance: AppearanceService;
 }

@@ -1,4 +1,5 @@
 // Interfaces and pure helpers only: importing this file loads no native module.
+export type * from './appearance/AppearanceService';
 export type * from './backgroundWork/BackgroundWork';
 export type * from './connectivity/Connectivity';
 export type * from './datePicker/DatePickerProps';

@@ -47,6 +47,7 @@ export function createFakeServices(settings: Partial<DeviceSettings> = {}): Fake
     push: createFakePushService(device),
     backgroundWork: createFakeBackgroundWork(),
     eventStream: createFakeEventStream(device),
+    appearance: { setTheme: () => undefined },
   };
 }
 
