@@ -1,0 +1,83 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/**', 'testing/**'];
+
+function listDirectories(path) {
+  return readdirSync(join(module.path, path), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+}
+
+const featureNames = listDirectories('src/features');
+const featureIndexes = featureNames.map((name) => `./${name}/index.ts`);
+const sharedDirectories = listDirectories('src')
+  .filter((name) => name !== 'features')
+  .map((name) => `./src/${name}`);
+
+const featureIndexZone = {
+  from: './src/features',
+  message: 'Import another feature through its index.ts.',
+};
+
+const layerZones = [
+  { ...featureIndexZone, target: './app', except: featureIndexes },
+  ...featureNames.map((name) => ({
+    ...featureIndexZone,
+    target: `./src/features/${name}`,
+    except: [`./${name}`, ...featureIndexes],
+  })),
+  {
+    target: sharedDirectories,
+    from: './src/features',
+    message: 'A shared directory must not import a feature.',
+  },
+];
+
+const productionZones = [
+  { target: './src', from: './app', message: 'src/ must not import app/.' },
+  {
+    target: ['./src', './app', './index.tsx'],
+    from: ['./dev', './testing', './e2e'],
+    message: 'Production code must not import development or test code.',
+  },
+];
+
+module.exports = defineConfig([
+  globalIgnores([
+    'src/api/generated',
+    'server',
+    '**/dist',
+    '**/.expo',
+    '.cache',
+    'playwright-report',
+    'test-results',
+  ]),
+  expoConfig,
+  {
+    settings: {
+      'import/resolver': { typescript: true },
+      // Parsing each imported package's source takes most of the run, and tsc checks those imports.
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...productionZones] }],
+    },
+  },
+]);

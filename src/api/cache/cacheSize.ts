@@ -1,0 +1,39 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { FilePath, FileStorage } from '@/src/services';
+
+import { QUERY_CACHE_DIRECTORY } from './queryFileStorage';
+
+const MAX_QUERY_CACHE_BYTES = 20 * 1024 * 1024;
+const CACHE_DIRECTORIES: FilePath[] = [QUERY_CACHE_DIRECTORY, 'cache/'];
+
+/** Deletes the least recently updated queries until the rest fit in `maxBytes`. */
+export async function pruneQueryCache(
+  fileStorage: FileStorage,
+  maxBytes = MAX_QUERY_CACHE_BYTES,
+): Promise<void> {
+  const files = await fileStorage.listFiles(QUERY_CACHE_DIRECTORY);
+  files.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
+  let totalBytes = 0;
+  for (const file of files) {
+    totalBytes += file.sizeBytes;
+    if (totalBytes > maxBytes) {
+      await fileStorage.deletePath(file.path);
+    }
+  }
+}
+
+/** Returns the size of the files that `clearCache` deletes. */
+export async function getCacheSizeBytes(fileStorage: FileStorage): Promise<number> {
+  const fileLists = await Promise.all(CACHE_DIRECTORIES.map((path) => fileStorage.listFiles(path)));
+  return fileLists.flat().reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+}
+
+/** Deletes what can be fetched again. Drafts, the outbox, favorites and pinned queries stay. */
+export async function clearCache(
+  fileStorage: FileStorage,
+  queryClient: QueryClient,
+): Promise<void> {
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  await Promise.all(CACHE_DIRECTORIES.map((path) => fileStorage.deletePath(path)));
+}

@@ -1,0 +1,7 @@
+import type { Language } from '@/src/i18n';
+
+import { useSettings } from './useSettings';
+
+export function useLanguage(): Language {
+  return useSettings().language;
+}

@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { deleteStoredSession } from '@/src/api';
+import type { Services } from '@/src/services';
+
+const HAS_LAUNCHED_KEY = 'hasLaunched';
+
+/**
+ * On the first launch, deletes what an earlier installation left. The iOS Keychain survives an
+ * uninstall, and a backup restores the documents directory without AsyncStorage.
+ */
+export async function deletePreviousInstallation({
+  secureStorage,
+  fileStorage,
+}: Pick<Services, 'secureStorage' | 'fileStorage'>): Promise<void> {
+  if (await AsyncStorage.getItem(HAS_LAUNCHED_KEY)) {
+    return;
+  }
+  await deleteStoredSession(secureStorage);
+  await fileStorage.deletePath('durable/');
+  await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
+}

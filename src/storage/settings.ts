@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { SECTION_NAMES, type SectionName } from '@/src/types/sections';
+
+import { parseJson } from './parseJson';
+
+const SETTINGS_KEY = 'settings';
+const DEFAULT_TABS: SectionName[] = ['News', 'Appeals', 'Contacts', 'Register'];
+
+// Each field falls back on its own, so one unknown value does not reset the others.
+const settingsSchema = z.object({
+  theme: z.enum(['light', 'dark', 'system']).catch('system'),
+  language: z.enum(['ru', 'en', 'system']).catch('system'),
+  /** The sections before More, which is always the last tab. */
+  tabs: z.array(z.enum(SECTION_NAMES)).catch(DEFAULT_TABS),
+  notifications: z.boolean().catch(true),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+export async function readSettings(): Promise<Settings> {
+  return parseJson(await AsyncStorage.getItem(SETTINGS_KEY), settingsSchema) ?? DEFAULT_SETTINGS;
+}
+
+export function writeSettings(settings: Settings): Promise<void> {
+  return AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+}

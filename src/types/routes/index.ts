@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import type { TranslationKey } from '@/src/i18n';
+
+import type { SectionName, TabName } from '../sections';
+import type { AuthRoutes } from './auth';
+
+export type TabParamList = Record<TabName, undefined>;
+
+/** Each section is also a stack screen, so that it opens when it is not in the tab bar. */
+type SectionRoutes = Record<SectionName, undefined> & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+// prettier-ignore
+export type RootStackParamList =
+  & AuthRoutes
+  & SectionRoutes;
+
+export type RouteName = keyof RootStackParamList;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+/** A screen of the root stack. */
+export type ScreenDefinition = {
+  [Name in RouteName]: {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    titleKey: TranslationKey;
+    /** The deep link's path pattern. */
+    path?: string;
+    /** A guest who opens the screen signs in first, and it closes when the session ends. */
+    requiresSignIn?: boolean;
+    options?: NativeStackNavigationOptions;
+  };
+}[RouteName];
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}
