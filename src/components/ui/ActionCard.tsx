@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import type { Tone } from '@/src/constants/theme';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Chip } from './Chip';
+import { Icon, type IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Column, Row } from './Stack';
+
+interface ActionCardProps {
+  icon: IconName;
+  title: string;
+  description?: string;
+  badge?: string;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+/** A card that opens a service, a section or a category. */
+export function ActionCard({
+  icon,
+  title,
+  description,
+  badge,
+  tone = 'accent',
+  onPress,
+}: ActionCardProps): ReactElement {
+  return (
+    <Card
+      aria-label={badge ? `${title}, ${badge}` : title}
+      accessibilityHint={description}
+      onPress={onPress}
+    >
+      <Row gap="xl">
+        <IconCircle icon={icon} tone={tone} />
+        <Column gap="xs" isFlexible>
+          <AppText variant="subheading">{title}</AppText>
+          {description ? <AppText variant="caption">{description}</AppText> : null}
+          {badge ? <Chip label={badge} tone={tone} /> : null}
+        </Column>
+        <Icon name="chevron-right" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from './styles/ModalLayer.styles';
+
+export interface ModalProps {
+  isVisible: boolean;
+  title: string;
+  /** Also called by Android's back button, VoiceOver's escape gesture and a tap on the overlay. */
+  onClose: () => void;
+}
+
+interface ModalLayerProps extends ModalProps {
+  position: 'center' | 'bottom';
+  children: ReactNode;
+}
+
+/** The overlay under a dialog or sheet. It keeps its content clear of the keyboard. */
+export function ModalLayer({
+  isVisible,
+  title,
+  onClose,
+  position,
+  children,
+}: ModalLayerProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.overlay]}
+      />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.frame, styles[position], { marginTop: insets.top }]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,17 @@
+import { radii, shadows, spacing } from '@/src/constants/theme';
+import { createThemedStyles } from '@/src/hooks/createThemedStyles';
+
+export const useStyles = createThemedStyles((palette) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.dialog,
+    backgroundColor: palette.surface,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: spacing.xl, padding: spacing.section },
+  icon: { alignItems: 'center' },
+  buttons: { marginTop: spacing.sm },
+}));
