@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { filterByText } from '@/src/utils/textSearch';
+
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -26,9 +28,7 @@ export function OptionList<Value>({
   const { t } = useTranslation();
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const matchingOptions = options.filter((option) =>
-    option.label.toLowerCase().includes(query.toLowerCase()),
-  );
+  const matchingOptions = filterByText(options, query, (option) => option.label);
   return (
     <>
       {isSearchable && (
