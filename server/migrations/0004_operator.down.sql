@@ -1,0 +1,1 @@
+DROP TABLE topics, consent_texts, operator;
