@@ -1,0 +1,1 @@
+DROP TABLE appeal_events, orphan_blob_candidates, attachments, appeals;
