@@ -14,10 +14,25 @@ CREATE TABLE offices (
     email        text NOT NULL DEFAULT '',
     hours        text NOT NULL DEFAULT '',
     slot_minutes integer NOT NULL DEFAULT 30 CHECK (slot_minutes BETWEEN 5 AND 480),
-    is_active    boolean NOT NULL DEFAULT true
+    is_active    boolean NOT NULL DEFAULT true,
+    creation_no  integer GENERATED ALWAYS AS IDENTITY
 );
 
 CREATE INDEX offices_parent_id_idx ON offices (parent_id);
+CREATE INDEX offices_federal_idx ON offices (creation_no) WHERE level = 'federal';
+
+-- The root of the tree. The oldest candidate wins, so that adding an office never moves the root.
+CREATE VIEW federal_office AS
+SELECT id FROM offices
+WHERE level = 'federal' AND kind = 'prosecutor' AND parent_id IS NULL AND is_active
+ORDER BY creation_no
+LIMIT 1;
+
+-- The effective parent of each office: one with no parent falls under the federal office.
+CREATE VIEW office_tree AS
+SELECT id, parent_id FROM offices WHERE parent_id IS NOT NULL
+UNION ALL
+SELECT id, nullif((SELECT id FROM federal_office), id) FROM offices WHERE parent_id IS NULL;
 
 -- The weekly booking schedule, in the office's time zone. An office with no row takes no bookings.
 CREATE TABLE office_schedules (
@@ -40,3 +55,21 @@ CREATE TABLE holidays (
     date date PRIMARY KEY,
     name text NOT NULL
 );
+
+-- Changes with every write to the directory, so that a replica knows when its cached copy is stale.
+-- The row's lock also serialises the writers.
+CREATE TABLE office_directory (version uuid NOT NULL);
+INSERT INTO office_directory VALUES (gen_random_uuid());
+
+CREATE FUNCTION update_office_directory_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE office_directory SET version = gen_random_uuid();
+    RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER update_directory_version BEFORE INSERT OR UPDATE OR DELETE ON offices
+FOR EACH STATEMENT EXECUTE FUNCTION update_office_directory_version();
+
+CREATE TRIGGER update_directory_version BEFORE INSERT OR UPDATE OR DELETE ON office_schedules
+FOR EACH STATEMENT EXECUTE FUNCTION update_office_directory_version();

@@ -1,0 +1,103 @@
+package offices
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"otklik/server/internal/platform/database"
+	"otklik/server/internal/platform/problem"
+)
+
+// ScheduleDay is the booking hours of one weekday, in the office's time zone.
+type ScheduleDay struct {
+	// Weekday follows ISO 8601: Monday is 1 and Sunday is 7.
+	Weekday int
+	// Start and End are wall-clock times, as offsets from midnight.
+	Start time.Duration
+	End   time.Duration
+}
+
+// GetSchedule returns an office's weekly schedule from Monday on. It is empty when the office takes no bookings.
+func GetSchedule(ctx context.Context, db database.Querier, officeID uuid.UUID) ([]ScheduleDay, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT weekday, start_time::interval, end_time::interval
+		FROM office_schedules WHERE office_id = $1 ORDER BY weekday`, officeID)
+	schedule, err := pgx.CollectRows(rows, pgx.RowToStructByPos[ScheduleDay])
+	if err != nil {
+		return nil, fmt.Errorf("get the schedule of office %s: %w", officeID, err)
+	}
+	return schedule, nil
+}
+
+// ReplaceSchedule sets an office's weekly schedule, or refuses it with problem.ErrValidationFailed.
+// Existing bookings are not affected.
+func ReplaceSchedule(ctx context.Context, db database.Querier, officeID uuid.UUID, schedule []ScheduleDay) error {
+	if fieldErrors := validateSchedule(schedule); len(fieldErrors) > 0 {
+		return problem.ErrValidationFailed.WithFields(fieldErrors...)
+	}
+	batch := &pgx.Batch{}
+	queueScheduleReplacement(batch, officeID, schedule)
+	if err := db.SendBatch(ctx, batch).Close(); err != nil {
+		return fmt.Errorf("replace the schedule of office %s: %w", officeID, err)
+	}
+	return nil
+}
+
+// ParseTimeOfDay reads "9:30", "09:30" or "09:30:00" as an offset from midnight.
+func ParseTimeOfDay(value string) (time.Duration, error) {
+	for _, layout := range []string{"15:04", "15:04:00"} {
+		if parsed, err := time.Parse(layout, value); err == nil {
+			return time.Duration(parsed.Hour())*time.Hour + time.Duration(parsed.Minute())*time.Minute, nil
+		}
+	}
+	return 0, fmt.Errorf("parse time of day %q: expected HH:MM", value)
+}
+
+// validateSchedule returns the error of the first invalid day.
+func validateSchedule(schedule []ScheduleDay) []problem.FieldError {
+	seenWeekdays := map[int]bool{}
+	for _, day := range schedule {
+		switch {
+		case day.Weekday < 1 || day.Weekday > 7 || seenWeekdays[day.Weekday]:
+			return []problem.FieldError{{Field: "bookingWeekdays", Code: problem.FieldInvalid}}
+		case day.Start < 0:
+			return []problem.FieldError{{Field: "bookingStart", Code: problem.FieldOutOfRange}}
+		case day.End <= day.Start || day.End >= 24*time.Hour:
+			return []problem.FieldError{{Field: "bookingEnd", Code: problem.FieldOutOfRange}}
+		}
+		seenWeekdays[day.Weekday] = true
+	}
+	return nil
+}
+
+func queueScheduleReplacement(batch *pgx.Batch, officeID uuid.UUID, schedule []ScheduleDay) {
+	batch.Queue(`DELETE FROM office_schedules WHERE office_id = $1`, officeID)
+	for _, day := range schedule {
+		batch.Queue(`
+			INSERT INTO office_schedules (office_id, weekday, start_time, end_time)
+			VALUES ($1, $2, $3::interval, $4::interval)`,
+			officeID, day.Weekday, day.Start, day.End)
+	}
+}
+
+// listSchedules returns the schedule of each office that has one.
+func listSchedules(ctx context.Context, db database.Querier) (map[uuid.UUID][]ScheduleDay, error) {
+	rows, _ := db.Query(ctx, `
+		SELECT office_id, weekday, start_time::interval, end_time::interval
+		FROM office_schedules ORDER BY weekday`)
+	schedules := map[uuid.UUID][]ScheduleDay{}
+	var officeID uuid.UUID
+	var day ScheduleDay
+	_, err := pgx.ForEachRow(rows, []any{&officeID, &day.Weekday, &day.Start, &day.End}, func() error {
+		schedules[officeID] = append(schedules[officeID], day)
+		return nil
+	})
+	if err != nil {
+		return nil, fmt.Errorf("list office schedules: %w", err)
+	}
+	return schedules, nil
+}

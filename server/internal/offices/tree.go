@@ -1,0 +1,83 @@
+package offices
+
+import (
+	"context"
+	"fmt"
+	"net/http"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"otklik/server/internal/platform/database"
+	"otklik/server/internal/platform/problem"
+)
+
+// FieldCycle is the field code of a parent that is the office itself or one below it.
+const FieldCycle = "cycle"
+
+// ErrFederalOfficeFixed refuses a change that would close the federal office or put another in its place.
+var ErrFederalOfficeFixed = problem.New(http.StatusUnprocessableEntity, "federal_office_fixed")
+
+// ListAncestorIDs returns id and the offices above it, nearest first, ending with the federal office.
+func ListAncestorIDs(ctx context.Context, db database.Querier, id uuid.UUID) ([]uuid.UUID, error) {
+	rows, _ := db.Query(ctx, `
+		WITH RECURSIVE ancestors AS (
+			SELECT id, parent_id, 0 AS depth FROM office_tree WHERE id = $1
+			UNION ALL
+			SELECT parent.id, parent.parent_id, child.depth + 1
+			FROM ancestors child JOIN office_tree parent ON parent.id = child.parent_id
+		)
+		SELECT id FROM ancestors ORDER BY depth`, id)
+	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return nil, fmt.Errorf("list ancestors of office %s: %w", id, err)
+	}
+	return ids, nil
+}
+
+// ListSubtreeIDs returns id and every office below it, in no particular order.
+func ListSubtreeIDs(ctx context.Context, db database.Querier, id uuid.UUID) ([]uuid.UUID, error) {
+	rows, _ := db.Query(ctx, `
+		WITH RECURSIVE subtree AS (
+			SELECT id FROM offices WHERE id = $1
+			UNION
+			SELECT child.id FROM subtree parent JOIN office_tree child ON child.parent_id = parent.id
+		)
+		SELECT id FROM subtree`, id)
+	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
+	if err != nil {
+		return nil, fmt.Errorf("list offices below %s: %w", id, err)
+	}
+	return ids, nil
+}
+
+// changeTree runs write while no other transaction can change the directory, so that two
+// valid changes cannot combine into a cycle. It fails if write moves the root.
+func changeTree(ctx context.Context, tx pgx.Tx, write func() error) error {
+	if _, err := tx.Exec(ctx, `SELECT FROM office_directory FOR UPDATE`); err != nil {
+		return fmt.Errorf("lock the office directory: %w", err)
+	}
+	previousRootID, err := getRootID(ctx, tx)
+	if err != nil {
+		return err
+	}
+	if err := write(); err != nil {
+		return err
+	}
+	rootID, err := getRootID(ctx, tx)
+	if err != nil {
+		return err
+	}
+	if previousRootID.Valid && rootID != previousRootID {
+		return ErrFederalOfficeFixed
+	}
+	return nil
+}
+
+func getRootID(ctx context.Context, tx pgx.Tx) (uuid.NullUUID, error) {
+	var id uuid.NullUUID
+	if err := tx.QueryRow(ctx, `SELECT (SELECT id FROM federal_office)`).Scan(&id); err != nil {
+		return id, fmt.Errorf("get the federal office's id: %w", err)
+	}
+	return id, nil
+}
