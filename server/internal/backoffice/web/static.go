@@ -1,0 +1,56 @@
+package web
+
+import (
+	"bytes"
+	"crypto/sha256"
+	"fmt"
+	"io/fs"
+	"net/http"
+	"path"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"otklik/server/internal/platform/fonts"
+)
+
+const staticPath = HomePath + "/static/"
+
+type staticFile struct {
+	content []byte
+	version string
+}
+
+var staticFiles = mustLoadStaticFiles()
+
+func mustLoadStaticFiles() map[string]staticFile {
+	filesByName := map[string]staticFile{}
+	for pattern, files := range map[string]fs.FS{"static/*": kitFiles, "*.ttf": fonts.Files} {
+		filePaths, _ := fs.Glob(files, pattern) // fails only on a malformed pattern
+		for _, filePath := range filePaths {
+			content, err := fs.ReadFile(files, filePath)
+			if err != nil {
+				panic(fmt.Errorf("read embedded file %q: %w", filePath, err))
+			}
+			filesByName[path.Base(filePath)] = staticFile{content, fmt.Sprintf("%.8x", sha256.Sum256(content))}
+		}
+	}
+	return filesByName
+}
+
+// getStaticURL returns a URL that changes with the file's content, so it can be cached for good.
+func getStaticURL(name string) string {
+	return staticPath + name + "?v=" + staticFiles[name].version
+}
+
+func serveStaticFile(c *gin.Context) {
+	name := c.Param("name")
+	file, exists := staticFiles[name]
+	if !exists {
+		c.Status(http.StatusNotFound)
+		return
+	}
+	c.Header("Cache-Control", "public, max-age=31536000, immutable")
+	c.Header("X-Content-Type-Options", "nosniff")
+	http.ServeContent(c.Writer, c.Request, name, time.Time{}, bytes.NewReader(file.content))
+}
