@@ -1,0 +1,46 @@
+package content
+
+import (
+	"context"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+
+	"otklik/server/internal/platform/database"
+	"otklik/server/internal/platform/paging"
+	"otklik/server/internal/platform/text"
+)
+
+// EntryFilter narrows an editor's list. A zero field matches every entry.
+type EntryFilter struct {
+	// Query holds words that the title must contain, in any order.
+	Query  string
+	Status Status
+}
+
+var statusConditions = map[Status]string{
+	StatusDraft:     `NOT entry.is_published`,
+	StatusScheduled: `entry.is_published AND entry.published_at > @now`,
+	StatusPublished: isPublicSQL,
+}
+
+// SearchEntries lists entries in any status for an editor, most recently changed first.
+func (s *Service) SearchEntries(ctx context.Context, kind Kind, filter EntryFilter, page paging.Page) (entries []Entry, hasMore bool, err error) {
+	condition := `search_text LIKE ALL (@patterns)`
+	if statusCondition, isKnown := statusConditions[filter.Status]; isKnown {
+		condition += ` AND ` + statusCondition
+	}
+	patterns := []string{}
+	for word := range strings.FieldsSeq(text.FoldForSearch(filter.Query)) {
+		patterns = append(patterns, "%"+database.EscapeLikePattern(word)+"%")
+	}
+	entries, err = queryRows[Entry](ctx, s.pool, `
+		SELECT `+kind.getEntryColumns()+` FROM `+kind.table+` entry
+		WHERE id = ANY (array(
+			SELECT id FROM `+kind.table+` entry WHERE `+condition+`
+			ORDER BY updated_at DESC, id DESC LIMIT @limit OFFSET @offset))
+		ORDER BY updated_at DESC, id DESC`,
+		pgx.NamedArgs{"patterns": patterns, "now": s.clock.Now(), "limit": page.Limit(), "offset": page.Offset()})
+	entries, hasMore = paging.TrimRows(entries, page)
+	return entries, hasMore, err
+}

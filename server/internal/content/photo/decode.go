@@ -1,0 +1,62 @@
+// Package photo turns an uploaded picture into an upright JPEG and a thumbnail, without metadata.
+package photo
+
+import (
+	"bytes"
+	"fmt"
+	"image"
+	"image/color"
+	"net/http"
+	"slices"
+
+	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/prism/meta/autometa"
+
+	"otklik/server/internal/platform/problem"
+)
+
+// MaxPixelCount admits a 64-megapixel camera and bounds the memory that decoding takes.
+const MaxPixelCount = 65_000_000
+
+// The reasons for which Decode refuses a file.
+var (
+	ErrUnreadable    = problem.New(http.StatusUnprocessableEntity, "photo_unreadable")
+	ErrTooManyPixels = problem.New(http.StatusUnprocessableEntity, "too_many_pixels")
+)
+
+var supportedFormats = []string{"jpeg", "png", "apng", "webp"}
+
+// Decode returns the picture in data: upright, opaque and in sRGB. It checks the
+// dimensions in the header first, since a small file can declare a huge picture.
+func Decode(data []byte) (image.Image, error) {
+	header, format, err := image.DecodeConfig(bytes.NewReader(data))
+	if err != nil || !slices.Contains(supportedFormats, format) || header.Width < 1 || header.Height < 1 {
+		return nil, fmt.Errorf("read image header of format %q: %w", format, ErrUnreadable)
+	}
+	if header.Width > MaxPixelCount/header.Height {
+		return nil, fmt.Errorf("decode %dx%d image: %w", header.Width, header.Height, ErrTooManyPixels)
+	}
+	// An animation is decoded frame by frame, which the pixel limit would not bound.
+	metadata, _, err := autometa.Load(bytes.NewReader(data))
+	if err != nil || metadata == nil || metadata.HasFrames {
+		return nil, fmt.Errorf("read %s metadata: %w", format, ErrUnreadable)
+	}
+
+	options := []imaging.DecodeOption{
+		// The default also runs ImageMagick on whatever Go cannot decode.
+		imaging.Backends(imaging.GO_IMAGE),
+		imaging.Background(color.White),
+	}
+	// Photo editors often leave malformed metadata beside intact pixels.
+	if _, err := metadata.Exif(); err != nil {
+		options = append(options, imaging.AutoOrientation(false))
+	}
+	if _, err := metadata.ICCProfile(); err != nil {
+		options = append(options, imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE))
+	}
+	picture, err := imaging.Decode(bytes.NewReader(data), options...)
+	if err != nil {
+		return nil, fmt.Errorf("decode %s image: %w: %w", format, ErrUnreadable, err)
+	}
+	return picture, nil
+}
