@@ -3,5 +3,10 @@ export { clearCache, getCacheSizeBytes, pruneQueryCache } from './cache/cacheSiz
 export { createQueryClient } from './cache/queryClient';
 export { createPinnedKey, createPrivateKey } from './cache/queryKeys';
 export { hasProblemCode, isRetryableError, NetworkError, ProblemError } from './errors';
-export * from './session/accountStorage';
+export {
+  getAccountDirectory,
+  getAccountKeyPrefix,
+  getPrivateCacheDirectory,
+} from './session/accountStorage';
+export * from './session/sessionStore';
 export * from './session/storedSession';

@@ -4,6 +4,8 @@ import 'intl-pluralrules';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { Language } from '@/src/api/generated/sdk';
+
 import * as en from './locales/en';
 import * as ru from './locales/ru';
 
@@ -29,3 +31,7 @@ void i18n.use(initReactI18next).init({
   // React Native renders text, not HTML.
   interpolation: { escapeValue: false },
 });
+
+export function translateKey(key: TranslationKey, language: Language): string {
+  return i18n.t(key, { lng: language, defaultValue: key });
+}

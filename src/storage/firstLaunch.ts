@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteStoredSession } from '@/src/api';
 import type { Services } from '@/src/services';
 
-const HAS_LAUNCHED_KEY = 'hasLaunched';
+import { HAS_LAUNCHED_KEY } from './storageKeys';
 
 /**
  * On the first launch, deletes what an earlier installation left. The iOS Keychain survives an

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { SECTION_NAMES, type SectionName } from '@/src/types/sections';
 
 import { parseJson } from './parseJson';
+import { SETTINGS_KEY } from './storageKeys';
 
-const SETTINGS_KEY = 'settings';
 const DEFAULT_TABS: SectionName[] = ['News', 'Appeals', 'Contacts', 'Register'];
 
 // Each field falls back on its own, so one unknown value does not reset the others.

@@ -1,5 +1,6 @@
-import type { MaterialIcons } from '@expo/vector-icons';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
+
+import type { IconName } from '@/src/components/ui';
 
 export const SECTION_NAMES = [
   'News',
@@ -20,9 +21,9 @@ export type TabName = SectionName | 'More';
 
 export interface SectionDefinition {
   name: SectionName;
-  icon: keyof typeof MaterialIcons.glyphMap;
+  icon: IconName;
   /** The deep link's path. */
   path: string;
   /** Draws no header: the tab navigator or the root stack adds one. */
-  component: ComponentType;
+  component: FunctionComponent;
 }

@@ -1,10 +1,9 @@
 import type { SecureStorage } from '@/src/services';
 import { parseJson } from '@/src/storage/parseJson';
+import { SESSION_KEY } from '@/src/storage/storageKeys';
 
 import { zSession } from '../generated/schemas/zod.gen';
 import type { Session } from '../generated/sdk';
-
-const SESSION_KEY = 'session';
 
 export async function readStoredSession(secureStorage: SecureStorage): Promise<Session | null> {
   return parseJson(await secureStorage.getItem(SESSION_KEY), zSession);

@@ -4,12 +4,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import type { FunctionComponent } from 'react';
 
 import type { TranslationKey } from '@/src/i18n';
 
 import type { SectionName, TabName } from '../sections';
+import type { AccountRoutes } from './account';
 import type { AuthRoutes } from './auth';
+import type { SettingsRoutes } from './settings';
 
 export type TabParamList = Record<TabName, undefined>;
 
@@ -20,7 +22,9 @@ type SectionRoutes = Record<SectionName, undefined> & {
 
 // prettier-ignore
 export type RootStackParamList =
+  & AccountRoutes
   & AuthRoutes
+  & SettingsRoutes
   & SectionRoutes;
 
 export type RouteName = keyof RootStackParamList;
@@ -33,7 +37,7 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootSta
 export type ScreenDefinition = {
   [Name in RouteName]: {
     name: Name;
-    component: ComponentType<ScreenProps<Name>>;
+    component: FunctionComponent<ScreenProps<Name>>;
     titleKey: TranslationKey;
     /** The deep link's path pattern. */
     path?: string;

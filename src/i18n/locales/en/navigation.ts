@@ -4,13 +4,22 @@ export const navigation = {
     News: { tab: 'News', title: 'News', description: 'From the prosecution service' },
     Appeals: { tab: 'Appeals', title: 'Appeals', description: 'File an appeal, track the answer' },
     Contacts: { tab: 'Contacts', title: 'Contacts', description: 'Offices, hours and routes' },
-    Register: { tab: 'Register', title: 'Register', description: 'Inspections and the yearly plan' },
+    Register: {
+      tab: 'Register',
+      title: 'Register',
+      description: 'Inspections and the yearly plan',
+    },
     Library: { tab: 'Library', title: 'Document Library', description: 'Laws, orders and guides' },
     Samples: { tab: 'Samples', title: 'Sample Documents', description: 'Complaints and requests' },
     Favorites: { tab: 'Favorites', title: 'Favorites', description: 'Saved to read offline' },
     Quiz: { tab: 'Quiz', title: 'Quiz', description: 'Test how well you know your rights' },
     Settings: { tab: 'Settings', title: 'Settings', description: 'Theme, language and tabs' },
     More: { tab: 'More', title: 'More', description: 'Account and other sections' },
+  },
+  more: {
+    account: 'Account',
+    signInHint: 'To file appeals and book appointments',
+    sections: 'Other sections',
   },
   crash: {
     title: 'This screen stopped working',

@@ -1,0 +1,34 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import {
+  createQueryClient,
+  createSessionStore,
+  readStoredSession,
+  type SessionStore,
+} from '@/src/api';
+import { i18n, resolveLanguage } from '@/src/i18n';
+import type { Services } from '@/src/services';
+import { deletePreviousInstallation } from '@/src/storage/firstLaunch';
+import { readSettings, type Settings } from '@/src/storage/settings';
+
+/** The objects that live as long as the app runs. */
+export interface AppRuntime {
+  services: Services;
+  initialSettings: Settings;
+  queryClient: QueryClient;
+  sessionStore: SessionStore;
+}
+
+/** Reads everything that the first frame depends on. It makes no request. */
+export async function loadRuntime(services: Services, apiUrl: string): Promise<AppRuntime> {
+  await deletePreviousInstallation(services);
+  const [initialSettings, initialSession] = await Promise.all([
+    readSettings(),
+    readStoredSession(services.secureStorage),
+  ]);
+  await i18n.changeLanguage(resolveLanguage(initialSettings.language));
+
+  const queryClient = createQueryClient(services.fileStorage);
+  const sessionStore = createSessionStore({ apiUrl, services, queryClient, initialSession });
+  return { services, initialSettings, queryClient, sessionStore };
+}

@@ -1,0 +1,27 @@
+import { authScreens } from '@/src/features/auth';
+import type { ScreenDefinition } from '@/src/types/routes';
+
+import { SECTIONS } from './sections';
+import { TabNavigator } from './TabNavigator';
+
+const tabsScreen: ScreenDefinition = {
+  name: 'Tabs',
+  component: TabNavigator,
+  titleKey: 'common:appName',
+  options: { headerShown: false },
+};
+
+const sectionScreens = SECTIONS.map(({ name, component, path }): ScreenDefinition => ({
+  name,
+  component,
+  path,
+  titleKey: `navigation:sections.${name}.title`,
+}));
+
+/** The screens of the root stack. */
+// prettier-ignore
+export const SCREENS: readonly ScreenDefinition[] = [
+  tabsScreen,
+  ...sectionScreens,
+  ...authScreens,
+];

@@ -1,0 +1,4 @@
+import type { SectionDefinition } from '@/src/types/sections';
+
+/** Yields the tabs, the deep links and, in this order, the rows of More. */
+export const SECTIONS: readonly SectionDefinition[] = [];

@@ -1,0 +1,36 @@
+import { loadAsync } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { fontSources } from '@/src/constants/fontSources';
+import type { Services } from '@/src/services';
+
+import { type AppRuntime, loadRuntime } from './loadRuntime';
+
+interface Startup {
+  /** Null until the settings, the session and the fonts have loaded. */
+  runtime: AppRuntime | null;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+export function useStartup(services: Services, apiUrl: string): Startup {
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) {
+      return;
+    }
+    Promise.all([loadRuntime(services, apiUrl), loadAsync(fontSources)]).then(
+      ([loadedRuntime]) => setRuntime(loadedRuntime),
+      (error: unknown) => {
+        console.error('startup failed', error);
+        setHasFailed(true);
+        hideSplashScreen();
+      },
+    );
+  }, [services, apiUrl, hasFailed]);
+
+  return { runtime, hasFailed, retry: () => setHasFailed(false) };
+}

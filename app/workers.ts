@@ -1,0 +1,6 @@
+import type { ComponentType } from 'react';
+
+import { PendingSignInHandler } from '@/src/features/auth';
+
+/** Components that render nothing and stay mounted while the app runs, for guests too. */
+export const WORKERS: readonly ComponentType[] = [PendingSignInHandler];

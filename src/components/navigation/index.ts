@@ -1,0 +1,7 @@
+export { createLinking } from './createLinking';
+export { FloatingTabBar } from './FloatingTabBar';
+export { RootStack } from './RootStack';
+export { ScreenErrorBoundary } from './ScreenErrorBoundary';
+export { StartupFailureNotice } from './StartupFailureNotice';
+export { TabHeader } from './TabHeader';
+export { useNavigationTheme } from './useNavigationTheme';

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NetworkError } from '@/src/api';
+import { EmptyState } from '@/src/components/ui';
+import { useErrorMessage } from '@/src/hooks/useErrorMessage';
+
+interface QueryErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Stands in for content that failed to load and has no cached copy. */
+export function QueryErrorState({ error, onRetry }: QueryErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOffline = error instanceof NetworkError;
+
+  return (
+    <EmptyState
+      icon={isOffline ? 'wifi-off' : 'error-outline'}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={t(isOffline ? 'noConnection' : 'loadFailed')}
+      hint={getErrorMessage(error)}
+      action={{ label: t('retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { QueryContent } from './QueryContent';
+export { QueryErrorState } from './QueryErrorState';
+export { StaleDataBanner } from './StaleDataBanner';

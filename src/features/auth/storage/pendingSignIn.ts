@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { parseJson } from '@/src/storage/parseJson';
+
+const PENDING_SIGN_IN_KEY = 'pendingSignIn';
+
+const pendingSignInSchema = z.object({
+  email: z.string(),
+  resendAtMs: z.number(),
+  expiresAtMs: z.number(),
+  destination: z
+    .object({
+      name: z.string(),
+      params: z.custom<object>().optional(),
+      accountId: z.string().optional(),
+    })
+    .optional(),
+});
+
+/** A code that was sent and not yet entered. Android may close the app while the mail is read. */
+export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
+
+/** Resolves to null if there is none, or its code has expired. */
+export async function readPendingSignIn(): Promise<PendingSignIn | null> {
+  const text = await AsyncStorage.getItem(PENDING_SIGN_IN_KEY);
+  const pendingSignIn = parseJson(text, pendingSignInSchema);
+  return pendingSignIn && pendingSignIn.expiresAtMs > Date.now() ? pendingSignIn : null;
+}
+
+export function writePendingSignIn(pendingSignIn: PendingSignIn): Promise<void> {
+  return AsyncStorage.setItem(PENDING_SIGN_IN_KEY, JSON.stringify(pendingSignIn));
+}
+
+export function deletePendingSignIn(): Promise<void> {
+  return AsyncStorage.removeItem(PENDING_SIGN_IN_KEY);
+}

@@ -1,0 +1,4 @@
+export type SettingsRoutes = {
+  TabEditor: undefined;
+  About: undefined;
+};

@@ -1,0 +1,89 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { configure, render } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppProviders } from '@/app/AppProviders';
+import { loadRuntime } from '@/app/loadRuntime';
+import type { User } from '@/src/api/generated/sdk';
+import { RootStack } from '@/src/components/navigation';
+import { SectionsContext } from '@/src/context/SectionsContext';
+import type { Services } from '@/src/services';
+import { readSettings, type Settings, writeSettings } from '@/src/storage/settings';
+import { HAS_LAUNCHED_KEY } from '@/src/storage/storageKeys';
+import type { RootStackParamList, RouteName, ScreenDefinition } from '@/src/types/routes';
+import type { SectionDefinition } from '@/src/types/sections';
+
+import { createFakeServices } from './fakes';
+import { TEST_API_URL, TEST_TOKEN } from './testSession';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+interface RenderOptions {
+  /** Signs this user in. The default is a guest. */
+  user?: User;
+  services?: Partial<Services>;
+  settings?: Partial<Settings>;
+  sections?: SectionDefinition[];
+}
+
+/** Starts the app's real providers on fake services, in English. Pass `wrapper` to `renderHook`. */
+export async function createProviders({
+  user,
+  settings,
+  sections = [],
+  ...options
+}: RenderOptions = {}) {
+  const services = Object.assign(createFakeServices(), options.services);
+  await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
+  await writeSettings({ ...(await readSettings()), ...settings });
+  const runtime = await loadRuntime(services, TEST_API_URL);
+  const { queryClient, sessionStore } = runtime;
+  if (user) {
+    await sessionStore.actions.startSession({ token: TEST_TOKEN, user });
+  }
+
+  // A retry or garbage collection timer would outlive the test.
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, retry: false, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+
+  function Providers({ children }: PropsWithChildren) {
+    return (
+      <SafeAreaProvider>
+        <AppProviders runtime={runtime}>
+          <SectionsContext value={sections}>{children}</SectionsContext>
+        </AppProviders>
+      </SafeAreaProvider>
+    );
+  }
+  return { wrapper: Providers, services, queryClient, sessionStore };
+}
+
+/** Renders a component that opens no screen. */
+export async function renderWithProviders(element: ReactElement, options?: RenderOptions) {
+  const { wrapper, ...context } = await createProviders(options);
+  render(<NavigationContainer>{element}</NavigationContainer>, { wrapper });
+  return context;
+}
+
+/** Renders `screens` in the root stack, starting on `initialRoute`. */
+export async function renderScreens(
+  screens: readonly ScreenDefinition[],
+  initialRoute: { name: RouteName; params?: object },
+  options: RenderOptions & { workers?: ReactElement } = {},
+) {
+  const { wrapper, ...context } = await createProviders(options);
+  const navigation = createNavigationContainerRef<RootStackParamList>();
+  render(
+    <NavigationContainer ref={navigation} initialState={{ routes: [initialRoute] }}>
+      <RootStack screens={screens} />
+      {options.workers}
+    </NavigationContainer>,
+    { wrapper },
+  );
+  return { ...context, navigation };
+}
