@@ -27,13 +27,10 @@ func WriteProblem(c *gin.Context, err error) {
 	_ = c.Error(err)
 	c.Abort()
 	if c.Writer.Written() {
-		return
+		// Closing the connection keeps the client from taking a truncated body for a whole one.
+		panic(http.ErrAbortHandler)
 	}
-	refusal := problem.FromError(err)
-	if errors.Is(err, context.Canceled) {
-		// The client disconnected, which is not a server error.
-		refusal = problem.ErrRequestTimeout
-	}
+	refusal := classifyError(err)
 
 	header := c.Writer.Header()
 	header.Del("Content-Length")
@@ -53,4 +50,12 @@ func WriteProblem(c *gin.Context, err error) {
 		Detail: refusal.Detail,
 		Errors: refusal.Fields,
 	})
+}
+
+func classifyError(err error) *problem.Error {
+	if errors.Is(err, context.Canceled) {
+		// The client disconnected, which is not a server error.
+		return problem.ErrRequestTimeout
+	}
+	return problem.FromError(err)
 }

@@ -1,0 +1,12 @@
+// Package seed fills a development database with fictional data, dated from today.
+package seed
+
+// steps run in this order, each once per database.
+var steps = []step{
+	{"accounts", seedAccounts},
+}
+
+// Logins are the test logins that the dev server prints.
+var Logins = []Login{
+	{UserEmail, "app: a citizen with a history (any other address starts a new account)"},
+}
