@@ -1,3 +1,4 @@
+import { appealsScreens } from '@/src/features/appeals';
 import { authScreens } from '@/src/features/auth';
 import type { ScreenDefinition } from '@/src/types/routes';
 
@@ -23,5 +24,6 @@ const sectionScreens = SECTIONS.map(({ name, component, path }): ScreenDefinitio
 export const SCREENS: readonly ScreenDefinition[] = [
   tabsScreen,
   ...sectionScreens,
+  ...appealsScreens,
   ...authScreens,
 ];

@@ -1,4 +1,7 @@
+import { AppealsHubScreen } from '@/src/features/appeals';
 import type { SectionDefinition } from '@/src/types/sections';
 
 /** Yields the tabs, the deep links and, in this order, the rows of More. */
-export const SECTIONS: readonly SectionDefinition[] = [];
+export const SECTIONS: readonly SectionDefinition[] = [
+  { name: 'Appeals', icon: 'forum', path: 'appeals', component: AppealsHubScreen },
+];

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
+import { AppealsSync } from '@/src/features/appeals';
 import { PendingSignInHandler } from '@/src/features/auth';
 
 /** Components that render nothing and stay mounted while the app runs, for guests too. */
-export const WORKERS: readonly ComponentType[] = [PendingSignInHandler];
+export const WORKERS: readonly ComponentType[] = [AppealsSync, PendingSignInHandler];

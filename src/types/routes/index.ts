@@ -10,6 +10,7 @@ import type { TranslationKey } from '@/src/i18n';
 
 import type { SectionName, TabName } from '../sections';
 import type { AccountRoutes } from './account';
+import type { AppealsRoutes } from './appeals';
 import type { AuthRoutes } from './auth';
 import type { SettingsRoutes } from './settings';
 
@@ -23,6 +24,7 @@ type SectionRoutes = Record<SectionName, undefined> & {
 // prettier-ignore
 export type RootStackParamList =
   & AccountRoutes
+  & AppealsRoutes
   & AuthRoutes
   & SettingsRoutes
   & SectionRoutes;

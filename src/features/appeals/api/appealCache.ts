@@ -1,0 +1,45 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Appeal } from '@/src/api/generated/sdk';
+
+import { createAppealKey, createAppealListKey, createAppealListsKey } from './appealQueries';
+import type { AppealPages } from './appealQueries';
+
+/** Lists each appeal once: one filed during scrolling pushes a row onto the next page. */
+export function flattenAppealPages(data: AppealPages | undefined): Appeal[] {
+  const appeals = data?.pages.flatMap((page) => page.items) ?? [];
+  return [...new Map(appeals.map((appeal) => [appeal.id, appeal])).values()];
+}
+
+function prependAppeal(data: AppealPages, appeal: Appeal): AppealPages {
+  const pages = data.pages.map((page, index) =>
+    index === 0 ? { ...page, items: [appeal, ...page.items] } : page,
+  );
+  return { ...data, pages };
+}
+
+/** Shows a newly filed appeal at once, even if the network is lost before the lists reload. */
+export function cacheFiledAppeal(queryClient: QueryClient, appeal: Appeal): void {
+  const accountId = appeal.userId;
+  queryClient.setQueryData(createAppealKey(accountId, appeal.id), appeal);
+  for (const listKey of [createAppealListKey(accountId), createAppealListKey(accountId, 'open')]) {
+    queryClient.setQueryData<AppealPages>(listKey, (data) => data && prependAppeal(data, appeal));
+  }
+  void queryClient.invalidateQueries({ queryKey: createAppealListsKey(accountId) });
+}
+
+/** Finds an appeal in the most recently loaded list that holds it. */
+export function findListedAppeal(
+  queryClient: QueryClient,
+  accountId: string,
+  appealId: string,
+): { appeal: Appeal; updatedAtMs: number } | undefined {
+  return queryClient
+    .getQueriesData<AppealPages>({ queryKey: createAppealListsKey(accountId) })
+    .flatMap(([queryKey, data]) => {
+      const appeal = flattenAppealPages(data).find(({ id }) => id === appealId);
+      const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+      return appeal ? { appeal, updatedAtMs } : [];
+    })
+    .sort((left, right) => right.updatedAtMs - left.updatedAtMs)[0];
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Row } from '@/src/components/ui';
+import { useLanguage } from '@/src/hooks/useLanguage';
+import { getProblemMessage } from '@/src/i18n';
+
+import { useLocalAppealActions } from '../hooks/useLocalAppealActions';
+import { FIELD_NAMES } from '../rules/appealFormSchema';
+import type { RefusedAppeal } from '../storage/localAppeal';
+
+interface RefusalDetailsProps {
+  appeal: RefusedAppeal;
+  onDraftCreated: (draftId: string) => void;
+}
+
+/** Why an appeal was not sent, with the two ways forward. */
+export function RefusalDetails({ appeal, onDraftCreated }: RefusalDetailsProps): ReactElement {
+  const { t } = useTranslation(['appeals', 'appealForm']);
+  const language = useLanguage();
+  const { sendAgain, editAppeal, isPending } = useLocalAppealActions();
+  const { code, fieldNames, fileName } = appeal.refusal;
+  const fields = FIELD_NAMES.filter((name) => fieldNames.includes(name))
+    .map((name) => t(`appealForm:fields.${name}`))
+    .join(', ');
+  const lines = [
+    getProblemMessage(code, language),
+    fileName && t('outbox.refusedFile', { fileName }),
+    fields && t('outbox.refusedFields', { fields }),
+  ];
+
+  return (
+    <>
+      <Banner tone="danger" message={lines.filter(Boolean).join('\n')} />
+      <Row isWrapping isSpread>
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('outbox.edit')}
+          isLoading={isPending}
+          onPress={() => editAppeal(appeal, onDraftCreated)}
+        />
+        <Button
+          variant="text"
+          label={t('outbox.sendAgain')}
+          isDisabled={isPending}
+          onPress={() => sendAgain(appeal.id)}
+        />
+      </Row>
+    </>
+  );
+}

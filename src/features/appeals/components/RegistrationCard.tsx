@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Appeal } from '@/src/api/generated/sdk';
+import { AppText, Button, Card, Column, DetailRow, Divider, useToast } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
+
+import { DueDateText } from './DueDateText';
+
+export function RegistrationCard({ appeal }: { appeal: Appeal }): ReactElement {
+  const { t } = useTranslation(['appeals', 'appealForm', 'common']);
+  const { sharing } = useServices();
+  const showToast = useToast();
+
+  async function copyNumber(): Promise<void> {
+    await sharing.copyText(appeal.registrationNo);
+    showToast(t('common:copied'));
+  }
+
+  return (
+    <Card>
+      <Column gap="xxs">
+        <AppText variant="caption" align="center">
+          {t('confirmation.registrationNo')}
+        </AppText>
+        <AppText selectable variant="display" color="accent" align="center">
+          {appeal.registrationNo}
+        </AppText>
+        <Button
+          variant="text"
+          icon="content-copy"
+          label={t('confirmation.copyNumber')}
+          onPress={copyNumber}
+        />
+      </Column>
+      <Divider />
+      <DetailRow
+        label={t('appealForm:fields.recipientOfficeId')}
+        value={appeal.recipientOfficeName}
+      />
+      <DueDateText appeal={appeal} />
+    </Card>
+  );
+}

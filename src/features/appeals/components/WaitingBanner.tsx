@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/src/components/ui';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+
+import type { AppealRow } from '../rules/appealRows';
+
+/** Renders nothing unless one of `rows` is in the outbox and cannot reach the server. */
+export function WaitingBanner({ rows }: { rows: AppealRow[] }): ReactElement | null {
+  const { t } = useTranslation('appeals');
+  const isOnline = useIsOnline();
+  const isWaiting = rows.some(
+    (row) => row.status === 'sending' && (row.failureCount > 0 || !isOnline),
+  );
+  if (!isWaiting) return null;
+
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-off"
+      title={t('outbox.waitingTitle')}
+      message={t('outbox.waitingMessage')}
+    />
+  );
+}

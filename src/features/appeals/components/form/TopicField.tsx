@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/src/components/query';
+import { OptionList, SelectField, Sheet, SkeletonCards } from '@/src/components/ui';
+import { useLanguage } from '@/src/hooks/useLanguage';
+
+import { useTopics } from '../../hooks/useTopics';
+import type { AppealValues } from '../../storage/localAppeal';
+
+export function TopicField(): ReactElement {
+  const { t } = useTranslation(['appealForm', 'problems']);
+  const language = useLanguage();
+  const topicsQuery = useTopics();
+  const { value: topicId, onChange } = useController<AppealValues, 'topic'>({
+    name: 'topic',
+  }).field;
+  const [isOpen, setIsOpen] = useState(false);
+  const isLoaded = topicsQuery.data !== undefined;
+  const selectedTopic = topicsQuery.data?.find(({ id }) => id === topicId);
+
+  function selectTopic(selectedTopicId: string): void {
+    onChange(selectedTopicId);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t('fields.topic')}
+        value={selectedTopic?.title[language]}
+        placeholder={t('topicPlaceholder')}
+        error={
+          isLoaded && topicId !== '' && !selectedTopic ? t('problems:topic_unavailable') : undefined
+        }
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isVisible={isOpen}
+        title={t('fields.topic')}
+        hasOwnList={isLoaded}
+        onClose={() => setIsOpen(false)}
+      >
+        <QueryContent query={topicsQuery} skeleton={<SkeletonCards count={2} />}>
+          {(topics) => (
+            <OptionList
+              options={topics.map(({ id, title }) => ({ value: id, label: title[language] }))}
+              value={topicId}
+              isSearchable={false}
+              onChange={selectTopic}
+            />
+          )}
+        </QueryContent>
+      </Sheet>
+    </>
+  );
+}

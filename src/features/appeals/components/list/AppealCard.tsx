@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Appeal } from '@/src/api/generated/sdk';
+import { AppText, Card, Chip, Column, Icon, Row } from '@/src/components/ui';
+
+import { AppealProgress } from '../AppealProgress';
+import { DueDateText } from '../DueDateText';
+import { StatusChip } from '../StatusChip';
+import { AppealExcerpt } from './AppealExcerpt';
+
+export function AppealCard({ appeal }: { appeal: Appeal }): ReactElement {
+  const { t } = useTranslation('appeals');
+  const navigation = useNavigation();
+
+  return (
+    <Card onPress={() => navigation.navigate('AppealDetail', { appealId: appeal.id })}>
+      <Row isSpread isWrapping>
+        <Chip tone="accent" label={t('number', { registrationNo: appeal.registrationNo })} />
+        <StatusChip status={appeal.status} />
+      </Row>
+      <Column gap="xs">
+        <AppText variant="subheading">{appeal.recipientOfficeName}</AppText>
+        <AppealExcerpt text={appeal.text} />
+      </Column>
+      <AppealProgress status={appeal.status} />
+      <Row isSpread>
+        <DueDateText appeal={appeal} />
+        <Icon name="chevron-right" color="accent" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { useAccountId } from '@/src/hooks/useAccountId';
+
+import type { LocalAppeal } from '../storage/localAppeal';
+import { listLocalAppeals, localAppealsChanged } from '../storage/localAppealStore';
+
+interface LocalAppealsState {
+  localAppeals: LocalAppeal[];
+  loadStatus: 'loading' | 'loaded' | 'failed';
+}
+
+/** Follows the store only while the screen has focus, so a keystroke in the form costs it nothing. */
+export function useLocalAppeals(): LocalAppealsState {
+  const accountId = useAccountId();
+  const [state, setState] = useState<LocalAppealsState>({
+    localAppeals: [],
+    loadStatus: 'loading',
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      function loadLocalAppeals(): void {
+        listLocalAppeals(accountId).then(
+          (localAppeals) => setState({ localAppeals, loadStatus: 'loaded' }),
+          () => setState({ localAppeals: [], loadStatus: 'failed' }),
+        );
+      }
+      loadLocalAppeals();
+      return localAppealsChanged.subscribe(loadLocalAppeals);
+    }, [accountId]),
+  );
+
+  return state;
+}

@@ -1,0 +1,14 @@
+export { cacheFiledAppeal } from './api/appealCache';
+export { createAppealKey, createAppealsKey } from './api/appealQueries';
+export { AppealProgress } from './components/AppealProgress';
+export { AppealsSync } from './components/AppealsSync';
+export { DueDateText } from './components/DueDateText';
+export { STATUS_TONES, StatusChip } from './components/StatusChip';
+export { useAppeal } from './hooks/useAppeal';
+export { useOperator } from './hooks/useOperator';
+export { useTopics } from './hooks/useTopics';
+export { processOutbox } from './outbox/processOutbox';
+export { getAppealState } from './rules/appealStatus';
+export { AppealsHubScreen } from './screens/AppealsHubScreen';
+export { appealsScreens } from './screens/appealsScreens';
+export { countUnsentAppeals } from './storage/localAppealStore';

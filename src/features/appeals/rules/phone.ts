@@ -1,0 +1,8 @@
+// Includes the invisible direction marks that a number copied from Contacts carries.
+const PUNCTUATION_PATTERN = /[\s().\p{Pd}\p{Cf}]/gu;
+const PHONE_PATTERN = /^(?:\+7|7|8)?(\d{10})$/;
+
+/** Returns `+7` and 10 digits if `typedPhone` is such a number, and its bare characters if not. */
+export function normalizePhone(typedPhone: string): string {
+  return typedPhone.replace(PUNCTUATION_PATTERN, '').replace(PHONE_PATTERN, '+7$1');
+}

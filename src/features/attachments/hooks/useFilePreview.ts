@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
+import type { DocumentFile } from '@/src/services';
+
+import { isImageType } from '../rules/attachmentType';
+
+interface FilePreview {
+  /** The file for `FilePreviewSheet`. */
+  previewedFile: DocumentFile | null;
+  openPreview: (file: DocumentFile) => void;
+  closePreview: () => void;
+}
+
+/** Opens a local file in a sheet, or in another app where the phone cannot draw it. */
+export function useFilePreview(): FilePreview {
+  const { t } = useTranslation('attachments');
+  const { documentViewer } = useServices();
+  const showToast = useToast();
+  const [previewedFile, setPreviewedFile] = useState<DocumentFile | null>(null);
+
+  function openPreview(file: DocumentFile): void {
+    if (documentViewer.kind === 'external' && !isImageType(file.mimeType)) {
+      documentViewer.openDocument(file).catch(() => showToast(t('previewFailed')));
+    } else {
+      setPreviewedFile(file);
+    }
+  }
+
+  return { previewedFile, openPreview, closePreview: () => setPreviewedFile(null) };
+}
