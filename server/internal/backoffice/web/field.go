@@ -1,6 +1,9 @@
 package web
 
-import "strings"
+import (
+	"maps"
+	"strings"
+)
 
 // Choice is one option of a "select", "radios" or "combobox" field, already translated.
 type Choice struct {
@@ -35,6 +38,12 @@ func newField(form *Form, name, labelID string, optionPairs ...any) field {
 		id = "field-" + name
 	}
 	return field{ID: id, Name: name, Label: labelID, Value: form.Get(name), Error: form.GetError(name), Options: options}
+}
+
+// WithOptions returns the field with more options.
+func (f field) WithOptions(optionPairs ...any) field {
+	maps.Copy(f.Options, buildMap(optionPairs...))
+	return f
 }
 
 // GetDescriptionIDs returns the value of the control's aria-describedby attribute.

@@ -86,6 +86,11 @@ and id (when two forms on a page share a field name).
 </div>
 {{end}}
 
+{{/* A combobox of offices, which officepicker.Picker fills and reads. */}}
+{{define "officeInput"}}
+{{template "combobox" .WithOptions "source" "/admin/office-suggestions" "placeholder" (t "officeInput.placeholder")}}
+{{end}}
+
 {{/* The argument is a *web.Form. It goes first inside the <form>. */}}
 {{define "formErrors"}}
 {{if .HasErrors}}
