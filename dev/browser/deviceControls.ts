@@ -3,7 +3,7 @@ import type { DeviceActivity, DeviceSettings } from '@/testing/fakes';
 
 export interface DeviceConfiguration extends Partial<DeviceSettings> {
   /** The server's origin. Read once, when the page loads. */
-  serverUrl?: string;
+  apiUrl?: string;
 }
 
 /** Controls the browser's fakes, from the developer console or from Playwright. */

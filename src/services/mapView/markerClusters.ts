@@ -6,7 +6,7 @@ import type { MapMarker } from './MapViewProps';
 export const TILE_SIZE = 256;
 /** Markers that still overlap at this zoom are in one building. */
 export const MAX_ZOOM = 17;
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 72;
 
 /** West, south, east and north, in degrees. */
 export type MapBounds = [number, number, number, number];
@@ -32,7 +32,8 @@ export function createClusterIndex(markers: readonly MapMarker[]): ClusterIndex 
 }
 
 export function listMapPoints(index: ClusterIndex, bounds: MapBounds, zoom: number): MapPoint[] {
-  return index.getClusters(bounds, Math.min(zoom, MAX_ZOOM)).map(({ geometry, properties }) => {
+  const clusterZoom = Math.min(Math.round(zoom), MAX_ZOOM);
+  return index.getClusters(bounds, clusterZoom).map(({ geometry, properties }) => {
     const [longitude = 0, latitude = 0] = geometry.coordinates;
     if (!('cluster' in properties)) {
       return { kind: 'marker', key: properties.id, latitude, longitude, marker: properties };

@@ -15,6 +15,7 @@ export type PickResult =
 export interface Pickers {
   /** Returns any number of files, byte for byte. */
   pickFiles(mimeTypes: readonly string[]): Promise<PickResult>;
+  /** Older Android pickers ignore `maxCount`, so the caller still checks the count. */
   pickPhotos(maxCount: number): Promise<PickResult>;
   takePhoto(): Promise<PickResult>;
 }

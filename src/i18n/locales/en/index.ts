@@ -3,6 +3,7 @@ export { appeals } from './appeals';
 export { attachments } from './attachments';
 export { auth } from './auth';
 export { common } from './common';
+export { device } from './device';
 export { navigation } from './navigation';
 export { offices } from './offices';
 export { problems } from './problems';

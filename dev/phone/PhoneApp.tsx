@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { DevSettings } from 'react-native';
+
+import { App } from '@/app/App';
+import { createDeviceServices } from '@/src/services/createDeviceServices';
+import { DeviceState } from '@/testing/fakes/DeviceState';
+import { createFakePushService } from '@/testing/fakes/fakePushService';
+
+import { getDevApiUrl } from '../apiUrl';
+import { showActivityToasts } from '../showActivityToasts';
+import { TEST_PUSH_MESSAGE } from '../testPushMessage';
+
+const device = new DeviceState();
+const push = createFakePushService(device);
+const apiUrl =
+  process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(Constants.expoConfig?.hostUri ?? 'localhost');
+const services = createDeviceServices(apiUrl, push);
+
+showActivityToasts(device);
+DevSettings.addMenuItem('Send a test push message', () => push.emitMessage(TEST_PUSH_MESSAGE));
+
+export function PhoneApp(): ReactElement {
+  return <App services={services} apiUrl={apiUrl} />;
+}

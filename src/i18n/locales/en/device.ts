@@ -1,0 +1,4 @@
+export const device = {
+  notificationChannel: 'Appeals, appointments and inspections',
+  userPosition: 'You are here',
+};

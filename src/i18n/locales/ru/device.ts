@@ -1,0 +1,4 @@
+export const device = {
+  notificationChannel: 'Обращения, приём и проверки',
+  userPosition: 'Вы здесь',
+};
