@@ -1,1 +1,2 @@
+DROP VIEW extremism_office;
 DROP TABLE topics, consent_texts, operator;

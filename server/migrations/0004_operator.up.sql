@@ -11,6 +11,12 @@ CREATE TABLE operator (
     is_configured       boolean NOT NULL DEFAULT false
 );
 
+-- The recipient of extremism reports: the designated office while it is open, or the federal one.
+CREATE VIEW extremism_office AS
+SELECT coalesce(
+    (SELECT o.id FROM operator JOIN offices o ON o.id = operator.extremism_office_id WHERE o.is_active),
+    (SELECT id FROM federal_office)) AS id;
+
 -- A version is never changed or deleted: an appeal names the one that its sender accepted.
 CREATE TABLE consent_texts (
     version integer PRIMARY KEY,

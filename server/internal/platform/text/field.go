@@ -1,0 +1,46 @@
+package text
+
+import (
+	"strings"
+	"unicode/utf8"
+
+	"otklik/server/internal/platform/problem"
+)
+
+// Validator collects the field errors of one input.
+type Validator struct {
+	fields []problem.FieldError
+}
+
+// AddError refuses field with code.
+func (v *Validator) AddError(field, code string) {
+	v.fields = append(v.fields, problem.FieldError{Field: field, Code: code})
+}
+
+// CheckText refuses a value that is not storable, or whose length in code points is out of
+// range. White space around the value does not count. A minLength of 0 makes it optional.
+func (v *Validator) CheckText(field, value string, minLength, maxLength int) {
+	switch length := utf8.RuneCountInString(strings.TrimSpace(value)); {
+	case !IsStorable(value):
+		v.AddError(field, problem.FieldInvalid)
+	case length == 0 && minLength > 0:
+		v.AddError(field, problem.FieldRequired)
+	case length < minLength:
+		v.AddError(field, problem.FieldTooShort)
+	case length > maxLength:
+		v.AddError(field, problem.FieldTooLong)
+	}
+}
+
+// Err returns problem.ErrValidationFailed with the collected errors, or nil without any.
+func (v *Validator) Err() error {
+	if len(v.fields) == 0 {
+		return nil
+	}
+	return problem.ErrValidationFailed.WithFields(v.fields...)
+}
+
+// NormalizeMultiline trims value and replaces the CRLF line breaks that browsers send with LF.
+func NormalizeMultiline(value string) string {
+	return strings.TrimSpace(strings.ReplaceAll(value, "\r\n", "\n"))
+}
