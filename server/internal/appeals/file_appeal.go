@@ -116,4 +116,3 @@ func bindAttachments(ctx context.Context, tx pgx.Tx, submission *Submission) ([]
 	}
 	return attachments, nil
 }
-

@@ -4,15 +4,12 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"log/slog"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 
-	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/mail"
 )
@@ -31,15 +28,6 @@ const (
 	maxMailAge = 7 * 24 * time.Hour
 )
 
-// MailQueue sends the queued e-mail. Delivery is at least once: a replica that dies between
-// the SMTP server's acceptance and its own commit leaves the batch to be sent again.
-type MailQueue struct {
-	pool   *pgxpool.Pool
-	clock  clock.Clock
-	mailer mail.Mailer
-	logger *slog.Logger
-}
-
 type queuedMail struct {
 	NotificationID uuid.UUID
 	Kind           Kind
@@ -51,40 +39,38 @@ type queuedMail struct {
 	Language       string
 }
 
-// NewMailQueue returns a queue that sends nothing until Run is called.
-func NewMailQueue(pool *pgxpool.Pool, clock clock.Clock, mailer mail.Mailer, logger *slog.Logger) *MailQueue {
-	return &MailQueue{pool: pool, clock: clock, mailer: mailer, logger: logger}
-}
-
-// Run sends due mail until ctx is done.
-func (q *MailQueue) Run(ctx context.Context) {
+// SendQueuedMail sends due mail until ctx is done or the database fails. Delivery is at least
+// once: a replica that dies between the SMTP server's acceptance and its own commit leaves its
+// batch to be sent again.
+func (s *Service) SendQueuedMail(ctx context.Context) error {
 	for ctx.Err() == nil {
-		sentCount, err := q.sendBatch(ctx)
+		sentCount, err := s.sendBatch(ctx)
 		if err != nil {
-			q.logger.ErrorContext(ctx, "mail queue failed", "error", err)
+			return err
 		}
 		if sentCount == 0 {
 			waitForDelay(ctx, mailPollInterval)
 		}
 	}
+	return nil
 }
 
 // sendBatch keeps its rows locked while it sends, so a dead replica's rows are free at once.
-func (q *MailQueue) sendBatch(ctx context.Context) (sentCount int, err error) {
+func (s *Service) sendBatch(ctx context.Context) (sentCount int, err error) {
 	// A shutdown lets the batch commit; otherwise its mail would be sent twice.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), mailBatchTimeout)
 	defer cancel()
-	err = database.RunInTransaction(ctx, q.pool, func(tx pgx.Tx) error {
-		claimed, err := claimDueMail(ctx, tx, q.clock.Now())
+	err = database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
+		claimed, err := claimDueMail(ctx, tx, s.clock.Now())
 		if err != nil || len(claimed) == 0 {
 			return err
 		}
 		updates := &pgx.Batch{}
-		for index, sendErr := range q.sendInParallel(ctx, claimed) {
+		for index, sendErr := range s.sendInParallel(ctx, claimed) {
 			if sendErr == nil {
 				sentCount++
 			}
-			q.queueOutcome(ctx, updates, claimed[index], sendErr)
+			s.queueOutcome(ctx, updates, claimed[index], sendErr)
 		}
 		return tx.SendBatch(ctx, updates).Close()
 	})
@@ -107,21 +93,21 @@ func claimDueMail(ctx context.Context, tx pgx.Tx, now time.Time) ([]*queuedMail,
 	return claimed, nil
 }
 
-func (q *MailQueue) sendInParallel(ctx context.Context, claimed []*queuedMail) []error {
+func (s *Service) sendInParallel(ctx context.Context, claimed []*queuedMail) []error {
 	sendErrors := make([]error, len(claimed))
 	var group sync.WaitGroup
 	for index, queued := range claimed {
-		group.Go(func() { sendErrors[index] = q.mailer.Send(ctx, composeMessage(queued)) })
+		group.Go(func() { sendErrors[index] = s.mailer.Send(ctx, composeMessage(queued)) })
 	}
 	group.Wait()
 	return sendErrors
 }
 
-func (q *MailQueue) queueOutcome(ctx context.Context, updates *pgx.Batch, queued *queuedMail, sendErr error) {
-	now := q.clock.Now()
+func (s *Service) queueOutcome(ctx context.Context, updates *pgx.Batch, queued *queuedMail, sendErr error) {
+	now := s.clock.Now()
 	isExpired := now.Sub(queued.CreatedAt) > maxMailAge
 	if sendErr != nil {
-		q.logger.WarnContext(ctx, "mail not sent",
+		s.logger.WarnContext(ctx, "mail not sent",
 			"notification_id", queued.NotificationID, "is_dropped", isExpired, "error", sendErr)
 	}
 	if sendErr == nil || isExpired {

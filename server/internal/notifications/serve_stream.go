@@ -18,12 +18,12 @@ const (
 )
 
 // serveStream writes events until ctx is done, the session ends or the client disconnects.
-func (b *Broker) serveStream(ctx context.Context, writer http.ResponseWriter, userID, sessionID uuid.UUID) {
+func (s *Service) serveStream(ctx context.Context, writer http.ResponseWriter, userID, sessionID uuid.UUID) {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 	// Registered before the first byte: the client refetches on connecting, and misses nothing after.
-	open := b.registry.addStream(userID, sessionID, cancel)
-	defer b.registry.removeStream(open)
+	open := s.registry.addStream(userID, sessionID, cancel)
+	defer s.registry.removeStream(open)
 
 	writer.Header().Set("Content-Type", "text/event-stream")
 	// Turns off nginx's response buffering.

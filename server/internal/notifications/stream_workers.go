@@ -3,88 +3,55 @@ package notifications
 import (
 	"context"
 	"fmt"
-	"log/slog"
-	"sync"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const (
-	reconnectDelay = 500 * time.Millisecond
 	// listenerIdleTimeout is the silence after which the connection is pinged: a connection
 	// that a firewall dropped reports no error by itself.
 	listenerIdleTimeout  = 10 * time.Second
-	brokerQueryTimeout   = 10 * time.Second
+	queryTimeout         = 10 * time.Second
 	sessionCheckInterval = 3 * time.Second
 	// listenerApplicationName identifies the connection in pg_stat_activity.
 	listenerApplicationName = "otklik-listener"
 )
 
-// Broker passes PostgreSQL notifications to this replica's streams. It holds one connection
-// outside the pool; a stream holds none.
-type Broker struct {
-	pool     *pgxpool.Pool
-	logger   *slog.Logger
-	registry *streamRegistry
-}
-
-// NewBroker returns a broker that delivers nothing until Run is called.
-func NewBroker(pool *pgxpool.Pool, logger *slog.Logger) *Broker {
-	return &Broker{pool: pool, logger: logger, registry: newStreamRegistry()}
-}
-
-// Run delivers invalidations, and closes the streams of ended sessions, until ctx is done.
-func (b *Broker) Run(ctx context.Context) {
-	var group sync.WaitGroup
-	group.Go(func() { b.repeatTask(ctx, reconnectDelay, b.listenForInvalidations) })
-	group.Go(func() { b.repeatTask(ctx, sessionCheckInterval, b.closeEndedSessionStreams) })
-	group.Wait()
-}
-
-func (b *Broker) repeatTask(ctx context.Context, delay time.Duration, task func(context.Context) error) {
-	for ctx.Err() == nil {
-		if err := task(ctx); err != nil && ctx.Err() == nil {
-			b.logger.WarnContext(ctx, "event broker task failed", "error", err)
-		}
-		waitForDelay(ctx, delay)
-	}
-}
-
-// listenForInvalidations returns when the connection fails or ctx is done.
-func (b *Broker) listenForInvalidations(ctx context.Context) error {
-	connConfig := b.pool.Config().ConnConfig
+// ListenForInvalidations passes PostgreSQL notifications to this replica's streams, on one
+// connection outside the pool. It returns when that connection fails or ctx is done.
+func (s *Service) ListenForInvalidations(ctx context.Context) error {
+	connConfig := s.pool.Config().ConnConfig
 	connConfig.RuntimeParams["application_name"] = listenerApplicationName
 	conn, err := pgx.ConnectConfig(ctx, connConfig)
 	if err != nil {
 		return fmt.Errorf("connect listener: %w", err)
 	}
 	defer conn.Close(ctx)
-	listenCtx, cancel := context.WithTimeout(ctx, brokerQueryTimeout)
+	listenCtx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	if _, err := conn.Exec(listenCtx, "LISTEN "+invalidationChannel); err != nil {
 		return fmt.Errorf("listen on %s: %w", invalidationChannel, err)
 	}
 	// Any stream may have missed a change while no connection was listening.
-	for _, open := range b.registry.listStreams() {
+	for _, open := range s.registry.listStreams() {
 		open.invalidate()
 	}
 	for {
-		if err := b.forwardNextInvalidation(ctx, conn); err != nil {
+		if err := s.forwardNextInvalidation(ctx, conn); err != nil {
 			return fmt.Errorf("wait on %s: %w", invalidationChannel, err)
 		}
 	}
 }
 
-func (b *Broker) forwardNextInvalidation(ctx context.Context, conn *pgx.Conn) error {
+func (s *Service) forwardNextInvalidation(ctx context.Context, conn *pgx.Conn) error {
 	waitCtx, cancelWait := context.WithTimeout(ctx, listenerIdleTimeout)
 	defer cancelWait()
 	notification, err := conn.WaitForNotification(waitCtx)
 	if pgconn.Timeout(err) && ctx.Err() == nil {
-		pingCtx, cancelPing := context.WithTimeout(ctx, brokerQueryTimeout)
+		pingCtx, cancelPing := context.WithTimeout(ctx, queryTimeout)
 		defer cancelPing()
 		return conn.Ping(pingCtx)
 	}
@@ -95,12 +62,23 @@ func (b *Broker) forwardNextInvalidation(ctx context.Context, conn *pgx.Conn) er
 	if err != nil {
 		return fmt.Errorf("parse payload: %w", err)
 	}
-	b.registry.invalidateUser(userID)
+	s.registry.invalidateUser(userID)
 	return nil
 }
 
-func (b *Broker) closeEndedSessionStreams(ctx context.Context) error {
-	streams := b.registry.listStreams()
+// WatchSessions closes the streams of ended sessions, until ctx is done or the database fails.
+func (s *Service) WatchSessions(ctx context.Context) error {
+	for ctx.Err() == nil {
+		if err := s.closeEndedSessionStreams(ctx); err != nil {
+			return err
+		}
+		waitForDelay(ctx, sessionCheckInterval)
+	}
+	return nil
+}
+
+func (s *Service) closeEndedSessionStreams(ctx context.Context) error {
+	streams := s.registry.listStreams()
 	if len(streams) == 0 {
 		return nil
 	}
@@ -108,9 +86,9 @@ func (b *Broker) closeEndedSessionStreams(ctx context.Context) error {
 	for index, open := range streams {
 		sessionIDs[index] = open.sessionID
 	}
-	ctx, cancel := context.WithTimeout(ctx, brokerQueryTimeout)
+	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
-	rows, _ := b.pool.Query(ctx, `
+	rows, _ := s.pool.Query(ctx, `
 		SELECT ordinality - 1 FROM unnest($1::uuid[]) WITH ORDINALITY AS stream (session_id)
 		WHERE NOT EXISTS (SELECT FROM sessions WHERE id = stream.session_id AND user_id IS NOT NULL)`, sessionIDs)
 	endedIndexes, err := pgx.CollectRows(rows, pgx.RowTo[int])
