@@ -4,17 +4,26 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"otklik/server/internal/accounts"
+	"otklik/server/internal/appeals"
+	"otklik/server/internal/notifications"
+	"otklik/server/internal/operator"
 )
 
 // Services holds each feature's rules. The API, the back office, jobs and seed data share them.
 type Services struct {
-	Accounts *accounts.Service
+	Accounts      *accounts.Service
+	Operator      *operator.Service
+	Notifications *notifications.Service
+	Appeals       *appeals.Service
 }
 
 // NewServices builds the services, each after those that it uses.
 func NewServices(deps Dependencies) Services {
 	var services Services
 	services.Accounts = accounts.NewService(deps.Pool, deps.Clock, deps.Mailer, deps.Settings)
+	services.Operator = operator.NewService(deps.Pool, deps.Clock)
+	services.Notifications = notifications.NewService(deps.Pool, deps.Clock, deps.Mailer, deps.Logger)
+	services.Appeals = appeals.NewService(deps.Pool, deps.Bucket, deps.Clock, deps.Settings.Appeals)
 	return services
 }
 
@@ -23,11 +32,17 @@ type apiHandlers struct {
 	missingOperations
 	systemHandler
 	*accounts.AccountsHandler
+	*operator.OperatorHandler
+	*notifications.NotificationsHandler
+	*appeals.AppealsHandler
 }
 
 func newAPIHandlers(services Services) apiHandlers {
 	var handlers apiHandlers
 	handlers.AccountsHandler = accounts.NewHandler(services.Accounts)
+	handlers.OperatorHandler = operator.NewHandler(services.Operator)
+	handlers.NotificationsHandler = notifications.NewHandler(services.Notifications)
+	handlers.AppealsHandler = appeals.NewHandler(services.Appeals)
 	return handlers
 }
 
@@ -41,9 +56,15 @@ func listJobs(services Services) []job {
 	return []job{
 		{"delete-expired-codes", "*/10 * * * *", services.Accounts.DeleteExpiredCodes},
 		{"delete-expired-sessions", "@daily", services.Accounts.DeleteExpiredSessions},
+		{"delete-expired-appeal-data", "17 * * * *", services.Appeals.DeleteExpiredData},
+		{"recalculate-due-dates", "*/15 * * * *", services.Appeals.RecalculateDueDates},
 	}
 }
 
 func listWorkers(services Services) []worker {
-	return []worker{}
+	return []worker{
+		{"send-queued-mail", services.Notifications.SendQueuedMail},
+		{"listen-for-invalidations", services.Notifications.ListenForInvalidations},
+		{"watch-stream-sessions", services.Notifications.WatchSessions},
+	}
 }

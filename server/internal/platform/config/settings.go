@@ -27,6 +27,7 @@ type SMTP struct {
 
 // Application holds the settings that the features and the middleware read.
 type Application struct {
+	Appeals
 	PublicURL      Origin    `env:"PUBLIC_URL,notEmpty"`
 	SecretKey      SecretKey `env:"SECRET_KEY,notEmpty"`
 	TrustedProxies Networks  `env:"TRUSTED_PROXIES"`
