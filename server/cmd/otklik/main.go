@@ -29,6 +29,7 @@ func newRootCommand() *cli.Command {
 		Commands: []*cli.Command{
 			newServeCommand(),
 			newMigrateCommand(),
+			newStaffCommand(),
 		},
 	}
 }

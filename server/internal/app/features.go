@@ -5,8 +5,10 @@ import (
 
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/appeals"
+	"otklik/server/internal/backoffice"
 	"otklik/server/internal/notifications"
 	"otklik/server/internal/operator"
+	"otklik/server/internal/staff"
 )
 
 // Services holds each feature's rules. The API, the back office, jobs and seed data share them.
@@ -15,6 +17,7 @@ type Services struct {
 	Operator      *operator.Service
 	Notifications *notifications.Service
 	Appeals       *appeals.Service
+	Staff         *staff.Service
 }
 
 // NewServices builds the services, each after those that it uses.
@@ -24,6 +27,7 @@ func NewServices(deps Dependencies) Services {
 	services.Operator = operator.NewService(deps.Pool, deps.Clock)
 	services.Notifications = notifications.NewService(deps.Pool, deps.Clock, deps.Mailer, deps.Logger)
 	services.Appeals = appeals.NewService(deps.Pool, deps.Bucket, deps.Clock, deps.Settings.Appeals)
+	services.Staff = staff.NewService(deps.Pool, deps.Clock)
 	return services
 }
 
@@ -49,7 +53,13 @@ func newAPIHandlers(services Services) apiHandlers {
 // registerPages adds the routes that are outside the OpenAPI file.
 // Each one sets its own httpx.LimitRequest.
 func registerPages(router *gin.Engine, deps Dependencies, services Services) error {
-	return nil
+	return backoffice.RegisterRoutes(router, backoffice.Dependencies{
+		Settings: deps.Settings,
+		Pool:     deps.Pool,
+		Clock:    deps.Clock,
+		Accounts: services.Accounts,
+		Staff:    services.Staff,
+	})
 }
 
 func listJobs(services Services) []job {
@@ -58,6 +68,7 @@ func listJobs(services Services) []job {
 		{"delete-expired-sessions", "@daily", services.Accounts.DeleteExpiredSessions},
 		{"delete-expired-appeal-data", "17 * * * *", services.Appeals.DeleteExpiredData},
 		{"recalculate-due-dates", "*/15 * * * *", services.Appeals.RecalculateDueDates},
+		{"delete-expired-staff-sessions", "@hourly", services.Staff.DeleteExpiredSessions},
 	}
 }
 

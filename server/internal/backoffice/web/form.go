@@ -24,8 +24,9 @@ type Form struct {
 	translator *Translator
 }
 
-func newForm(translator *Translator) *Form {
-	return &Form{Values: url.Values{}, errors: map[string]string{}, files: map[string][]*File{}, translator: translator}
+// NewForm returns an empty form whose errors are in the translator's language.
+func (t *Translator) NewForm() *Form {
+	return &Form{Values: url.Values{}, errors: map[string]string{}, files: map[string][]*File{}, translator: t}
 }
 
 func (f *Form) addValues(values url.Values) {

@@ -33,5 +33,5 @@ func switchLanguage(request *Request) error {
 	request.Gin.SetSameSite(http.SameSiteLaxMode)
 	request.Gin.SetCookie(languageCookieName, matchLanguage(request.Form.Get("language")),
 		languageCookieMaxAgeSec, HomePath, "", request.section.site.usesHTTPS, true)
-	return request.Redirect(request.Form.Get("next"))
+	return request.Redirect(request.Form.Get("returnTo"))
 }

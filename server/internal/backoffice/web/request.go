@@ -36,7 +36,7 @@ func newRequest(c *gin.Context, section *Section) *Request {
 		Translator: translator,
 		Gin:        c,
 		Location:   moscowLocation,
-		Form:       newForm(translator),
+		Form:       translator.NewForm(),
 		section:    section,
 	}
 }

@@ -45,6 +45,15 @@ func (s *Section) WithRoles(roles ...staff.Role) *Section {
 	return &Section{site: s.site, templates: s.templates, roles: roles}
 }
 
+// SetSignInPrompt makes handler answer, with this section's templates, each request for a
+// guarded route that has no valid session. Request.Form holds its text, without its files.
+func (s *Section) SetSignInPrompt(handler Handler) {
+	s.site.promptSignIn = func(request *Request) error {
+		request.section = s
+		return handler(request)
+	}
+}
+
 // GET registers a page. path is absolute, such as "/admin/news/:id".
 func (s *Section) GET(path string, handler Handler) {
 	s.site.router.GET(path, httpx.LimitRequest(0, httpx.DefaultTimeout), s.createGinHandler(FileLimits{}, handler))
@@ -93,6 +102,10 @@ func (s *Section) serveRequest(request *Request, limits FileLimits, handler Hand
 		request.Form.addValues(request.Gin.Request.URL.Query())
 	} else if err := request.Form.readBody(request.Gin, limits); err != nil {
 		return err
+	}
+	// A form that was carried through sign-in must not be saved without its files.
+	if request.Form.IsChecked("filesLost") {
+		request.Form.AddError("", "form.filesLost")
 	}
 	return handler(request)
 }

@@ -32,9 +32,11 @@ func NewBrowser(t testing.TB, baseURL string) *Browser {
 	t.Helper()
 	jar, err := cookiejar.New(nil)
 	require.NoError(t, err)
+	transport := &http.Transport{}
+	t.Cleanup(transport.CloseIdleConnections)
 	return &Browser{
 		Header:  http.Header{"Accept-Language": {"en"}},
-		Client:  &http.Client{Jar: jar, Timeout: requestTimeout},
+		Client:  &http.Client{Transport: transport, Jar: jar, Timeout: requestTimeout},
 		baseURL: baseURL,
 	}
 }

@@ -255,6 +255,8 @@ legend { margin-bottom: 0.375rem; }
 
 input:not([type='checkbox'], [type='radio']), select, textarea { width: 100%; min-width: 0; min-height: 48px; padding: 0.625rem 0.75rem; border: 1px solid var(--input-border); border-radius: 10px; background: var(--surface); color: var(--heading); font: inherit; font-size: 1rem; }
 
+input[autocomplete='one-time-code'][inputmode] { min-height: 56px; font-size: 1.5rem; font-weight: 600; letter-spacing: 0.4em; text-align: center; }
+
 textarea { resize: vertical; }
 
 ::placeholder { color: var(--secondary); opacity: 1; }

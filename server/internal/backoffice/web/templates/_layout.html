@@ -62,7 +62,7 @@
 {{define "languageSwitch"}}
 {{if .ReloadURL}}
 <form method="post" action="/admin/language">
-  <input type="hidden" name="next" value="{{.ReloadURL}}">
+  <input type="hidden" name="returnTo" value="{{.ReloadURL}}">
   <button class="button quiet" name="language" value="{{t "site.otherLanguageTag"}}" lang="{{t "site.otherLanguageTag"}}">{{t "site.otherLanguageName"}}</button>
 </form>
 {{end}}

@@ -1,0 +1,43 @@
+// Package backoffice serves the staff pages under /admin. Each feature's pages are a
+// subpackage, built on the kit in package web.
+package backoffice
+
+import (
+	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"otklik/server/internal/accounts"
+	"otklik/server/internal/backoffice/auditpages"
+	"otklik/server/internal/backoffice/officepages"
+	"otklik/server/internal/backoffice/officepicker"
+	"otklik/server/internal/backoffice/signinpages"
+	"otklik/server/internal/backoffice/staffpages"
+	"otklik/server/internal/backoffice/web"
+	"otklik/server/internal/platform/clock"
+	"otklik/server/internal/platform/config"
+	"otklik/server/internal/staff"
+)
+
+// Dependencies is what the staff pages use. The services are those of the API.
+type Dependencies struct {
+	Settings config.Application
+	Pool     *pgxpool.Pool
+	Clock    clock.Clock
+	Accounts *accounts.Service
+	Staff    *staff.Service
+}
+
+// RegisterRoutes adds every staff page to router. The sidebar lists them in this order.
+func RegisterRoutes(router *gin.Engine, deps Dependencies) error {
+	site, err := web.NewSite(router, deps.Staff, deps.Settings)
+	if err != nil {
+		return err
+	}
+	picker := officepicker.New(deps.Pool)
+
+	signinpages.Register(site, deps.Accounts, deps.Staff)
+	staffpages.Register(site, deps.Staff, picker)
+	officepages.Register(site, deps.Pool, deps.Clock, picker)
+	auditpages.Register(site, deps.Pool, deps.Staff)
+	return nil
+}
