@@ -39,9 +39,11 @@ type CategoryNode struct {
 	Path []Category
 }
 
-// IsWithin reports whether the node is the category with this id or one of its descendants.
-func (n CategoryNode) IsWithin(id uuid.UUID) bool {
-	return slices.ContainsFunc(n.Path, func(category Category) bool { return category.ID == id })
+// CanContain reports whether the node may be child's parent: it is in the same
+// collection, and is neither child nor one of its descendants.
+func (n CategoryNode) CanContain(child Category) bool {
+	isChild := func(category Category) bool { return category.ID == child.ID }
+	return n.Collection == child.Collection && !slices.ContainsFunc(n.Path, isChild)
 }
 
 // getParentKey returns a comparable form of ParentID: uuid.Nil at the top level.

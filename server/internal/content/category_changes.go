@@ -56,7 +56,7 @@ func validateCategory(category Category, nodes []CategoryNode) error {
 		return node.ID == category.ID && node.Collection != category.Collection
 	}
 	isValidParent := func(node CategoryNode) bool {
-		return node.ID == category.getParentKey() && node.Collection == category.Collection && !node.IsWithin(category.ID)
+		return node.ID == category.getParentKey() && node.CanContain(category)
 	}
 	isDuplicate := func(node CategoryNode) bool {
 		return node.ID != category.ID && node.Collection == category.Collection &&

@@ -23,6 +23,8 @@ type Kind struct {
 	// ownerColumn is the column of the media table that refers to table.
 	ownerColumn string
 	mediaKinds  []MediaKind
+	// groupSQL selects EntrySummary.Group.
+	groupSQL string
 }
 
 // The kinds of entry.
@@ -30,14 +32,17 @@ var (
 	KindNews = Kind{
 		Name: "news", MaxTitleLength: 200, MaxMediaCount: 20,
 		table: "news", ownerColumn: "news_id", mediaKinds: []MediaKind{MediaPhoto, MediaVideo},
+		groupSQL: `region`,
 	}
 	KindStory = Kind{
 		Name: "story", MaxTitleLength: 40, MaxMediaCount: 10,
 		table: "stories", ownerColumn: "story_id", mediaKinds: []MediaKind{MediaPhoto},
+		groupSQL: `''`,
 	}
 	KindDocument = Kind{
 		Name: "document", MaxTitleLength: 300, MaxMediaCount: 1,
 		table: "documents", ownerColumn: "document_id", mediaKinds: []MediaKind{MediaDocument},
+		groupSQL: `(SELECT title FROM document_categories WHERE id = category_id)`,
 	}
 )
 

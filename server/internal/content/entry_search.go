@@ -18,6 +18,13 @@ type EntryFilter struct {
 	Status Status
 }
 
+// EntrySummary is a row of an editor's list.
+type EntrySummary struct {
+	Entry
+	// Group is a news item's region or a document's category.
+	Group string
+}
+
 var statusConditions = map[Status]string{
 	StatusDraft:     `NOT entry.is_published`,
 	StatusScheduled: `entry.is_published AND entry.published_at > @now`,
@@ -25,7 +32,7 @@ var statusConditions = map[Status]string{
 }
 
 // SearchEntries lists entries in any status for an editor, most recently changed first.
-func (s *Service) SearchEntries(ctx context.Context, kind Kind, filter EntryFilter, page paging.Page) (entries []Entry, hasMore bool, err error) {
+func (s *Service) SearchEntries(ctx context.Context, kind Kind, filter EntryFilter, page paging.Page) (entries []EntrySummary, hasMore bool, err error) {
 	condition := `search_text LIKE ALL (@patterns)`
 	if statusCondition, isKnown := statusConditions[filter.Status]; isKnown {
 		condition += ` AND ` + statusCondition
@@ -34,8 +41,8 @@ func (s *Service) SearchEntries(ctx context.Context, kind Kind, filter EntryFilt
 	for word := range strings.FieldsSeq(text.FoldForSearch(filter.Query)) {
 		patterns = append(patterns, "%"+database.EscapeLikePattern(word)+"%")
 	}
-	entries, err = queryRows[Entry](ctx, s.pool, `
-		SELECT `+kind.getEntryColumns()+` FROM `+kind.table+` entry
+	entries, err = queryRows[EntrySummary](ctx, s.pool, `
+		SELECT `+kind.getEntryColumns()+`, `+kind.groupSQL+` AS group FROM `+kind.table+` entry
 		WHERE id = ANY (array(
 			SELECT id FROM `+kind.table+` entry WHERE `+condition+`
 			ORDER BY updated_at DESC, id DESC LIMIT @limit OFFSET @offset))
