@@ -18,7 +18,7 @@ type Format struct {
 // Landscape suits a news photo. Portrait suits a story slide, and leaves room for its caption.
 var (
 	Landscape = Format{width: 960, height: 540, groundY: 430, scale: 1}
-	Portrait  = Format{width: 630, height: 1120, groundY: 720, scale: 0.98}
+	Portrait  = Format{width: 630, height: 1120, groundY: 770, scale: 0.98}
 )
 
 var scenes = map[string]func(canvas){
@@ -50,16 +50,16 @@ var scenes = map[string]func(canvas){
 
 // DrawScene returns the named scene. The variant decides its palette, direction and details,
 // and the same arguments give the same picture.
-func DrawScene(name string, variant uint64, format Format) (image.Image, error) {
+func DrawScene(name string, variant int, format Format) (image.Image, error) {
 	drawShapes, isKnown := scenes[name]
 	if !isKnown {
 		return nil, fmt.Errorf("draw scene: unknown name %q", name)
 	}
 	root := canvas{
-		palette:    palettes[variant%uint64(len(palettes))],
+		palette:    palettes[variant%len(palettes)],
 		pixels:     image.NewRGBA(image.Rect(0, 0, format.width, format.height)),
 		rasterizer: &vector.Rasterizer{},
-		random:     rand.New(rand.NewPCG(variant, 0)),
+		random:     rand.New(rand.NewPCG(uint64(max(variant, 0)), 0)),
 		originX:    float64(format.width) / 2,
 		originY:    format.groundY,
 		scaleX:     format.scale,
