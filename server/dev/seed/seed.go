@@ -4,6 +4,7 @@ package seed
 // steps run in this order, each once per database.
 var steps = []step{
 	{"accounts", seedAccounts},
+	{"content", seedContent},
 }
 
 // Logins are the test logins that the dev server prints.

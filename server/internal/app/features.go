@@ -6,6 +6,8 @@ import (
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/appeals"
 	"otklik/server/internal/backoffice"
+	"otklik/server/internal/content"
+	"otklik/server/internal/content/sharepage"
 	"otklik/server/internal/notifications"
 	"otklik/server/internal/operator"
 	"otklik/server/internal/staff"
@@ -18,6 +20,7 @@ type Services struct {
 	Notifications *notifications.Service
 	Appeals       *appeals.Service
 	Staff         *staff.Service
+	Content       *content.Service
 }
 
 // NewServices builds the services, each after those that it uses.
@@ -28,6 +31,7 @@ func NewServices(deps Dependencies) Services {
 	services.Notifications = notifications.NewService(deps.Pool, deps.Clock, deps.Mailer, deps.Logger)
 	services.Appeals = appeals.NewService(deps.Pool, deps.Bucket, deps.Clock, deps.Settings.Appeals)
 	services.Staff = staff.NewService(deps.Pool, deps.Clock)
+	services.Content = content.NewService(deps.Pool, deps.Bucket, deps.Clock, string(deps.Settings.PublicURL))
 	return services
 }
 
@@ -39,6 +43,7 @@ type apiHandlers struct {
 	*operator.OperatorHandler
 	*notifications.NotificationsHandler
 	*appeals.AppealsHandler
+	*content.ContentHandler
 }
 
 func newAPIHandlers(services Services) apiHandlers {
@@ -47,12 +52,14 @@ func newAPIHandlers(services Services) apiHandlers {
 	handlers.OperatorHandler = operator.NewHandler(services.Operator)
 	handlers.NotificationsHandler = notifications.NewHandler(services.Notifications)
 	handlers.AppealsHandler = appeals.NewHandler(services.Appeals)
+	handlers.ContentHandler = content.NewHandler(services.Content)
 	return handlers
 }
 
 // registerPages adds the routes that are outside the OpenAPI file.
 // Each one sets its own httpx.LimitRequest.
 func registerPages(router *gin.Engine, deps Dependencies, services Services) error {
+	sharepage.Register(router, services.Content)
 	return backoffice.RegisterRoutes(router, backoffice.Dependencies{
 		Settings: deps.Settings,
 		Pool:     deps.Pool,
@@ -69,6 +76,7 @@ func listJobs(services Services) []job {
 		{"delete-expired-appeal-data", "17 * * * *", services.Appeals.DeleteExpiredData},
 		{"recalculate-due-dates", "*/15 * * * *", services.Appeals.RecalculateDueDates},
 		{"delete-expired-staff-sessions", "@hourly", services.Staff.DeleteExpiredSessions},
+		{"delete-expired-media", "* * * * *", services.Content.DeleteExpiredMedia},
 	}
 }
 

@@ -14,13 +14,12 @@ const mediaCacheControl = "public, max-age=300"
 
 // ContentHandler implements the API's content operations.
 type ContentHandler struct {
-	service   *Service
-	publicURL string
+	service *Service
 }
 
-// NewHandler returns a handler whose share links start with publicURL.
-func NewHandler(service *Service, publicURL string) *ContentHandler {
-	return &ContentHandler{service: service, publicURL: publicURL}
+// NewHandler returns the handler of service.
+func NewHandler(service *Service) *ContentHandler {
+	return &ContentHandler{service: service}
 }
 
 // ListNews implements GET /news.

@@ -25,7 +25,7 @@ func (h *ContentHandler) toAPINewsItem(item NewsItem) openapi.NewsItem {
 		Region:      omitEmpty(item.Region),
 		CoverURL:    GetMediaPath(*item.Media[0].ThumbnailID),
 		Media:       convertEach(item.Media, toAPIMediaItem),
-		ShareURL:    h.publicURL + GetSharePath(item.ID),
+		ShareURL:    h.service.GetAbsoluteURL(GetSharePath(item.ID)),
 	}
 }
 

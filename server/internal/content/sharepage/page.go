@@ -25,11 +25,11 @@ var pageTemplate = template.Must(
 	template.New("page.html").Funcs(template.FuncMap{"getMediaPath": content.GetMediaPath}).ParseFS(files, "page.html"))
 
 // Register adds /news/{id} and the files that it loads to router.
-func Register(router gin.IRouter, service *content.Service, publicURL string) {
+func Register(router gin.IRouter, service *content.Service) {
 	pages := router.Group("", httpx.LimitRequest(0, httpx.DefaultTimeout))
 	// Some link-preview crawlers send HEAD first.
 	pages.Match([]string{http.MethodGet, http.MethodHead}, "/news/:id", func(c *gin.Context) {
-		article, err := loadArticle(c, service, publicURL)
+		article, err := loadArticle(c, service)
 		if err != nil {
 			_ = c.Error(err)
 			status := problem.FromError(err).Status
@@ -42,7 +42,7 @@ func Register(router gin.IRouter, service *content.Service, publicURL string) {
 	pages.GET("/assets/fonts/:name", func(c *gin.Context) { serveAsset(c, fonts.Files, c.Param("name")) })
 }
 
-func loadArticle(c *gin.Context, service *content.Service, publicURL string) (articleView, error) {
+func loadArticle(c *gin.Context, service *content.Service) (articleView, error) {
 	id, err := uuid.Parse(c.Param("id"))
 	if err != nil {
 		return articleView{}, problem.ErrNotFound
@@ -51,7 +51,7 @@ func loadArticle(c *gin.Context, service *content.Service, publicURL string) (ar
 	if err != nil {
 		return articleView{}, err
 	}
-	return newArticleView(item, publicURL), nil
+	return newArticleView(item, service), nil
 }
 
 func renderPage(c *gin.Context, status int, view pageView) {

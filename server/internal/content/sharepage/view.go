@@ -33,7 +33,7 @@ type articleView struct {
 	Date        string
 }
 
-func newArticleView(item content.NewsItem, publicURL string) articleView {
+func newArticleView(item content.NewsItem, service *content.Service) articleView {
 	cover := item.Media[0]
 	imageID := cover.ID
 	if cover.Kind == content.MediaVideo {
@@ -42,8 +42,8 @@ func newArticleView(item content.NewsItem, publicURL string) articleView {
 	year, month, day := item.PublishedAt.In(moscowLocation).Date()
 	return articleView{
 		NewsItem:    item,
-		URL:         publicURL + content.GetSharePath(item.ID),
-		ImageURL:    publicURL + content.GetMediaPath(imageID),
+		URL:         service.GetAbsoluteURL(content.GetSharePath(item.ID)),
+		ImageURL:    service.GetAbsoluteURL(content.GetMediaPath(imageID)),
 		Description: summarizeBody(item.Body),
 		Date:        fmt.Sprintf("%d %s %d", day, genitiveMonthNames[month-1], year),
 	}
