@@ -63,7 +63,8 @@ INSERT INTO office_directory VALUES (gen_random_uuid());
 
 CREATE FUNCTION update_office_directory_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    UPDATE office_directory SET version = gen_random_uuid();
+    -- Once a transaction: an import would otherwise chain thousands of row versions.
+    UPDATE office_directory SET version = gen_random_uuid() WHERE xmin <> pg_current_xact_id()::xid;
     RETURN NULL;
 END
 $$;
