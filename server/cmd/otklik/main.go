@@ -30,6 +30,7 @@ func newRootCommand() *cli.Command {
 			newServeCommand(),
 			newMigrateCommand(),
 			newStaffCommand(),
+			newImportCommand(),
 		},
 	}
 }

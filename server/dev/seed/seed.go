@@ -4,6 +4,9 @@ package seed
 // steps run in this order, each once per database.
 var steps = []step{
 	{"accounts", seedAccounts},
+	{"offices", seedOffices},
+	{"holidays", seedHolidays},
+	{"inspections", seedInspections},
 	{"content", seedContent},
 }
 

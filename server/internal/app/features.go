@@ -8,7 +8,9 @@ import (
 	"otklik/server/internal/backoffice"
 	"otklik/server/internal/content"
 	"otklik/server/internal/content/sharepage"
+	"otklik/server/internal/inspections"
 	"otklik/server/internal/notifications"
+	"otklik/server/internal/offices"
 	"otklik/server/internal/operator"
 	"otklik/server/internal/staff"
 )
@@ -16,6 +18,8 @@ import (
 // Services holds each feature's rules. The API, the back office, jobs and seed data share them.
 type Services struct {
 	Accounts      *accounts.Service
+	Offices       *offices.Directory
+	Inspections   *inspections.Service
 	Operator      *operator.Service
 	Notifications *notifications.Service
 	Appeals       *appeals.Service
@@ -32,6 +36,8 @@ func NewServices(deps Dependencies) Services {
 	services.Appeals = appeals.NewService(deps.Pool, deps.Bucket, deps.Clock, deps.Settings.Appeals)
 	services.Staff = staff.NewService(deps.Pool, deps.Clock)
 	services.Content = content.NewService(deps.Pool, deps.Bucket, deps.Clock, string(deps.Settings.PublicURL))
+	services.Offices = offices.NewDirectory(deps.Pool)
+	services.Inspections = inspections.NewService(deps.Pool, deps.Clock)
 	return services
 }
 
@@ -40,6 +46,8 @@ type apiHandlers struct {
 	missingOperations
 	systemHandler
 	*accounts.AccountsHandler
+	*offices.OfficesHandler
+	*inspections.InspectionsHandler
 	*operator.OperatorHandler
 	*notifications.NotificationsHandler
 	*appeals.AppealsHandler
@@ -53,6 +61,8 @@ func newAPIHandlers(services Services) apiHandlers {
 	handlers.NotificationsHandler = notifications.NewHandler(services.Notifications)
 	handlers.AppealsHandler = appeals.NewHandler(services.Appeals)
 	handlers.ContentHandler = content.NewHandler(services.Content)
+	handlers.OfficesHandler = offices.NewHandler(services.Offices)
+	handlers.InspectionsHandler = inspections.NewHandler(services.Inspections)
 	return handlers
 }
 

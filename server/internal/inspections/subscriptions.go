@@ -4,11 +4,11 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/problem"
 )
@@ -19,16 +19,8 @@ const maxSubscriptions = 100
 // ErrSubscriptionLimit refuses a subscription beyond maxSubscriptions.
 var ErrSubscriptionLimit = problem.New(http.StatusUnprocessableEntity, "subscription_limit")
 
-// Subscription is a person's request to be told of changes to a tax ID's inspections.
-type Subscription struct {
-	TaxID string `json:"taxId"`
-	// SubjectName is the latest published name, or nil when there is none.
-	SubjectName *string   `json:"subjectName,omitempty"`
-	CreatedAt   time.Time `json:"createdAt"`
-}
-
-// ListSubscriptions returns the user's subscriptions, newest first.
-func (s *Service) ListSubscriptions(ctx context.Context, userID uuid.UUID) ([]Subscription, error) {
+// ListSubscriptions returns the user's subscriptions, newest first, each with the latest published name.
+func (s *Service) ListSubscriptions(ctx context.Context, userID uuid.UUID) ([]openapi.Subscription, error) {
 	rows, _ := s.pool.Query(ctx, `
 		SELECT tax_id,
 		       (SELECT subject_name FROM inspections
@@ -36,7 +28,7 @@ func (s *Service) ListSubscriptions(ctx context.Context, userID uuid.UUID) ([]Su
 		        ORDER BY start_date DESC, id DESC LIMIT 1),
 		       created_at
 		FROM subscriptions WHERE user_id = $1 ORDER BY created_at DESC, tax_id`, userID)
-	subscriptions, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Subscription])
+	subscriptions, err := pgx.CollectRows(rows, pgx.RowToStructByName[openapi.Subscription])
 	if err != nil {
 		return nil, fmt.Errorf("list subscriptions: %w", err)
 	}

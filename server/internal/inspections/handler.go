@@ -1,0 +1,105 @@
+package inspections
+
+import (
+	"cmp"
+	"context"
+	"time"
+
+	"github.com/oapi-codegen/runtime/types"
+
+	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/paging"
+)
+
+// moscowTime decides which year's plan is the current one.
+var moscowTime = time.FixedZone("MSK", 3*60*60)
+
+// InspectionsHandler implements the register's API operations.
+type InspectionsHandler struct {
+	service *Service
+}
+
+// NewHandler returns an InspectionsHandler.
+func NewHandler(service *Service) *InspectionsHandler {
+	return &InspectionsHandler{service: service}
+}
+
+// SearchInspections implements GET /inspections.
+func (h *InspectionsHandler) SearchInspections(ctx context.Context, request openapi.SearchInspectionsRequestObject) (openapi.SearchInspectionsResponseObject, error) {
+	page, err := h.searchPage(ctx, request.Params, Filters{Year: getOrZero(request.Params.Year)})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SearchInspections200JSONResponse(page), nil
+}
+
+// SearchInspectionPlan implements GET /inspections/plan.
+func (h *InspectionsHandler) SearchInspectionPlan(ctx context.Context, request openapi.SearchInspectionPlanRequestObject) (openapi.SearchInspectionPlanResponseObject, error) {
+	planYear := cmp.Or(getOrZero(request.Params.Year), h.service.clock.Now().In(moscowTime).Year())
+	page, err := h.searchPage(ctx, openapi.SearchInspectionsParams(request.Params), Filters{PlanYear: planYear})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.SearchInspectionPlan200JSONResponse(page), nil
+}
+
+// GetInspection implements GET /inspections/{id}.
+func (h *InspectionsHandler) GetInspection(ctx context.Context, request openapi.GetInspectionRequestObject) (openapi.GetInspectionResponseObject, error) {
+	inspection, err := h.service.GetInspection(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetInspection200JSONResponse(convertInspection(inspection)), nil
+}
+
+// GetRegisterCoverage implements GET /inspections/coverage.
+func (h *InspectionsHandler) GetRegisterCoverage(ctx context.Context, _ openapi.GetRegisterCoverageRequestObject) (openapi.GetRegisterCoverageResponseObject, error) {
+	coverage, err := h.service.GetCoverage(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetRegisterCoverage200JSONResponse{
+		UpdatedAt: coverage.UpdatedAt, Years: coverage.Years, PlanYears: coverage.PlanYears, Regions: coverage.Regions,
+	}, nil
+}
+
+// searchPage adds the parameters that both searches share to filters, which holds the year.
+func (h *InspectionsHandler) searchPage(ctx context.Context, params openapi.SearchInspectionsParams, filters Filters) (openapi.InspectionPage, error) {
+	filters.Region = getOrZero(params.Region)
+	filters.Kind = getOrZero(params.Kind)
+	filters.SubjectType = getOrZero(params.SubjectType)
+	page := paging.NewPage(params.Page, params.Size)
+	found, err := h.service.SearchInspections(ctx, getOrZero(params.Query), filters, page)
+	if err != nil {
+		return openapi.InspectionPage{}, err
+	}
+	found, hasMore := paging.TrimRows(found, page)
+	items := make([]openapi.Inspection, len(found))
+	for index, inspection := range found {
+		items[index] = convertInspection(inspection)
+	}
+	return openapi.InspectionPage{Items: items, Page: page.Number, HasMore: hasMore}, nil
+}
+
+func convertInspection(inspection Inspection) openapi.Inspection {
+	converted := openapi.Inspection{
+		ID: inspection.ID, RegistryNo: inspection.RegistryNo, TaxID: inspection.TaxID,
+		SubjectName: inspection.SubjectName, Region: inspection.Region, Kind: inspection.Kind,
+		SupervisingBody: inspection.SupervisingBody, StartDate: types.Date{Time: inspection.StartDate},
+		LegalBasis: inspection.LegalBasis, Status: inspection.Status, PlanYear: inspection.PlanYear,
+	}
+	if inspection.SubjectType != "" {
+		converted.SubjectType = &inspection.SubjectType
+	}
+	if inspection.EndDate != nil {
+		converted.EndDate = &types.Date{Time: *inspection.EndDate}
+	}
+	return converted
+}
+
+func getOrZero[T any](pointer *T) (value T) {
+	if pointer != nil {
+		value = *pointer
+	}
+	return value
+}

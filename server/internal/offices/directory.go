@@ -1,0 +1,70 @@
+package offices
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"sync"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"otklik/server/internal/openapi"
+)
+
+// Directory serves the list of active offices. Every app fetches the whole list and it rarely
+// changes, so the encoded list is cached until the database's version of it changes.
+type Directory struct {
+	pool *pgxpool.Pool
+
+	mutex   sync.Mutex
+	version uuid.UUID
+	encoded []byte
+}
+
+// NewDirectory returns a Directory with an empty cache.
+func NewDirectory(pool *pgxpool.Pool) *Directory {
+	return &Directory{pool: pool}
+}
+
+// GetJSON returns an openapi.OfficeList. The caller must not modify the bytes.
+func (d *Directory) GetJSON(ctx context.Context) ([]byte, error) {
+	// The version is read before the offices, so a concurrent write can only cause one more reload.
+	var version uuid.UUID
+	if err := d.pool.QueryRow(ctx, `SELECT version FROM office_directory`).Scan(&version); err != nil {
+		return nil, fmt.Errorf("get the office directory's version: %w", err)
+	}
+	d.mutex.Lock()
+	defer d.mutex.Unlock()
+	if version != d.version {
+		encoded, err := d.encodeOffices(ctx)
+		if err != nil {
+			return nil, err
+		}
+		d.version, d.encoded = version, encoded
+	}
+	return d.encoded, nil
+}
+
+func (d *Directory) encodeOffices(ctx context.Context) ([]byte, error) {
+	offices, err := ListOffices(ctx, d.pool)
+	if err != nil {
+		return nil, err
+	}
+	schedules, err := listSchedules(ctx, d.pool)
+	if err != nil {
+		return nil, err
+	}
+	items := make([]openapi.Office, 0, len(offices))
+	for _, office := range offices {
+		if office.IsActive {
+			items = append(items, openapi.Office{
+				ID: office.ID, Code: office.Code, ParentID: office.ParentID, Name: office.Name,
+				Kind: office.Kind, Level: office.Level, Region: office.Region, Address: office.Address,
+				Lat: office.Lat, Lng: office.Lng, TimeZone: office.TimeZone, Phones: office.Phones,
+				Email: office.Email, Hours: office.Hours, AcceptsBookings: len(schedules[office.ID]) > 0,
+			})
+		}
+	}
+	return json.Marshal(openapi.OfficeList{Items: items})
+}

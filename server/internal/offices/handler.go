@@ -1,0 +1,35 @@
+package offices
+
+import (
+	"context"
+	"net/http"
+
+	"otklik/server/internal/openapi"
+)
+
+// OfficesHandler implements the directory's API operation.
+type OfficesHandler struct {
+	directory *Directory
+}
+
+// NewHandler returns an OfficesHandler.
+func NewHandler(directory *Directory) *OfficesHandler {
+	return &OfficesHandler{directory: directory}
+}
+
+// ListOffices implements GET /offices.
+func (h *OfficesHandler) ListOffices(ctx context.Context, _ openapi.ListOfficesRequestObject) (openapi.ListOfficesResponseObject, error) {
+	encoded, err := h.directory.GetJSON(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return encodedOfficeList(encoded), nil
+}
+
+type encodedOfficeList []byte
+
+func (list encodedOfficeList) VisitListOfficesResponse(writer http.ResponseWriter) error {
+	writer.Header().Set("Content-Type", "application/json")
+	_, err := writer.Write(list)
+	return err
+}
