@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"maps"
 	"net/http"
+	"net/http/httptest"
 	"net/url"
 	"sync"
 	"testing"
@@ -88,7 +89,7 @@ func (d Deployment) StartReplica(t testing.TB) *Server {
 		Pool:       databasetest.OpenPool(t, d.DatabaseURL),
 		Bucket:     bucket,
 		Logs:       newLogBuffer(t),
-		httpClient: &http.Client{Transport: &http.Transport{}, Timeout: Timeout},
+		httpClient: &http.Client{Transport: &http.Transport{ExpectContinueTimeout: Timeout}, Timeout: Timeout},
 	}
 	server.application, err = app.NewServer(app.Dependencies{
 		Settings: d.Settings,
@@ -129,6 +130,15 @@ func (s *Server) Stop() error {
 func (s *Server) RunJob(t testing.TB, name string) {
 	t.Helper()
 	require.NoError(t, s.application.RunJob(t.Context(), name))
+}
+
+// ReadMetrics returns the replica's Prometheus metrics as text.
+func (s *Server) ReadMetrics(t testing.TB) string {
+	t.Helper()
+	response := httptest.NewRecorder()
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/metrics", http.NoBody)
+	s.application.NewMetricsHandler().ServeHTTP(response, request)
+	return response.Body.String()
 }
 
 // CountRows returns the number of rows of source, which is a table name with an optional WHERE clause.

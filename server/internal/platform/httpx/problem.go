@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"math"
+	"net"
 	"net/http"
 	"strconv"
 
@@ -24,6 +25,10 @@ type problemBody struct {
 // WriteProblem aborts the request with err as RFC 9457 problem details,
 // and records err for the request's log line.
 func WriteProblem(c *gin.Context, err error) {
+	if _, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError && c.Request.Context().Err() != nil {
+		// The text of a failed write holds the client's address.
+		err = c.Request.Context().Err()
+	}
 	_ = c.Error(err)
 	c.Abort()
 	if c.Writer.Written() {
