@@ -66,7 +66,8 @@ func selectAccessMiddleware(operation contract.Operation, sessions *accounts.Ser
 	case operation.Access == contract.AccessOptional:
 		return []gin.HandlerFunc{sessions.AllowSession}
 	case operation.Method == http.MethodGet && operation.ResponseMediaType() == contract.MediaTypeJSON:
-		return []gin.HandlerFunc{compressResponse, httpx.AddETag}
+		// A panic that unwinds through the gzip middleware would send an empty 200.
+		return []gin.HandlerFunc{compressResponse, httpx.AddETag, httpx.RecoverPanics}
 	default:
 		return nil
 	}

@@ -67,15 +67,12 @@ func getRouteLabels(c *gin.Context) (method, route string) {
 
 // RecoverPanics turns a handler's panic into a 500, with the stack in the log.
 func RecoverPanics(c *gin.Context) {
-	writer := c.Writer
 	defer func() {
 		switch recovered := recover(); recovered {
 		case nil:
 		case http.ErrAbortHandler:
 			panic(recovered)
 		default:
-			// A compressing wrapper has been closed by now.
-			c.Writer = writer
 			WriteProblem(c, fmt.Errorf("%w: panic: %v\n%s", problem.ErrInternal, recovered, debug.Stack()))
 		}
 	}()

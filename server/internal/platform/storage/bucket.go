@@ -62,7 +62,7 @@ func GenerateKey(prefix string) string {
 // Write stores content under key. The blob is durable when Write returns nil,
 // and a failed write publishes no partial blob.
 func (b *Bucket) Write(ctx context.Context, key, contentType string, content io.Reader) error {
-	if err := b.blobs.Upload(ctx, key, content, &blob.WriterOptions{ContentType: contentType}); err != nil {
+	if err := b.copyContent(ctx, key, contentType, content); err != nil {
 		return fmt.Errorf("write blob %s: %w", key, err)
 	}
 	if b.directory == "" {
@@ -75,6 +75,23 @@ func (b *Bucket) Write(ctx context.Context, key, contentType string, content io.
 		}
 	}
 	return syncPath(b.directory)
+}
+
+// copyContent avoids blob.Bucket.Upload, which publishes a partial file when content fails.
+func (b *Bucket) copyContent(ctx context.Context, key, contentType string, content io.Reader) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	writer, err := b.blobs.NewWriter(ctx, key, &blob.WriterOptions{ContentType: contentType})
+	if err != nil {
+		return err
+	}
+	if _, err := io.Copy(writer, content); err != nil {
+		// After cancel, Close discards the blob and reports only the cancellation.
+		cancel()
+		_ = writer.Close()
+		return err
+	}
+	return writer.Close()
 }
 
 // Open returns the blob's content, or ErrNotFound. A read after Seek fetches only that range.

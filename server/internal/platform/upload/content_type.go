@@ -4,6 +4,7 @@ import (
 	"archive/zip"
 	"fmt"
 	"io"
+	"net/http"
 	"slices"
 	"strings"
 
@@ -17,15 +18,24 @@ const (
 	TypePNG  = "image/png"
 	TypeDOCX = "application/vnd.openxmlformats-officedocument.wordprocessingml.document"
 	TypeMP4  = "video/mp4"
+)
 
-	typeZIP = "application/zip"
+const (
+	typeHTML    = "text/html"
+	typeZIP     = "application/zip"
+	prefixBytes = 4 << 10
 )
 
 func detectContentType(content io.ReaderAt, sizeBytes int64) (string, error) {
-	detected, err := mimetype.DetectReader(io.NewSectionReader(content, 0, sizeBytes))
+	prefix, err := io.ReadAll(io.NewSectionReader(content, 0, prefixBytes))
 	if err != nil {
 		return "", fmt.Errorf("detect content type: %w", err)
 	}
+	// mimetype accepts a PDF signature after other text, also inside an HTML page.
+	if strings.HasPrefix(http.DetectContentType(prefix), typeHTML) {
+		return typeHTML, nil
+	}
+	detected := mimetype.Detect(prefix)
 	if !isZIP(detected) {
 		return detected.String(), nil
 	}
