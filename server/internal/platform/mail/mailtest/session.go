@@ -6,7 +6,6 @@ import (
 
 	"github.com/emersion/go-smtp"
 
-	"otklik/server/internal/platform/mail"
 	"otklik/server/internal/platform/text"
 )
 
