@@ -1,6 +1,7 @@
 package appeals
 
 import (
+	"cmp"
 	"regexp"
 	"strconv"
 	"strings"
@@ -69,7 +70,7 @@ func (f QueueFilter) buildSQL(scope queueScope, args pgx.NamedArgs) (conditionSQ
 		args["serialNo"] = serialNo
 		conditions = append(conditions, `serial_no = @serialNo`)
 	} else if f.Query != "" {
-		prefix := foldSurname(f.Query)
+		prefix := cmp.Or(foldSurname(f.Query), f.Query)
 		args["firstKey"], args["lastKey"] = prefix, prefix+string(unicode.MaxRune)
 		conditions = append(conditions, `surname_key BETWEEN @firstKey AND @lastKey`)
 		orderSQL = `surname_key, serial_no DESC`

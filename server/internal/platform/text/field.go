@@ -23,7 +23,7 @@ func (v *Validator) CheckText(field, value string, minLength, maxLength int) {
 	switch length := utf8.RuneCountInString(strings.TrimSpace(value)); {
 	case !IsStorable(value):
 		v.AddError(field, problem.FieldInvalid)
-	case length == 0 && minLength > 0:
+	case length == 0 && minLength == 1:
 		v.AddError(field, problem.FieldRequired)
 	case length < minLength:
 		v.AddError(field, problem.FieldTooShort)
