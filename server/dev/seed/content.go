@@ -14,7 +14,6 @@ import (
 
 	"otklik/server/dev/seed/illustration"
 	"otklik/server/internal/content"
-	"otklik/server/internal/content/photo"
 )
 
 //go:embed content
@@ -79,16 +78,8 @@ func (r entryRecord) toEntry(now time.Time, age time.Duration) content.Entry {
 	return entry
 }
 
-func drawIllustration(scene string, variant int, format illustration.Format) (photo.Encoded, error) {
-	picture, err := illustration.DrawScene(scene, variant, format)
-	if err != nil {
-		return photo.Encoded{}, err
-	}
-	return photo.Encode(picture)
-}
-
 func storeIllustration(ctx context.Context, env environment, scene string, variant int, format illustration.Format) (content.Media, error) {
-	picture, err := drawIllustration(scene, variant, format)
+	picture, err := illustration.RenderScene(scene, variant, format)
 	if err != nil {
 		return content.Media{}, err
 	}

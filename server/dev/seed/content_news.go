@@ -56,7 +56,7 @@ func storeSeedVideo(ctx context.Context, env environment, fileName string) (cont
 	if err != nil {
 		return content.Media{}, err
 	}
-	poster, err := drawIllustration(videoPosterScene, 1, illustration.Landscape)
+	poster, err := illustration.RenderScene(videoPosterScene, 1, illustration.Landscape)
 	if err != nil {
 		return content.Media{}, err
 	}

@@ -76,6 +76,7 @@ func registerPages(router *gin.Engine, deps Dependencies, services Services) err
 		Clock:    deps.Clock,
 		Accounts: services.Accounts,
 		Staff:    services.Staff,
+		Content:  services.Content,
 	})
 }
 

@@ -8,11 +8,13 @@ import (
 
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/backoffice/auditpages"
+	"otklik/server/internal/backoffice/contentpages"
 	"otklik/server/internal/backoffice/officepages"
 	"otklik/server/internal/backoffice/officepicker"
 	"otklik/server/internal/backoffice/signinpages"
 	"otklik/server/internal/backoffice/staffpages"
 	"otklik/server/internal/backoffice/web"
+	"otklik/server/internal/content"
 	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/config"
 	"otklik/server/internal/staff"
@@ -25,6 +27,7 @@ type Dependencies struct {
 	Clock    clock.Clock
 	Accounts *accounts.Service
 	Staff    *staff.Service
+	Content  *content.Service
 }
 
 // RegisterRoutes adds every staff page to router. The sidebar lists them in this order.
@@ -36,6 +39,7 @@ func RegisterRoutes(router *gin.Engine, deps Dependencies) error {
 	picker := officepicker.New(deps.Pool)
 
 	signinpages.Register(site, deps.Accounts, deps.Staff)
+	contentpages.Register(site, deps.Content, deps.Pool, deps.Clock)
 	staffpages.Register(site, deps.Staff, picker)
 	officepages.Register(site, deps.Pool, deps.Clock, picker)
 	auditpages.Register(site, deps.Pool, deps.Staff)

@@ -2,23 +2,28 @@
 package illustration
 
 import (
+	"bytes"
+	"errors"
 	"fmt"
 	"image"
+	"image/jpeg"
 	"math/rand/v2"
 
 	"golang.org/x/image/vector"
+
+	"otklik/server/internal/content/photo"
 )
 
 // Format is a picture's size in pixels, and where its scene stands in it.
 type Format struct {
-	width, height  int
-	groundY, scale float64
+	width, height, groundY float64
+	thumbnailZoom          float64
 }
 
 // Landscape suits a news photo. Portrait suits a story slide, and leaves room for its caption.
 var (
-	Landscape = Format{width: 960, height: 540, groundY: 430, scale: 1}
-	Portrait  = Format{width: 630, height: 1120, groundY: 770, scale: 0.98}
+	Landscape = Format{width: 960, height: 540, groundY: 430, thumbnailZoom: 0.75}
+	Portrait  = Format{width: 648, height: 1152, groundY: 760, thumbnailZoom: 0.375}
 )
 
 var scenes = map[string]func(canvas){
@@ -48,26 +53,35 @@ var scenes = map[string]func(canvas){
 	"wallet":       drawWallet,
 }
 
-// DrawScene returns the named scene. The variant decides its palette, direction and details,
+// RenderScene returns the named scene. The variant decides its palette, direction and details,
 // and the same arguments give the same picture.
-func DrawScene(name string, variant int, format Format) (image.Image, error) {
-	drawShapes, isKnown := scenes[name]
+func RenderScene(name string, variant int, format Format) (photo.Encoded, error) {
+	drawScene, isKnown := scenes[name]
 	if !isKnown {
-		return nil, fmt.Errorf("draw scene: unknown name %q", name)
+		return photo.Encoded{}, fmt.Errorf("render scene: unknown name %q", name)
 	}
+	// Drawing the thumbnail is several times faster than resampling it, and every start loads the seed data.
+	full, fullErr := renderJPEG(drawScene, variant, format, 1)
+	thumbnail, thumbnailErr := renderJPEG(drawScene, variant, format, format.thumbnailZoom)
+	return photo.Encoded{Full: full, Thumbnail: thumbnail}, errors.Join(fullErr, thumbnailErr)
+}
+
+func renderJPEG(drawScene func(canvas), variant int, format Format, zoom float64) ([]byte, error) {
 	root := canvas{
 		palette:    palettes[variant%len(palettes)],
-		pixels:     image.NewRGBA(image.Rect(0, 0, format.width, format.height)),
+		pixels:     image.NewRGBA(image.Rect(0, 0, int(format.width*zoom), int(format.height*zoom))),
 		rasterizer: &vector.Rasterizer{},
 		random:     rand.New(rand.NewPCG(uint64(max(variant, 0)), 0)),
-		originX:    float64(format.width) / 2,
-		originY:    format.groundY,
-		scaleX:     format.scale,
-		scaleY:     format.scale,
+		originX:    format.width * zoom / 2,
+		originY:    format.groundY * zoom,
+		scaleX:     zoom,
+		scaleY:     zoom,
 	}
 	if variant%2 == 1 {
 		root = root.moveTo(0, 0, -1)
 	}
-	drawShapes(root)
-	return root.pixels, nil
+	drawScene(root)
+	var output bytes.Buffer
+	err := jpeg.Encode(&output, root.pixels, &jpeg.Options{Quality: 88})
+	return output.Bytes(), err
 }

@@ -16,7 +16,8 @@ const publicationTimeLayout = "2006-01-02T15:04"
 
 type entryFormView struct {
 	entryPages
-	Form *web.Form
+	Form     *web.Form
+	FormPath string
 	// Stored is the zero value while the entry is new.
 	Stored content.Entry
 	Status content.Status
@@ -75,6 +76,7 @@ func (p entryPages) renderForm(request *web.Request, stored, edited content.Entr
 	view := entryFormView{
 		entryPages:  p,
 		Form:        request.Form,
+		FormPath:    request.Gin.Request.URL.Path,
 		Stored:      stored,
 		Status:      stored.GetStatus(p.clock.Now()),
 		Media:       edited.Media,

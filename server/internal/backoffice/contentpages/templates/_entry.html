@@ -11,7 +11,7 @@
   <h1>{{template "entryTitle" .}}</h1>
   {{if and (eq .Kind.Name "news") (eq .Status "published")}}<a class="button" href="{{.GetSharePath}}">{{template "icon" "view"}}{{t "content.news.publicPage"}}</a>{{end}}
 </header>
-<form method="post" enctype="multipart/form-data" class="stack" action="#">
+<form method="post" enctype="multipart/form-data" class="stack" action="{{.FormPath}}">
   {{template "formErrors" .Form}}
   {{if and (.Form.Get "intent") (not .Form.HasErrors)}}
     <p class="notice warning" role="status" data-unsaved>{{template "icon" "info"}}{{t "content.notSaved"}}</p>
@@ -86,5 +86,5 @@
 {{end}}
 
 {{define "uploadButton"}}
-<div><button class="button" name="intent" value="upload" formaction="#media" formnovalidate>{{template "icon" "up"}}{{t "content.upload"}}</button></div>
+<div><button class="button" name="intent" value="upload" formaction="{{.FormPath}}#media" formnovalidate>{{template "icon" "up"}}{{t "content.upload"}}</button></div>
 {{end}}

@@ -17,7 +17,7 @@
   {{template "fileInput" newField .Form "poster" "content.news.poster" "accept" "image/jpeg,image/png,image/webp"
     "maxBytes" .MaxBytes.photo "hint" (t "content.news.posterHint")}}
 </div>
-{{template "uploadButton"}}
+{{template "uploadButton" .}}
 <script type="module" src="{{getStaticURL "poster.js"}}"></script>
 {{end}}
 

@@ -9,7 +9,7 @@
 <p>{{t "content.story.mediaHint" "Limit" .Kind.MaxMediaCount}}</p>
 {{template "mediaList" .}}
 {{template "photosField" .}}
-{{template "uploadButton"}}
+{{template "uploadButton" .}}
 {{end}}
 
 {{define "preview"}}
