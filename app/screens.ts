@@ -1,5 +1,7 @@
+import { accountScreens } from '@/src/features/account';
 import { appealsScreens } from '@/src/features/appeals';
 import { authScreens } from '@/src/features/auth';
+import { settingsScreens } from '@/src/features/settings';
 import type { ScreenDefinition } from '@/src/types/routes';
 
 import { SECTIONS } from './sections';
@@ -26,4 +28,6 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...sectionScreens,
   ...appealsScreens,
   ...authScreens,
+  ...settingsScreens,
+  ...accountScreens,
 ];

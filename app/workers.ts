@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 
+import { AccountSync } from '@/src/features/account';
 import { AppealsSync } from '@/src/features/appeals';
 import { PendingSignInHandler } from '@/src/features/auth';
 
 /** Components that render nothing and stay mounted while the app runs, for guests too. */
-export const WORKERS: readonly ComponentType[] = [AppealsSync, PendingSignInHandler];
+export const WORKERS: readonly ComponentType[] = [AppealsSync, PendingSignInHandler, AccountSync];

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { appealForm } from './appealForm';
 export { appeals } from './appeals';
 export { attachments } from './attachments';
@@ -7,3 +8,4 @@ export { device } from './device';
 export { navigation } from './navigation';
 export { offices } from './offices';
 export { problems } from './problems';
+export { settings } from './settings';

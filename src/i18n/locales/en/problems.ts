@@ -15,6 +15,7 @@ export const problems = {
   idempotency_conflict: 'This has already been sent with different content.',
   local_file_missing:
     'An attachment is no longer on the phone. Edit the appeal and attach it again.',
+  mail_unavailable: 'The code could not be sent. Check the address, or try again in a few minutes.',
   not_found: 'This item was not found. It may have been removed.',
   office_unavailable: 'This office is not available. Choose another.',
   rate_limited: 'Too many attempts. Try again later.',

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { useContentStyle } from '@/src/components/layout';
+import { AppText, Column, SectionTitle } from '@/src/components/ui';
+import { useSections } from '@/src/hooks/useSections';
+
+import { DraggableTabRow } from '../components/DraggableTabRow';
+import { TabEditorFooter } from '../components/TabEditorFooter';
+import { useTabEditor } from '../hooks/useTabEditor';
+import { TAB_COUNT_LIMITS } from '../rules/tabs';
+import { useStyles } from '../styles/TabEditor.styles';
+
+export function TabEditorScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const styles = useStyles();
+  const contentStyle = useContentStyle();
+  const { tabSections } = useSections();
+  const { tabCount, moveTab } = useTabEditor();
+
+  return (
+    <ReorderableList
+      data={tabSections}
+      keyExtractor={(section) => section.name}
+      renderItem={({ item, index }) => <DraggableTabRow section={item} index={index} />}
+      onReorder={({ from, to }) => moveTab(from, to)}
+      contentContainerStyle={[contentStyle, styles.content]}
+      ListHeaderComponent={
+        <Column>
+          <AppText>{t('tabs.hint', TAB_COUNT_LIMITS)}</AppText>
+          <SectionTitle title={t('tabs.inBar', { tabCount, max: TAB_COUNT_LIMITS.max })} />
+        </Column>
+      }
+      ListFooterComponent={<TabEditorFooter />}
+    />
+  );
+}
