@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+
+import { type ApiClient, createApiClient } from '@/src/api/apiClient';
+import { requestSignInCode, type Session, verifySignInCode } from '@/src/api/generated/sdk';
+
+import { getRunEnvironment } from '../environment/runEnvironment';
+import { readSignInCode } from './mail';
+import { runOnce } from './runOnce';
+
+export interface Account extends Session {
+  /** The `client` for calling the generated SDK as this account. */
+  client: ApiClient;
+}
+
+export function createEmailAddress(): string {
+  return `user-${randomUUID().slice(0, 8)}@example.org`;
+}
+
+/** Returns a `client` for the generated SDK; without `token`, a guest's. */
+export function createServerClient(token?: string): ApiClient {
+  return createApiClient({ apiUrl: getRunEnvironment().serverUrl, token });
+}
+
+/** Tests that name one address share its session, because a new code replaces the last. */
+export async function signInThroughApi(email = createEmailAddress()): Promise<Account> {
+  const session = await runOnce(`session ${email}`, async () => {
+    const client = createServerClient();
+    await requestSignInCode({ client, body: { email } });
+    const body = { email, code: await readSignInCode(email), language: 'en' as const };
+    return (await verifySignInCode({ client, body })).data;
+  });
+  return { ...session, client: createServerClient(session.token) };
+}
