@@ -26,7 +26,7 @@
     </thead>
     <tbody>
       {{range .Offices}}
-      <tr>
+      <tr class="linked">
         <th scope="row"><a href="/admin/offices/{{.ID}}">{{.Name}}</a> <p class="muted">{{.Address}}</p></th>
         <td data-label="{{t "offices.field.code"}}">{{.Code}}</td>
         <td data-label="{{t "offices.field.region"}}">{{.Region}}</td>

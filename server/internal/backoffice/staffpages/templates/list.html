@@ -21,7 +21,7 @@
     </thead>
     <tbody>
       {{range .Members}}
-      <tr>
+      <tr class="linked">
         <th scope="row"><a href="/admin/staff/{{.ID}}">{{.GetDisplayName}}</a>{{if .Name}} <p class="muted">{{.Email}}</p>{{end}}</th>
         <td>{{t (print "role." .Role)}}</td>
         <td>{{.OfficeName}}</td>

@@ -135,6 +135,12 @@ main:focus-visible { outline: none; }
 
 .card { min-width: 0; padding: 1.25rem; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); box-shadow: var(--shadow); }
 
+.card.highlighted { border-color: var(--accent); box-shadow: 0 0 0 1px var(--accent); }
+
+.sheet { padding: 2.5rem; }
+
+.sheet > * + * { margin-top: 1.25rem; padding-top: 1.25rem; border-top: 1px solid var(--border); }
+
 .stats { display: grid; grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr)); gap: 0.75rem; }
 
 .stat { display: flex; flex-wrap: wrap; align-items: center; gap: 0.5rem 0.875rem; padding: 1rem; color: var(--body); text-decoration: none; }
@@ -171,6 +177,10 @@ a.stat:hover, a.stat[aria-current] { border-color: var(--accent); box-shadow: 0 
 
 .grow { flex: 1 1 9rem; min-width: 0; }
 
+.file { display: flex; align-items: center; gap: 0.625rem; max-width: 34rem; min-height: 44px; padding: 0.5rem 0.75rem; border: 1px solid var(--border); border-radius: 10px; font-weight: 600; text-decoration: none; overflow-wrap: anywhere; }
+
+.file:hover { border-color: var(--accent); }
+
 .thumbnail { flex: none; width: 4.5rem; height: 3rem; border-radius: 8px; background: var(--neutral-fill); object-fit: cover; }
 
 .gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 12rem), 1fr)); gap: 1rem; padding: 0; list-style: none; }
@@ -204,6 +214,10 @@ a.stat:hover, a.stat[aria-current] { border-color: var(--accent); box-shadow: 0 
 .neutral { --tone: var(--neutral); --tone-fill: var(--neutral-fill); }
 
 .chip { display: inline-block; padding: 0.1875rem 0.5rem; border-radius: 6px; background: var(--tone-fill, var(--neutral-fill)); color: var(--tone, var(--neutral)); font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
+
+.unread-mark { margin-top: 0.25rem; color: var(--accent); font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }
+
+.unread-mark::before { content: ''; display: inline-block; width: 0.5rem; height: 0.5rem; margin-right: 0.375rem; border-radius: 50%; background: currentColor; }
 
 .notice { display: flex; gap: 0.625rem; padding: 0.75rem 1rem; border-radius: 12px; background: var(--tone-fill); color: var(--heading); overflow-wrap: anywhere; }
 
@@ -301,7 +315,7 @@ input:is([type='checkbox'], [type='radio']) { flex: none; width: 1.5rem; height:
 
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 
-th, td { position: relative; padding: 0.75rem; text-align: left; }
+th, td { padding: 0.75rem; text-align: left; }
 
 :is(th, td):first-child { padding-left: 1.25rem; }
 
@@ -317,7 +331,10 @@ tbody th { color: var(--heading); font-weight: 600; }
 
 tbody th a { display: inline-block; min-height: 24px; text-decoration: none; }
 
-tbody th a::after { content: ''; position: absolute; inset: 0; }
+/* In a linked row, the link in the row header covers the whole row. */
+tr.linked { position: relative; }
+
+tr.linked th a::after { content: ''; position: absolute; inset: 0; }
 
 tbody th a:hover { text-decoration: underline; }
 

@@ -1,0 +1,42 @@
+package operatorpages
+
+import (
+	"github.com/google/uuid"
+
+	"otklik/server/internal/backoffice/web"
+)
+
+func (p *pages) showRouting(request *web.Request) error {
+	settings, err := p.operator.GetSettings(request.Context())
+	if err != nil {
+		return err
+	}
+	if settings.ExtremismOfficeID != nil {
+		if err := p.picker.FillField(request, "officeId", *settings.ExtremismOfficeID); err != nil {
+			return err
+		}
+	}
+	return request.Render("routing.html", request.Form)
+}
+
+func (p *pages) updateRouting(request *web.Request) error {
+	office, err := p.picker.ReadField(request, "officeId")
+	if err != nil {
+		return err
+	}
+	if request.Form.HasErrors() {
+		return request.Render("routing.html", request.Form)
+	}
+	var officeID *uuid.UUID
+	if office.ID != uuid.Nil {
+		officeID = &office.ID
+	}
+	err = p.operator.SetExtremismOffice(request.Context(), request.Member.ID, officeID)
+	if request.Form.AddProblem(err) {
+		return request.Render("routing.html", request.Form)
+	}
+	if err != nil {
+		return err
+	}
+	return request.RedirectWithFlash(routingPath, "common.saved")
+}
