@@ -5,6 +5,7 @@ package seed
 var steps = []step{
 	{"accounts", seedAccounts},
 	{"offices", seedOffices},
+	{"staff", seedStaff},
 	{"holidays", seedHolidays},
 	{"inspections", seedInspections},
 	{"content", seedContent},
@@ -13,4 +14,8 @@ var steps = []step{
 // Logins are the test logins that the dev server prints.
 var Logins = []Login{
 	{UserEmail, "app: a citizen with a history (any other address starts a new account)"},
+	{OfficerEmail, "back office: an officer in Moscow"},
+	{FederalOfficerEmail, "back office: an officer of the federal office"},
+	{EditorEmail, "back office: an editor"},
+	{AdminEmail, "back office: an admin"},
 }

@@ -76,6 +76,8 @@ func registerPages(router *gin.Engine, deps Dependencies, services Services) err
 		Clock:    deps.Clock,
 		Accounts: services.Accounts,
 		Staff:    services.Staff,
+		Operator: services.Operator,
+		Appeals:  services.Appeals,
 		Content:  services.Content,
 	})
 }

@@ -7,14 +7,20 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"otklik/server/internal/accounts"
+	"otklik/server/internal/appeals"
+	"otklik/server/internal/backoffice/appealpages"
 	"otklik/server/internal/backoffice/auditpages"
 	"otklik/server/internal/backoffice/contentpages"
+	"otklik/server/internal/backoffice/holidaypages"
 	"otklik/server/internal/backoffice/officepages"
 	"otklik/server/internal/backoffice/officepicker"
+	"otklik/server/internal/backoffice/operatorpages"
+	"otklik/server/internal/backoffice/setuppages"
 	"otklik/server/internal/backoffice/signinpages"
 	"otklik/server/internal/backoffice/staffpages"
 	"otklik/server/internal/backoffice/web"
 	"otklik/server/internal/content"
+	"otklik/server/internal/operator"
 	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/config"
 	"otklik/server/internal/staff"
@@ -27,6 +33,8 @@ type Dependencies struct {
 	Clock    clock.Clock
 	Accounts *accounts.Service
 	Staff    *staff.Service
+	Operator *operator.Service
+	Appeals  *appeals.Service
 	Content  *content.Service
 }
 
@@ -40,8 +48,12 @@ func RegisterRoutes(router *gin.Engine, deps Dependencies) error {
 
 	signinpages.Register(site, deps.Accounts, deps.Staff)
 	contentpages.Register(site, deps.Content, deps.Pool, deps.Clock)
+	appealpages.Register(site, deps.Appeals, deps.Operator, deps.Staff, picker)
+	setuppages.Register(site, deps.Pool, deps.Clock, deps.Staff, deps.Operator)
 	staffpages.Register(site, deps.Staff, picker)
 	officepages.Register(site, deps.Pool, deps.Clock, picker)
+	holidaypages.Register(site, deps.Pool, deps.Clock, deps.Appeals)
+	operatorpages.Register(site, deps.Operator, picker)
 	auditpages.Register(site, deps.Pool, deps.Staff)
 	return nil
 }
