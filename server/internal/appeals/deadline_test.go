@@ -34,36 +34,52 @@ func TestCalculateDueDates_RegistrationDate_StartsPeriodUnlessLate(t *testing.T)
 	}
 }
 
-var dateGenerator = rapid.Map(rapid.IntRange(1, 60), newMarchDate)
+const propertySeedCount = 300
+
+type deadlineExample struct {
+	holidays              []time.Time
+	submittedOn           time.Time
+	registrationDelayDays int
+}
+
+var deadlineExamples = rapid.Custom(func(t *rapid.T) deadlineExample {
+	dates := rapid.Map(rapid.IntRange(1, 60), newMarchDate)
+	return deadlineExample{
+		holidays:              rapid.SliceOfN(dates, 0, 40).Draw(t, "holidays"),
+		submittedOn:           dates.Draw(t, "submittedOn"),
+		registrationDelayDays: rapid.IntRange(0, 60).Draw(t, "registrationDelayDays"),
+	}
+})
 
 func TestMoveToWorkingDay_AnyHolidays_ReturnsFirstWorkingDay(t *testing.T) {
 	t.Parallel()
-	rapid.Check(t, func(t *rapid.T) {
-		holidays, date := rapid.SliceOf(dateGenerator).Draw(t, "holidays"), dateGenerator.Draw(t, "date")
+	for seed := range propertySeedCount {
+		example := deadlineExamples.Example(seed)
 		isDayOff := func(date time.Time) bool {
-			return slices.ContainsFunc(holidays, date.Equal) || date.Weekday() == time.Saturday || date.Weekday() == time.Sunday
+			isWeekend := date.Weekday() == time.Saturday || date.Weekday() == time.Sunday
+			return isWeekend || slices.ContainsFunc(example.holidays, date.Equal)
 		}
 
-		moved := newCalendar(holidays).moveToWorkingDay(date)
+		moved := newCalendar(example.holidays).moveToWorkingDay(example.submittedOn)
 
-		require.False(t, moved.Before(date) || isDayOff(moved))
-		for skipped := date; skipped.Before(moved); skipped = skipped.AddDate(0, 0, 1) {
-			require.True(t, isDayOff(skipped))
+		require.False(t, moved.Before(example.submittedOn) || isDayOff(moved), "seed %d", seed)
+		for skipped := example.submittedOn; skipped.Before(moved); skipped = skipped.AddDate(0, 0, 1) {
+			require.True(t, isDayOff(skipped), "seed %d", seed)
 		}
-	})
+	}
 }
 
 func TestCalculateDueDates_AnyRegistration_NeverPostponesDueDate(t *testing.T) {
 	t.Parallel()
-	rapid.Check(t, func(t *rapid.T) {
-		holidays := newCalendar(rapid.SliceOf(dateGenerator).Draw(t, "holidays"))
-		unregistered := Deadline{SubmittedOn: dateGenerator.Draw(t, "submittedOn"), RegistrationDays: 3, AnswerDays: 30}
+	for seed := range propertySeedCount {
+		example := deadlineExamples.Example(seed)
+		unregistered := Deadline{SubmittedOn: example.submittedOn, RegistrationDays: 3, AnswerDays: 30}
 		registered := unregistered
-		registered.RegisteredOn = new(registered.SubmittedOn.AddDate(0, 0, rapid.IntRange(0, 60).Draw(t, "delayDays")))
+		registered.RegisteredOn = new(example.submittedOn.AddDate(0, 0, example.registrationDelayDays))
 
-		unregistered.calculateDueDates(holidays)
-		registered.calculateDueDates(holidays)
+		unregistered.calculateDueDates(newCalendar(example.holidays))
+		registered.calculateDueDates(newCalendar(example.holidays))
 
-		require.False(t, registered.DueDate.After(unregistered.DueDate))
-	})
+		require.False(t, registered.DueDate.After(unregistered.DueDate), "seed %d", seed)
+	}
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/offices"
+	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/problem"
 	"otklik/server/internal/staff"
 )
@@ -43,8 +44,14 @@ func (s *Service) RedirectAppeal(
 	return linkedID, nil
 }
 
-func getRedirectTarget(ctx context.Context, tx pgx.Tx, appeal *Appeal, officeID uuid.UUID) (offices.Office, error) {
-	office, err := offices.GetOffice(ctx, tx, officeID)
+// CheckRedirectTarget returns the error with which RedirectAppeal would refuse officeID.
+func (s *Service) CheckRedirectTarget(ctx context.Context, appeal *Appeal, officeID uuid.UUID) error {
+	_, err := getRedirectTarget(ctx, s.pool, appeal, officeID)
+	return err
+}
+
+func getRedirectTarget(ctx context.Context, db database.Querier, appeal *Appeal, officeID uuid.UUID) (offices.Office, error) {
+	office, err := offices.GetOffice(ctx, db, officeID)
 	if err != nil && !errors.Is(err, problem.ErrNotFound) {
 		return office, err
 	}
@@ -52,7 +59,7 @@ func getRedirectTarget(ctx context.Context, tx pgx.Tx, appeal *Appeal, officeID 
 		return office, ErrOfficeUnavailable
 	}
 	var isEscalatedOffice bool
-	err = tx.QueryRow(ctx, `SELECT EXISTS (SELECT FROM appeals WHERE id = $1 AND office_id = $2)`,
+	err = db.QueryRow(ctx, `SELECT EXISTS (SELECT FROM appeals WHERE id = $1 AND office_id = $2)`,
 		appeal.EscalatesID, officeID).Scan(&isEscalatedOffice)
 	if err != nil {
 		return office, fmt.Errorf("check the escalated appeal's office: %w", err)
