@@ -30,4 +30,7 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// axios reads this global on import, and Node's own would turn the phone's file part into text.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
 beforeEach(() => AsyncStorage.clear());

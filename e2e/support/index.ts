@@ -5,5 +5,6 @@ export type { AppDriver } from './AppDriver';
 export type { FakeDevice } from './FakeDevice';
 export { test } from './fixtures';
 export { listMail, readSignInCode } from './mail';
-export { defineScenes } from './scenes';
+export { defineScenes, defineStaffScenes } from './scenes';
+export { openStaffPage } from './staff';
 export type { Translate } from './translate';

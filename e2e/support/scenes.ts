@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import { test, type TestFixtures, type TestOptions } from './fixtures';
 import { listAxeViolations, listHorizontalOverflows } from './pageChecks';
@@ -6,26 +6,13 @@ import { listAxeViolations, listHorizontalOverflows } from './pageChecks';
 /** Brings `page` to one state of one screen, and waits until that state shows. */
 type Scene = (context: TestFixtures & TestOptions & { page: Page }) => Promise<void>;
 
-interface Variant {
+interface Variant extends ViewportSize {
   colorScheme: 'light' | 'dark';
-  width: number;
-  height: number;
 }
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const REGULAR_PHONE = { width: 390, height: 844 };
-
-// Contrast depends on the theme alone and layout on the width alone, so two variants cover all four.
-const CHECKED_VARIANTS: Variant[] = [
-  { colorScheme: 'light', ...REGULAR_PHONE },
-  { colorScheme: 'dark', ...SMALL_PHONE },
-];
-
-const ALL_VARIANTS: Variant[] = [
-  ...CHECKED_VARIANTS,
-  { colorScheme: 'light', ...SMALL_PHONE },
-  { colorScheme: 'dark', ...REGULAR_PHONE },
-];
+const DESKTOP = { width: 1280, height: 800 };
 
 /** The theme follows the system by default, so a variant needs no reload. */
 async function applyVariant(page: Page, { colorScheme, width, height }: Variant): Promise<void> {
@@ -40,8 +27,13 @@ async function applyVariant(page: Page, { colorScheme, width, height }: Variant)
   });
 }
 
-async function checkAccessibility(page: Page): Promise<void> {
-  for (const variant of CHECKED_VARIANTS) {
+async function checkAccessibility(page: Page, viewport: ViewportSize): Promise<void> {
+  // Contrast depends on the theme alone and layout on the width alone, so two variants cover four.
+  const variants: Variant[] = [
+    { colorScheme: 'light', ...viewport },
+    { colorScheme: 'dark', ...SMALL_PHONE },
+  ];
+  for (const variant of variants) {
     await applyVariant(page, variant);
     const label = `${variant.colorScheme}, ${variant.width} wide`;
     expect.soft(await listAxeViolations(page), `axe violations: ${label}`).toEqual([]);
@@ -49,30 +41,44 @@ async function checkAccessibility(page: Page): Promise<void> {
   }
 }
 
-async function takeScreenshots(page: Page, pathPrefix: string): Promise<void> {
+async function takeScreenshots(
+  page: Page,
+  viewport: ViewportSize,
+  pathPrefix: string,
+): Promise<void> {
   const pathFilter = new RegExp(process.env.SCREENSHOT_FILTER ?? '');
-  for (const variant of ALL_VARIANTS) {
-    const path = `${pathPrefix}.${variant.colorScheme}.${variant.width}.png`;
-    if (pathFilter.test(path)) {
-      await applyVariant(page, variant);
-      await page.screenshot({ path, animations: 'disabled' });
+  for (const size of [viewport, SMALL_PHONE]) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      const path = `${pathPrefix}.${colorScheme}.${size.width}.png`;
+      if (pathFilter.test(path)) {
+        await applyVariant(page, { colorScheme, ...size });
+        await page.screenshot({ path, animations: 'disabled', fullPage: viewport === DESKTOP });
+      }
     }
   }
 }
 
 /** Declares a test per scene. The Playwright project decides whether it checks or captures. */
-export function defineScenes(feature: string, scenes: Record<string, Scene>): void {
+export function defineScenes(
+  feature: string,
+  scenes: Record<string, Scene>,
+  viewport = REGULAR_PHONE,
+): void {
   for (const [name, showScene] of Object.entries(scenes)) {
-    test(`${feature}/${name}`, async ({ page, app, device, t, language, serverUrl }, {
-      project,
-    }) => {
+    test(`${feature}/${name}`, async ({ page, app, device, t, language, serverUrl }, testInfo) => {
+      await page.setViewportSize(viewport);
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await showScene({ page, app, device, t, language, serverUrl });
-      if (project.name === 'accessibility') {
-        await checkAccessibility(page);
+      if (testInfo.project.name === 'accessibility') {
+        await checkAccessibility(page, viewport);
       } else {
-        await takeScreenshots(page, `screenshots/${feature}/${name}.${language}`);
+        await takeScreenshots(page, viewport, `screenshots/${feature}/${name}.${language}`);
       }
     });
   }
+}
+
+/** The back office's scenes are shown whole, at a desktop's width and at 320. */
+export function defineStaffScenes(feature: string, scenes: Record<string, Scene>): void {
+  defineScenes(feature, scenes, DESKTOP);
 }
