@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { zAppealRequest } from '@/src/api/generated/schemas/zod.gen';
 import type { AppealType } from '@/src/api/generated/sdk';
-import { isValidEmail } from '@/src/rules/email';
+import { isValidEmail, normalizeEmail } from '@/src/rules/email';
+import { normalizeTaxId } from '@/src/rules/taxId';
 import { normalizeMultilineText, normalizeSingleLineText } from '@/src/utils/text';
 
 import { appealValuesSchema } from '../storage/localAppeal';
 import type { AppealValues } from '../storage/localAppeal';
 import { normalizePhone } from './phone';
-import { normalizeTaxId } from './taxId';
 
 const contract = zAppealRequest.shape;
 
@@ -43,7 +43,11 @@ const generalSchema = appealValuesSchema.extend({
   surname: createLineSchema(contract.surname).min(1, 'required'),
   givenName: createLineSchema(contract.givenName).min(1, 'required'),
   patronymic: createLineSchema(contract.patronymic.unwrap()),
-  email: z.string().trim().min(1, 'required').refine(isValidEmail, 'emailInvalid'),
+  email: z
+    .string()
+    .overwrite(normalizeEmail)
+    .min(1, 'required')
+    .refine(isValidEmail, 'emailInvalid'),
   phone: z
     .string()
     .overwrite(normalizePhone)

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { hasWrongCheckDigit } from '../../rules/taxId';
+import { hasWrongCheckDigit } from '@/src/rules/taxId';
+
 import type { AppealValues } from '../../storage/localAppeal';
 import { FormSection } from './FormSection';
 import { FormTextField } from './FormTextField';
