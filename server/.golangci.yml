@@ -1,5 +1,8 @@
 version: '2'
 
+run:
+  allow-parallel-runners: true
+
 linters:
   default: standard
   enable:
@@ -37,6 +40,9 @@ linters:
       statements: 45
     gocognit:
       min-complexity: 20
+    gocritic:
+      # Test tables are keyed by typed input, spaces included.
+      disabled-checks: [mapKey]
     gosec:
       excludes:
         # Integer conversions: every such value is bounded by the contract or a constant.
@@ -54,6 +60,9 @@ linters:
     presets:
       - std-error-handling
     rules:
+      # internal/app embeds every feature's handler, so their names must differ.
+      - text: Handler by other packages, and that stutters
+        linters: [revive]
       # Tests, seed data and load generators use fixed keys and seeded random numbers.
       - path: (_test\.go$|^dev/|^bench/|^trials/)
         linters: [gosec]

@@ -2,8 +2,8 @@ package accounts
 
 import (
 	"crypto/rand"
+	"encoding/binary"
 	"fmt"
-	"math/big"
 	"time"
 
 	"otklik/server/internal/platform/text"
@@ -13,7 +13,6 @@ const (
 	codeLifetime    = 10 * time.Minute
 	resendDelay     = time.Minute
 	maxCodeAttempts = 5
-	codeValueCount  = 1_000_000
 )
 
 // Audience separates the app's codes from the back office's: neither opens the other.
@@ -39,12 +38,11 @@ func newCodeOwner(audience Audience, typedEmail string) (codeOwner, error) {
 	return codeOwner{audience: audience, email: email}, nil
 }
 
-func generateCode() (string, error) {
-	number, err := rand.Int(rand.Reader, big.NewInt(codeValueCount))
-	if err != nil {
-		return "", fmt.Errorf("generate sign-in code: %w", err)
-	}
-	return fmt.Sprintf("%06d", number), nil
+// generateDigits returns six random digits. With 64 bits, the modulo bias is below 1e-13.
+func generateDigits() string {
+	var random [8]byte
+	rand.Read(random[:])
+	return fmt.Sprintf("%06d", binary.BigEndian.Uint64(random[:])%1_000_000)
 }
 
 func (s *Service) hashCode(owner codeOwner, code string) []byte {

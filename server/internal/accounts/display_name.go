@@ -3,7 +3,6 @@ package accounts
 import (
 	"context"
 	"fmt"
-	"math/rand/v2"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -24,7 +23,7 @@ func generateDisplayName(language openapi.Language) string {
 	if language == openapi.LanguageEn {
 		noun = "Player"
 	}
-	return fmt.Sprintf("%s %d", noun, 100_000+rand.IntN(900_000))
+	return noun + " " + generateDigits()
 }
 
 // ResetDisplayName replaces the user's display name with a generated one, and returns it.

@@ -9,7 +9,10 @@ import (
 	"otklik/server/internal/openapi"
 )
 
-const testEmail = "ivan.petrov@example.org"
+const (
+	testEmail     = "ivan.petrov@example.org"
+	testPushToken = "phone-1"
+)
 
 func requestCode(t *testing.T, server *apitest.Server, email string) apitest.Response {
 	t.Helper()
@@ -51,8 +54,8 @@ func getUser(t *testing.T, client *apitest.Client) openapi.User {
 	return apitest.DecodeJSON[openapi.User](t, client.Get(t, "/me"), http.StatusOK)
 }
 
-func setPushToken(t *testing.T, client *apitest.Client, pushToken string) {
+func setPushToken(t *testing.T, client *apitest.Client) {
 	t.Helper()
-	response := client.Put(t, "/me/push-token", openapi.PushTokenUpdate{PushToken: pushToken})
+	response := client.Put(t, "/me/push-token", openapi.PushTokenUpdate{PushToken: testPushToken})
 	apitest.RequireStatus(t, response, http.StatusNoContent)
 }

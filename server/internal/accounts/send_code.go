@@ -36,10 +36,7 @@ func (s *Service) SendCode(ctx context.Context, request CodeRequest) error {
 	if err := s.consumeIPLimit(ctx, request.ClientIP); err != nil {
 		return err
 	}
-	code, err := generateCode()
-	if err != nil {
-		return err
-	}
+	code := generateDigits()
 	// A refusal rolls back, so the previous code stays valid.
 	err = database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
 		if err := s.storeCode(ctx, tx, owner, code); err != nil {

@@ -51,8 +51,8 @@ func NewServer(deps Dependencies) (*Server, error) {
 	if server.router, err = newRouter(deps, server.metrics); err != nil {
 		return nil, err
 	}
-	var streamLifetime context.Context
-	streamLifetime, server.closeStreams = context.WithCancel(context.Background())
+	streamLifetime, closeStreams := context.WithCancel(context.Background())
+	server.closeStreams = closeStreams
 
 	registerProbes(server.router, deps.Pool)
 	if err := registerAPI(streamLifetime, server.router, server.Services); err != nil {
