@@ -5,15 +5,12 @@ import (
 	"context"
 	"fmt"
 	"io"
-	"path"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
 
 	"otklik/server/internal/content/photo"
 	"otklik/server/internal/content/video"
-	"otklik/server/internal/platform/text"
 	"otklik/server/internal/platform/upload"
 )
 
@@ -27,8 +24,6 @@ const (
 const (
 	// unsavedMediaLifetime is how long an upload waits for its form to be saved.
 	unsavedMediaLifetime = 24 * time.Hour
-	// maxFileStemLength keeps a Cyrillic name within the 255 bytes that a phone's file system allows.
-	maxFileStemLength = 120
 
 	typeWebP      = "image/webp"
 	typeQuickTime = "video/quicktime"
@@ -113,23 +108,4 @@ func (s *Service) storeMedia(ctx context.Context, media Media, source io.Reader,
 		}
 	}
 	return media, s.bucket.Write(ctx, getBlobKey(media.ID), media.Mime, source)
-}
-
-// normalizeFileName returns a name that a phone can save. It ends in extension,
-// because the phone chooses a viewer by it.
-func normalizeFileName(name, extension string) string {
-	if strings.EqualFold(path.Ext(name), extension) || extension == extensionsByType[upload.TypeJPEG] {
-		name = strings.TrimSuffix(name, path.Ext(name))
-	}
-	name = strings.Map(func(character rune) rune {
-		if character < ' ' || strings.ContainsRune(`\/:*?"<>|`, character) {
-			return ' '
-		}
-		return character
-	}, name)
-	stem := []rune(strings.Trim(text.CollapseSpaces(name), ". "))
-	if len(stem) == 0 {
-		return "file" + extension
-	}
-	return string(stem[:min(len(stem), maxFileStemLength)]) + extension
 }

@@ -1,0 +1,130 @@
+package photo_test
+
+import (
+	"bytes"
+	"encoding/binary"
+	"hash/crc32"
+	"image"
+	"image/color"
+	"image/jpeg"
+	"image/png"
+	"testing"
+
+	"github.com/kovidgoyal/imaging/apng"
+	"github.com/stretchr/testify/require"
+
+	"otklik/server/internal/content/contenttest"
+	"otklik/server/internal/content/photo"
+)
+
+func processPhoto(t *testing.T, data []byte) photo.Encoded {
+	t.Helper()
+	picture, err := photo.Decode(data)
+	require.NoError(t, err)
+	encoded, err := photo.Encode(picture)
+	require.NoError(t, err)
+	return encoded
+}
+
+func decodeJPEG(t *testing.T, data []byte) image.Image {
+	t.Helper()
+	picture, err := jpeg.Decode(bytes.NewReader(data))
+	require.NoError(t, err)
+	return picture
+}
+
+func isWhite(pixel color.Color) bool {
+	red, green, blue, _ := pixel.RGBA()
+	return min(red, green, blue) > 0xE000
+}
+
+func buildTransparentPNG(t *testing.T) []byte {
+	t.Helper()
+	var output bytes.Buffer
+	require.NoError(t, png.Encode(&output, image.NewNRGBA(image.Rect(0, 0, 8, 8))))
+	return output.Bytes()
+}
+
+func TestProcessPhoto_EachOrientation_IsTurnedUpright(t *testing.T) {
+	t.Parallel()
+	whiteCornerByOrientation := map[byte]image.Point{
+		1: {2, 2}, 2: {61, 2}, 3: {61, 29}, 4: {2, 29}, 5: {2, 2}, 6: {29, 2}, 7: {29, 61}, 8: {2, 61},
+	}
+	for orientation, corner := range whiteCornerByOrientation {
+		encoded := processPhoto(t, contenttest.AddEXIF(contenttest.BuildJPEG(t, 64, 32), orientation))
+
+		picture := decodeJPEG(t, encoded.Full)
+		require.Equal(t, orientation >= 5, picture.Bounds().Dy() == 64, "orientation %d", orientation)
+		require.True(t, isWhite(picture.At(corner.X, corner.Y)), "orientation %d", orientation)
+	}
+}
+
+func TestProcessPhoto_WithEXIF_KeepsNoMetadata(t *testing.T) {
+	t.Parallel()
+
+	encoded := processPhoto(t, contenttest.AddEXIF(contenttest.BuildJPEG(t, 64, 32), 1))
+
+	for _, file := range [][]byte{encoded.Full, encoded.Thumbnail} {
+		require.NotContains(t, string(file), "Exif")
+		require.NotContains(t, string(file), contenttest.Location)
+	}
+}
+
+func TestProcessPhoto_MalformedEXIF_IsAccepted(t *testing.T) {
+	t.Parallel()
+	data := bytes.Replace(contenttest.AddEXIF(contenttest.BuildJPEG(t, 64, 32), 1), []byte("MM\x00\x2A"), []byte("????"), 1)
+
+	encoded := processPhoto(t, data)
+
+	require.Equal(t, image.Pt(64, 32), decodeJPEG(t, encoded.Full).Bounds().Size())
+}
+
+func TestProcessPhoto_LargePicture_ShrinksBothSizesInProportion(t *testing.T) {
+	t.Parallel()
+
+	encoded := processPhoto(t, contenttest.BuildJPEG(t, 3200, 200))
+
+	require.Equal(t, image.Pt(2048, 128), decodeJPEG(t, encoded.Full).Bounds().Size())
+	require.Equal(t, image.Pt(720, 45), decodeJPEG(t, encoded.Thumbnail).Bounds().Size())
+}
+
+func TestProcessPhoto_TransparentPNG_GetsWhiteBackground(t *testing.T) {
+	t.Parallel()
+
+	encoded := processPhoto(t, buildTransparentPNG(t))
+
+	require.True(t, isWhite(decodeJPEG(t, encoded.Full).At(4, 4)))
+}
+
+func TestDecode_HeaderOverPixelLimit_IsRefusedWithoutDecoding(t *testing.T) {
+	t.Parallel()
+	data := buildTransparentPNG(t)
+	binary.BigEndian.PutUint32(data[16:], 20_000)
+	binary.BigEndian.PutUint32(data[20:], 20_000)
+	binary.BigEndian.PutUint32(data[29:], crc32.ChecksumIEEE(data[12:29]))
+
+	_, err := photo.Decode(data)
+
+	require.ErrorIs(t, err, photo.ErrTooManyPixels)
+}
+
+func TestDecode_AnimatedPNG_IsRefused(t *testing.T) {
+	t.Parallel()
+	frame := apng.Frame{Image: image.NewNRGBA(image.Rect(0, 0, 8, 8))}
+	var data bytes.Buffer
+	require.NoError(t, apng.Encode(&data, apng.APNG{Frames: []apng.Frame{frame, frame}}))
+
+	_, err := photo.Decode(data.Bytes())
+
+	require.ErrorIs(t, err, photo.ErrUnreadable)
+}
+
+func TestDecode_TruncatedAtAnyLength_IsRefused(t *testing.T) {
+	t.Parallel()
+	data := contenttest.AddEXIF(contenttest.BuildJPEG(t, 64, 32), 6)
+	for length := range len(data) - 8 {
+		_, err := photo.Decode(data[:length])
+
+		require.ErrorIs(t, err, photo.ErrUnreadable, "length %d", length)
+	}
+}
