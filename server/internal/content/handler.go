@@ -44,7 +44,9 @@ func (h *ContentHandler) ListNews(ctx context.Context, request openapi.ListNewsR
 }
 
 // ListNewsRegions implements GET /news/regions.
-func (h *ContentHandler) ListNewsRegions(ctx context.Context, _ openapi.ListNewsRegionsRequestObject) (openapi.ListNewsRegionsResponseObject, error) {
+func (h *ContentHandler) ListNewsRegions(
+	ctx context.Context, _ openapi.ListNewsRegionsRequestObject,
+) (openapi.ListNewsRegionsResponseObject, error) {
 	regions, err := h.service.listNewsRegions(ctx)
 	if err != nil {
 		return nil, err
@@ -53,7 +55,9 @@ func (h *ContentHandler) ListNewsRegions(ctx context.Context, _ openapi.ListNews
 }
 
 // GetNewsItem implements GET /news/{id}.
-func (h *ContentHandler) GetNewsItem(ctx context.Context, request openapi.GetNewsItemRequestObject) (openapi.GetNewsItemResponseObject, error) {
+func (h *ContentHandler) GetNewsItem(
+	ctx context.Context, request openapi.GetNewsItemRequestObject,
+) (openapi.GetNewsItemResponseObject, error) {
 	item, err := h.service.GetPublishedNewsItem(ctx, request.ID)
 	if err != nil {
 		return nil, err
@@ -71,7 +75,9 @@ func (h *ContentHandler) ListStories(ctx context.Context, _ openapi.ListStoriesR
 }
 
 // ListDocuments implements GET /documents.
-func (h *ContentHandler) ListDocuments(ctx context.Context, request openapi.ListDocumentsRequestObject) (openapi.ListDocumentsResponseObject, error) {
+func (h *ContentHandler) ListDocuments(
+	ctx context.Context, request openapi.ListDocumentsRequestObject,
+) (openapi.ListDocumentsResponseObject, error) {
 	var collection Collection
 	if request.Params.Collection != nil {
 		collection = Collection(*request.Params.Collection)
@@ -91,7 +97,9 @@ func (h *ContentHandler) ListDocuments(ctx context.Context, request openapi.List
 }
 
 // GetDocument implements GET /documents/{id}.
-func (h *ContentHandler) GetDocument(ctx context.Context, request openapi.GetDocumentRequestObject) (openapi.GetDocumentResponseObject, error) {
+func (h *ContentHandler) GetDocument(
+	ctx context.Context, request openapi.GetDocumentRequestObject,
+) (openapi.GetDocumentResponseObject, error) {
 	document, err := h.service.getPublishedDocument(ctx, request.ID)
 	if err != nil {
 		return nil, err
@@ -100,7 +108,9 @@ func (h *ContentHandler) GetDocument(ctx context.Context, request openapi.GetDoc
 }
 
 // DownloadMedia implements GET /media/{id}.
-func (h *ContentHandler) DownloadMedia(ctx context.Context, request openapi.DownloadMediaRequestObject) (openapi.DownloadMediaResponseObject, error) {
+func (h *ContentHandler) DownloadMedia(
+	ctx context.Context, request openapi.DownloadMediaRequestObject,
+) (openapi.DownloadMediaResponseObject, error) {
 	file, err := h.service.openPublicMedia(ctx, request.ID)
 	if err != nil {
 		return nil, err
@@ -116,6 +126,5 @@ type mediaResponse struct {
 
 func (r mediaResponse) VisitDownloadMediaResponse(writer http.ResponseWriter) error {
 	writer.Header().Set("Cache-Control", mediaCacheControl)
-	r.file.ServeHTTP(writer, r.request)
-	return nil
+	return r.file.SendResponse(writer, r.request)
 }

@@ -15,7 +15,7 @@ import (
 	"otklik/server/internal/platform/upload"
 )
 
-// MediaFile is an open file or thumbnail. ServeHTTP closes it.
+// MediaFile is an open file or thumbnail. SendResponse closes it.
 type MediaFile struct {
 	fileID  uuid.UUID
 	media   Media
@@ -54,8 +54,9 @@ func (s *Service) openMediaWhere(ctx context.Context, fileID uuid.UUID, conditio
 	return &MediaFile{fileID: fileID, media: matches[0], content: content}, nil
 }
 
-// ServeHTTP sends the file, honouring Range and the conditional headers, and closes it.
-func (f *MediaFile) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+// SendResponse sends the file, honouring Range and the conditional headers, and closes it.
+// When it returns an error, it has written nothing.
+func (f *MediaFile) SendResponse(writer http.ResponseWriter, request *http.Request) error {
 	defer f.content.Close()
 	header := writer.Header()
 	switch {
@@ -67,5 +68,37 @@ func (f *MediaFile) ServeHTTP(writer http.ResponseWriter, request *http.Request)
 		header.Set("Content-Type", upload.TypeJPEG)
 	}
 	header.Set("ETag", `"`+f.fileID.String()+`"`)
-	http.ServeContent(writer, request, "", time.Time{}, f.content)
+	interceptor := &errorInterceptor{ResponseWriter: writer}
+	http.ServeContent(interceptor, request, "", time.Time{}, f.content)
+	switch interceptor.errorStatus {
+	case 0:
+		return nil
+	case http.StatusRequestedRangeNotSatisfiable:
+		return problem.New(interceptor.errorStatus, "range_not_satisfiable")
+	case http.StatusPreconditionFailed:
+		return problem.New(interceptor.errorStatus, "precondition_failed")
+	default:
+		return fmt.Errorf("serve media %s: status %d", f.fileID, interceptor.errorStatus)
+	}
+}
+
+// errorInterceptor drops the plain-text errors of http.ServeContent, so that they can be sent as problems.
+type errorInterceptor struct {
+	http.ResponseWriter
+	errorStatus int
+}
+
+func (w *errorInterceptor) WriteHeader(status int) {
+	if status >= http.StatusBadRequest {
+		w.errorStatus = status
+		return
+	}
+	w.ResponseWriter.WriteHeader(status)
+}
+
+func (w *errorInterceptor) Write(content []byte) (int, error) {
+	if w.errorStatus != 0 {
+		return len(content), nil
+	}
+	return w.ResponseWriter.Write(content)
 }

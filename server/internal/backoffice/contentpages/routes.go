@@ -51,6 +51,5 @@ func sendMedia(request *web.Request, service *content.Service) error {
 	if err != nil {
 		return err
 	}
-	file.ServeHTTP(request.Gin.Writer, request.Gin.Request)
-	return nil
+	return file.SendResponse(request.Gin.Writer, request.Gin.Request)
 }

@@ -34,7 +34,7 @@ func TestOpenSharePage_PublishedItem_HasPreviewTags(t *testing.T) {
 
 	require.Equal(t, item.Title, getProperty(page, "og:title"))
 	require.Equal(t, item.Body, getProperty(page, "og:description"))
-	require.Equal(t, server.URL+content.GetMediaPath(item.Media[0].ID), getProperty(page, "og:image"))
+	require.Equal(t, "https://otklik.example"+content.GetMediaPath(item.Media[0].ID), getProperty(page, "og:image"))
 	require.Equal(t, apitest.DecodeJSON[openapi.NewsItem](t, response, http.StatusOK).ShareURL, getProperty(page, "og:url"))
 }
 
