@@ -9,6 +9,7 @@ var steps = []step{
 	{"holidays", seedHolidays},
 	{"inspections", seedInspections},
 	{"content", seedContent},
+	{"appeals", seedAppeals},
 }
 
 // Logins are the test logins that the dev server prints.
