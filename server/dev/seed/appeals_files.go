@@ -20,7 +20,7 @@ type appealFile struct {
 
 func (f appealFile) buildContent() ([]byte, error) {
 	if f.Scene != "" {
-		picture, err := drawIllustration(f.Scene, 1, illustration.Landscape)
+		picture, err := illustration.RenderScene(f.Scene, 1, illustration.Landscape)
 		return picture.Full, err
 	}
 	title, extension, _ := strings.Cut(f.Name, ".")
