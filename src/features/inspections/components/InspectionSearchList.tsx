@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ListScreen } from '@/src/components/layout';
+import { StaleDataBanner } from '@/src/components/query';
+import { Button, Column, ErrorText, IconText, SearchField } from '@/src/components/ui';
+import { useErrorMessage } from '@/src/hooks/useErrorMessage';
+import { useFormatters } from '@/src/hooks/useFormatters';
+
+import type { InspectionSearch } from '../hooks/useInspectionSearch';
+import { parseTaxId } from '../rules/parseTaxId';
+import { joinPages } from '../rules/presentation';
+import { InspectionCard } from './InspectionCard';
+import { SearchFilterBar } from './SearchFilterBar';
+import { SearchPlaceholder } from './SearchPlaceholder';
+import { SubscriptionCard } from './SubscriptionCard';
+
+interface InspectionSearchListProps {
+  search: InspectionSearch;
+  /** Shown between the filters and the results. */
+  children?: ReactNode;
+}
+
+export function InspectionSearchList({ search, children }: InspectionSearchListProps): ReactElement {
+  const { t } = useTranslation('inspections');
+  const { formatDateTime } = useFormatters();
+  const getErrorMessage = useErrorMessage();
+  const { results, coverage, openInspection } = search;
+  const taxId = parseTaxId(search.criteria.query);
+  const updatedAt = coverage.data?.updatedAt;
+
+  function loadNextPage(): void {
+    if (results.hasNextPage && !results.isFetching) void results.fetchNextPage();
+  }
+
+  return (
+    <ListScreen
+      data={joinPages(results.data?.pages ?? [])}
+      keyExtractor={(inspection) => inspection.id}
+      renderItem={({ item }) => <InspectionCard inspection={item} onOpen={openInspection} />}
+      onRefresh={() => Promise.all([results.refetch(), coverage.refetch()])}
+      onEndReached={results.isFetchNextPageError ? undefined : loadNextPage}
+      onScrollBeginDrag={Keyboard.dismiss}
+      ListHeaderComponent={
+        <Column gap="xl">
+          <Column gap="xs">
+            <SearchField
+              label={t('search.label')}
+              placeholder={t('search.placeholder')}
+              value={search.text}
+              onChangeText={search.typeText}
+              onSubmitEditing={() => search.submitSearch(search.text)}
+            />
+            <SearchFilterBar search={search} />
+            {updatedAt ? (
+              <IconText icon="update" text={t('search.updatedAt', { time: formatDateTime(updatedAt) })} />
+            ) : null}
+          </Column>
+          <StaleDataBanner query={results} />
+          {taxId ? <SubscriptionCard taxId={taxId} /> : null}
+          {children}
+        </Column>
+      }
+      ListEmptyComponent={<SearchPlaceholder search={search} />}
+      ListFooterComponent={
+        results.hasNextPage ? (
+          <Column>
+            {results.isFetchNextPageError && <ErrorText message={getErrorMessage(results.error)} />}
+            <Button
+              variant="text"
+              label={t('search.showMore')}
+              isLoading={results.isFetchingNextPage}
+              onPress={loadNextPage}
+            />
+          </Column>
+        ) : null
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { getAccountKeyPrefix } from '@/src/api';
+import { useSession } from '@/src/hooks/useSession';
+import { parseJson } from '@/src/storage/parseJson';
+
+const searchesSchema = z.array(z.string());
+
+interface RecentSearches {
+  searches: string[];
+  saveSearches: (searches: string[]) => void;
+}
+
+/** Each account has its own list, and a guest has another. */
+export function useRecentSearches(): RecentSearches {
+  const { user } = useSession();
+  const queryClient = useQueryClient();
+  const storageKey = `${user ? getAccountKeyPrefix(user.id) : ''}recentSearches`;
+  const queryKey = ['inspections', storageKey];
+
+  const { data: searches = [] } = useQuery({
+    queryKey,
+    queryFn: async () => parseJson(await AsyncStorage.getItem(storageKey), searchesSchema) ?? [],
+    persister: undefined,
+  });
+  const { mutate: saveSearches } = useMutation({
+    mutationFn: (updated: string[]) => AsyncStorage.setItem(storageKey, JSON.stringify(updated)),
+    onMutate: (updated) => queryClient.setQueryData(queryKey, updated),
+  });
+
+  return { searches, saveSearches };
+}

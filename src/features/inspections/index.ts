@@ -1,0 +1,2 @@
+export { inspectionsScreens } from './screens/inspectionsScreens';
+export { RegisterSearchScreen } from './screens/RegisterSearchScreen';

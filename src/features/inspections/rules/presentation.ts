@@ -1,0 +1,36 @@
+import type { Inspection, InspectionPage } from '@/src/api/generated/sdk';
+import type { Tone } from '@/src/constants/theme';
+
+const LEGAL_FORM_ABBREVIATIONS: readonly [RegExp, string][] = [
+  [/^общество\s+с\s+ограниченной\s+ответственностью\s*/i, 'ООО '],
+  [/^публичное\s+акционерное\s+общество\s*/i, 'ПАО '],
+  [/^открытое\s+акционерное\s+общество\s*/i, 'ОАО '],
+  [/^закрытое\s+акционерное\s+общество\s*/i, 'ЗАО '],
+  [/^акционерное\s+общество\s*/i, 'АО '],
+  [/^индивидуальный\s+предприниматель\s*/i, 'ИП '],
+];
+
+// The register publishes a status as free Russian text.
+const STATUS_TONES: readonly [RegExp, Tone][] = [
+  [/^заверш/i, 'success'],
+  [/^ожидает|^в процессе/i, 'info'],
+  [/предостережение|возражение|обжалован/i, 'warning'],
+];
+
+/** Abbreviates a leading legal form, which would otherwise fill the first lines of each card. */
+export function abbreviateLegalForm(name: string): string {
+  return LEGAL_FORM_ABBREVIATIONS.reduce(
+    (result, [pattern, abbreviation]) => result.replace(pattern, abbreviation),
+    name,
+  );
+}
+
+export function getStatusTone(status: string): Tone {
+  return STATUS_TONES.find(([pattern]) => pattern.test(status))?.[1] ?? 'neutral';
+}
+
+/** Lists each inspection once: an import between two requests can move one to the next page. */
+export function joinPages(pages: readonly InspectionPage[]): Inspection[] {
+  const inspections = pages.flatMap((page) => page.items);
+  return [...new Map(inspections.map((inspection) => [inspection.id, inspection])).values()];
+}

@@ -1,0 +1,6 @@
+import { spacing } from '@/src/constants/theme';
+import { createThemedStyles } from '@/src/hooks/createThemedStyles';
+
+export const useStyles = createThemedStyles(() => ({
+  row: { paddingRight: spacing.md },
+}));
