@@ -67,7 +67,7 @@ func newImportAction(columns csvfile.Columns, importRows importFunc) cli.ActionF
 		if err != nil {
 			return fmt.Errorf("nothing was imported from %s:\n%w", file.Name(), err)
 		}
-		fmt.Fprintf(command.Root().Writer, "Imported %s.\n", summary)
+		fmt.Fprintln(command.Root().Writer, summary)
 		return nil
 	}
 }

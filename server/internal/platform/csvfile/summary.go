@@ -10,6 +10,6 @@ type Summary struct {
 }
 
 func (s Summary) String() string {
-	return fmt.Sprintf("%d rows: %d added, %d changed, %d unchanged",
+	return fmt.Sprintf("Rows read: %d. Added: %d, changed: %d, unchanged: %d.",
 		s.RowCount, s.AddedCount, s.ChangedCount, s.RowCount-s.AddedCount-s.ChangedCount)
 }

@@ -32,7 +32,10 @@ export function InspectionFacts({ inspection }: { inspection: Inspection }): Rea
       <Card>
         <Fact label={t('detail.name')} value={inspection.subjectName} />
         <Fact label={t('detail.taxId')} value={taxId} />
-        <Fact label={t('detail.subjectType')} value={subjectType && t(`subjectTypes.${subjectType}`)} />
+        <Fact
+          label={t('detail.subjectType')}
+          value={subjectType && t(`subjectTypes.${subjectType}`)}
+        />
         {taxId ? (
           <Button
             isCompact

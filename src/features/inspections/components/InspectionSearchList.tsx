@@ -22,7 +22,10 @@ interface InspectionSearchListProps {
   children?: ReactNode;
 }
 
-export function InspectionSearchList({ search, children }: InspectionSearchListProps): ReactElement {
+export function InspectionSearchList({
+  search,
+  children,
+}: InspectionSearchListProps): ReactElement {
   const { t } = useTranslation('inspections');
   const { formatDateTime } = useFormatters();
   const getErrorMessage = useErrorMessage();
@@ -54,7 +57,10 @@ export function InspectionSearchList({ search, children }: InspectionSearchListP
             />
             <SearchFilterBar search={search} />
             {updatedAt ? (
-              <IconText icon="update" text={t('search.updatedAt', { time: formatDateTime(updatedAt) })} />
+              <IconText
+                icon="update"
+                text={t('search.updatedAt', { time: formatDateTime(updatedAt) })}
+              />
             ) : null}
           </Column>
           <StaleDataBanner query={results} />

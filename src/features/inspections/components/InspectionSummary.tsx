@@ -27,7 +27,9 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }): R
       <AppText role="heading" variant="heading">
         {abbreviateLegalForm(subjectName) || t('nameNotPublished')}
       </AppText>
-      {planYear ? <IconText icon="event-note" text={t('detail.planYear', { year: planYear })} /> : null}
+      {planYear ? (
+        <IconText icon="event-note" text={t('detail.planYear', { year: planYear })} />
+      ) : null}
       <Divider />
       <AppText variant="caption">{t('detail.directLineHint')}</AppText>
       <Button isCompact label={t('detail.directLine')} onPress={openDirectLine} />

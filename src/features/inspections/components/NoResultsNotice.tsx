@@ -40,7 +40,9 @@ export function NoResultsNotice({ search, coverage }: NoResultsNoticeProps): Rea
       icon={ICONS[reason]}
       title={title}
       hint={
-        years && reason !== 'incompleteNumber' ? `${hint}\n${t('empty.loadedYears', { years })}` : hint
+        years && reason !== 'incompleteNumber'
+          ? `${hint}\n${t('empty.loadedYears', { years })}`
+          : hint
       }
       action={hasClearableFilters(criteria) ? clearAction : undefined}
     />

@@ -17,15 +17,28 @@ export function RecentSearches({ onSelect }: RecentSearchesProps): ReactElement 
 
   function clearSearches(): void {
     saveSearches([]);
-    showToast(t('recent.cleared'), { label: t('common:undo'), onPress: () => saveSearches(searches) });
+    showToast(t('recent.cleared'), {
+      label: t('common:undo'),
+      onPress: () => saveSearches(searches),
+    });
   }
 
   return (
     <Column gap="xxs">
-      <SectionTitle title={t('recent.title')} action={{ label: t('common:clear'), onPress: clearSearches }} />
+      <SectionTitle
+        title={t('recent.title')}
+        action={{ label: t('common:clear'), onPress: clearSearches }}
+      />
       <RowGroup>
         {searches.map((query) => (
-          <ListRow key={query} icon="history" tone="neutral" title={query} trailing={null} onPress={() => onSelect(query)} />
+          <ListRow
+            key={query}
+            icon="history"
+            tone="neutral"
+            title={query}
+            trailing={null}
+            onPress={() => onSelect(query)}
+          />
         ))}
       </RowGroup>
     </Column>

@@ -29,7 +29,9 @@ export function SubscriptionCard({ taxId }: { taxId: string }): ReactElement {
           icon={isSubscribed ? 'notifications-active' : 'notifications-none'}
           tone={isSubscribed ? 'success' : 'accent'}
         />
-        <AppText>{t(isSubscribed ? 'subscriptions.active' : 'subscriptions.offer', { taxId })}</AppText>
+        <AppText>
+          {t(isSubscribed ? 'subscriptions.active' : 'subscriptions.offer', { taxId })}
+        </AppText>
       </Row>
       <Button
         isCompact

@@ -29,7 +29,9 @@ export function SubscriptionForm({ initialTaxId = '' }: { initialTaxId?: string 
     <Card>
       <TextField
         label={t('detail.taxId')}
-        hint={t(hasWrongCheckDigit(text) ? 'subscriptions.taxIdSuspect' : 'subscriptions.taxIdHint')}
+        hint={t(
+          hasWrongCheckDigit(text) ? 'subscriptions.taxIdSuspect' : 'subscriptions.taxIdHint',
+        )}
         error={text === refusedText ? t('subscriptions.taxIdInvalid') : undefined}
         inputMode="numeric"
         autoComplete="off"
@@ -38,7 +40,12 @@ export function SubscriptionForm({ initialTaxId = '' }: { initialTaxId?: string 
         onChangeText={setText}
         onSubmitEditing={submitTaxId}
       />
-      <Button isCompact label={t('subscriptions.subscribe')} isLoading={creation.isPending} onPress={submitTaxId} />
+      <Button
+        isCompact
+        label={t('subscriptions.subscribe')}
+        isLoading={creation.isPending}
+        onPress={submitTaxId}
+      />
     </Card>
   );
 }

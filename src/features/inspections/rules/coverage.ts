@@ -7,11 +7,7 @@ const OFFERED_YEAR_COUNT = 5;
 const IDENTIFIER_LENGTHS = [10, 12, 20, 21];
 
 export type EmptyReason =
-  | 'registerNotLoaded'
-  | 'yearNotLoaded'
-  | 'planNotLoaded'
-  | 'incompleteNumber'
-  | 'noMatches';
+  'registerNotLoaded' | 'yearNotLoaded' | 'planNotLoaded' | 'incompleteNumber' | 'noMatches';
 
 export function getLoadedYears(coverage: RegisterCoverage, scope: SearchScope): number[] {
   return scope === 'plan' ? coverage.planYears : coverage.years;

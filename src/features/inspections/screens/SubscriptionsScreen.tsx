@@ -29,7 +29,11 @@ export function SubscriptionsScreen({ route }: ScreenProps<'Subscriptions'>): Re
       ListEmptyComponent={
         <QueryContent query={subscriptions} skeleton={<SkeletonCards count={2} />}>
           {() => (
-            <EmptyState icon="notifications-none" title={t('subscriptions.emptyTitle')} hint={t('subscriptions.emptyHint')} />
+            <EmptyState
+              icon="notifications-none"
+              title={t('subscriptions.emptyTitle')}
+              hint={t('subscriptions.emptyHint')}
+            />
           )}
         </QueryContent>
       }

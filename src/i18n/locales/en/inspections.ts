@@ -80,7 +80,8 @@ export const inspections = {
     planYear: 'In the consolidated plan for {{year}}',
     allInspections: 'All inspections on this tax ID',
     directLine: 'Write to the direct line',
-    directLineHint: 'Does this infringe your rights? Tell a prosecutor on the entrepreneur direct line.',
+    directLineHint:
+      'Does this infringe your rights? Tell a prosecutor on the entrepreneur direct line.',
   },
   subscriptions: {
     title: 'Subscriptions',
@@ -97,6 +98,7 @@ export const inspections = {
     taxIdSuspect: 'This tax ID looks mistyped. Check the digits.',
     unnamed: 'No name in the register yet',
     emptyTitle: 'No subscriptions yet',
-    emptyHint: 'Enter a tax ID above, and we will notify you when its inspections are added or changed.',
+    emptyHint:
+      'Enter a tax ID above, and we will notify you when its inspections are added or changed.',
   },
 };

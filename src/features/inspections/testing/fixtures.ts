@@ -1,0 +1,29 @@
+import type { Inspection } from '@/src/api/generated/sdk';
+
+export const TAX_ID = '0000000018';
+
+export const COVERAGE = {
+  updatedAt: '2026-03-15T12:00:00Z',
+  years: [2001],
+  planYears: [2001],
+  regions: ['Камчатский край', 'Москва'],
+};
+
+export function createInspection(subjectName = 'ООО «Заря»'): Inspection {
+  return {
+    id: subjectName,
+    registryNo: '00000000000000000001',
+    subjectName,
+    taxId: TAX_ID,
+    region: 'Москва',
+    kind: 'inspection',
+    supervisingBody: '',
+    startDate: '2001-01-31',
+    legalBasis: 'Пожарная безопасность',
+    status: 'Завершено',
+  };
+}
+
+export function createPageResponse(names: string[], page = 1, hasMore = false) {
+  return { data: { items: names.map(createInspection), page, hasMore } };
+}
