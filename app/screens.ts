@@ -1,6 +1,7 @@
 import { accountScreens } from '@/src/features/account';
 import { appealsScreens } from '@/src/features/appeals';
 import { authScreens } from '@/src/features/auth';
+import { inspectionsScreens } from '@/src/features/inspections';
 import { settingsScreens } from '@/src/features/settings';
 import type { ScreenDefinition } from '@/src/types/routes';
 
@@ -28,6 +29,7 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...sectionScreens,
   ...appealsScreens,
   ...authScreens,
+  ...inspectionsScreens,
   ...settingsScreens,
   ...accountScreens,
 ];

@@ -18,31 +18,25 @@ const storeBatchBlocks = 8192
 // which allows progress reports with no index on the staging table.
 func (r importRun) storeChanges(ctx context.Context, stagedCount int64) error {
 	upsertSQL := `
-		INSERT INTO inspections (subject_key, ` + inspectionColumns + `)
-		SELECT subject_key, ` + inspectionColumns + ` FROM staged_inspections WHERE ctid >= $1 AND ctid < $2
-		ON CONFLICT (id) DO UPDATE SET (` + r.joinFileColumns("") + `) = (` + r.joinFileColumns("excluded.") + `)`
-	var storedCount int64
-	for block := uint32(0); storedCount < stagedCount; block += storeBatchBlocks {
-		result, err := r.tx.Exec(ctx, upsertSQL,
-			pgtype.TID{BlockNumber: block, Valid: true}, pgtype.TID{BlockNumber: block + storeBatchBlocks, Valid: true})
-		if err != nil {
+		WITH stored AS (
+			INSERT INTO inspections (subject_key, ` + inspectionColumns + `)
+			SELECT subject_key, ` + inspectionColumns + ` FROM staged_inspections WHERE ctid >= $1 AND ctid < $2
+			ON CONFLICT (id) DO UPDATE SET (` + r.joinFileColumns("") + `) = (` + r.joinFileColumns("excluded.") + `)
+			RETURNING start_date, plan_year, region
+		), counted AS (` + formatCountUpdateSQL("stored", +1) + `)
+		SELECT count(*) FROM stored`
+	progress := Progress{Step: "rows stored", Total: stagedCount}
+	for block := uint32(0); progress.Count < stagedCount; block += storeBatchBlocks {
+		start, end := pgtype.TID{BlockNumber: block, Valid: true}, pgtype.TID{BlockNumber: block + storeBatchBlocks, Valid: true}
+		var batchCount int64
+		if err := r.tx.QueryRow(ctx, upsertSQL, start, end).Scan(&batchCount); err != nil {
 			return fmt.Errorf("store rows from staging block %d: %w", block, err)
 		}
-		storedCount += result.RowsAffected()
-		r.reportProgress(Progress{Step: "rows stored", Count: storedCount, Total: stagedCount})
+		progress.Count += batchCount
+		r.reportProgress(progress)
 	}
 
-	_, err := r.tx.Exec(ctx, `
-		INSERT INTO inspection_counts (year, plan_year, region, row_count)
-		SELECT date_part('year', start_date), coalesce(plan_year, 0), region, sum(difference)
-		FROM (
-			SELECT start_date, plan_year, region, 1 AS difference FROM staged_inspections
-			UNION ALL
-			SELECT start_date, plan_year, region, -1 FROM replaced_inspections
-		) changes
-		GROUP BY 1, 2, 3
-		ON CONFLICT (year, plan_year, region) DO UPDATE SET row_count = inspection_counts.row_count + excluded.row_count;
-
+	_, err := r.tx.Exec(ctx, formatCountUpdateSQL("replaced_inspections", -1)+`;
 		CREATE TEMPORARY TABLE changed_subjects ON COMMIT DROP AS
 		SELECT subject_key FROM staged_inspections UNION SELECT subject_key FROM replaced_inspections;
 		ANALYZE changed_subjects`)
@@ -50,6 +44,15 @@ func (r importRun) storeChanges(ctx context.Context, stagedCount int64) error {
 		return fmt.Errorf("summarise the stored rows: %w", err)
 	}
 	return nil
+}
+
+// formatCountUpdateSQL adds sign to inspection_counts for each row of table.
+func formatCountUpdateSQL(table string, sign int) string {
+	return fmt.Sprintf(`
+		INSERT INTO inspection_counts (year, plan_year, region, row_count)
+		SELECT date_part('year', start_date), coalesce(plan_year, 0), region, %d * count(*) FROM %s GROUP BY 1, 2, 3
+		ON CONFLICT (year, plan_year, region) DO UPDATE SET row_count = inspection_counts.row_count + excluded.row_count`,
+		sign, table)
 }
 
 // announceChanges records the import, and sends one notification for each subscription to a changed subject.

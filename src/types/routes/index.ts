@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { FunctionComponent } from 'react';
 
+import type { InspectionsRoutes } from './inspections';
 import type { TranslationKey } from '@/src/i18n';
 
 import type { SectionName, TabName } from '../sections';
@@ -26,6 +27,7 @@ export type RootStackParamList =
   & AccountRoutes
   & AppealsRoutes
   & AuthRoutes
+  & InspectionsRoutes
   & SettingsRoutes
   & SectionRoutes;
 

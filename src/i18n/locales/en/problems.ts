@@ -19,6 +19,7 @@ export const problems = {
   not_found: 'This item was not found. It may have been removed.',
   office_unavailable: 'This office is not available. Choose another.',
   rate_limited: 'Too many attempts. Try again later.',
+  subscription_limit: 'You have reached the limit on subscriptions. Remove one first.',
   topic_unavailable: 'The topic is no longer available. Choose another.',
   unauthorized: 'Your session has ended. Sign in again.',
   unsupported_file_type: 'Only PDF, JPG, PNG and DOCX files are accepted.',

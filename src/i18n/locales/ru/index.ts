@@ -5,6 +5,7 @@ export { attachments } from './attachments';
 export { auth } from './auth';
 export { common } from './common';
 export { device } from './device';
+export { inspections } from './inspections';
 export { navigation } from './navigation';
 export { offices } from './offices';
 export { problems } from './problems';

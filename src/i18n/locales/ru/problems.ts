@@ -17,6 +17,7 @@ export const problems = {
   not_found: 'Запись не найдена. Возможно, её удалили.',
   office_unavailable: 'Этот орган недоступен. Выберите другой.',
   rate_limited: 'Слишком много попыток. Повторите позже.',
+  subscription_limit: 'Достигнут предел числа подписок. Сначала удалите одну из них.',
   topic_unavailable: 'Эта тема больше недоступна. Выберите другую.',
   unauthorized: 'Сеанс завершён. Войдите снова.',
   unsupported_file_type: 'Принимаются только файлы PDF, JPG, PNG и DOCX.',
