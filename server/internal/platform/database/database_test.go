@@ -3,6 +3,7 @@ package database_test
 import (
 	"net/url"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
@@ -46,4 +47,14 @@ func TestOpenPool_ServerUnreachable_NamesAddressAndSetting(t *testing.T) {
 func TestEscapeLikePattern_Wildcards_AreEscaped(t *testing.T) {
 	t.Parallel()
 	require.Equal(t, `100\% a\_b \\`, database.EscapeLikePattern(`100% a_b \`))
+}
+
+func TestScan_Instant_IsInUTC(t *testing.T) {
+	t.Parallel()
+	pool := databasetest.OpenPool(t, databasetest.CreateDatabase(t))
+	var instant time.Time
+
+	require.NoError(t, pool.QueryRow(t.Context(), "SELECT '2027-03-10 12:00+03'::timestamptz").Scan(&instant))
+
+	require.Equal(t, time.Date(2027, time.March, 10, 9, 0, 0, 0, time.UTC), instant)
 }
