@@ -16,8 +16,8 @@ CREATE TABLE news (
 
 CREATE INDEX news_feed_idx ON news (published_at, id) WHERE is_published;
 CREATE INDEX news_region_feed_idx ON news (region, published_at, id) WHERE is_published;
-CREATE INDEX news_updated_at_idx ON news (updated_at, id);
-CREATE INDEX news_draft_idx ON news (updated_at, id) WHERE NOT is_published;
+CREATE INDEX news_editor_list_idx ON news (published_at, updated_at, id);
+CREATE INDEX news_draft_idx ON news (published_at, updated_at, id) WHERE NOT is_published;
 
 CREATE TABLE stories (
     id           uuid PRIMARY KEY,

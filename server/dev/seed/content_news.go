@@ -30,7 +30,7 @@ type storyRecord struct {
 const videoPosterScene = "paperwork"
 
 func saveNewsRecord(ctx context.Context, env environment, record newsRecord, index int) error {
-	age := 40*time.Minute + time.Duration(index)*(7*time.Hour+23*time.Minute)
+	age := getNewsAge(env.Now, index)
 	item := content.NewsItem{
 		Entry: record.toEntry(env.Now, age), Region: record.Region, Body: strings.Join(record.Paragraphs, "\n\n"),
 	}
@@ -49,6 +49,17 @@ func saveNewsRecord(ctx context.Context, env environment, record newsRecord, ind
 		item.Media = append(item.Media, media)
 	}
 	return env.Services.Content.SaveNewsItem(ctx, uuid.Nil, item)
+}
+
+// getNewsAge spreads the items three to a day, within Moscow office hours on past days.
+func getNewsAge(now time.Time, index int) time.Duration {
+	const itemsPerDay = 3
+	age := time.Duration(20+index%itemsPerDay*170+index*13%50) * time.Minute
+	if index < itemsPerDay {
+		return age
+	}
+	endOfWorkday := now.Truncate(24*time.Hour).AddDate(0, 0, -index/itemsPerDay).Add(15 * time.Hour)
+	return now.Sub(endOfWorkday) + age
 }
 
 func storeSeedVideo(ctx context.Context, env environment, fileName string) (content.Media, error) {

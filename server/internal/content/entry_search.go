@@ -31,8 +31,10 @@ var statusConditions = map[Status]string{
 	StatusPublished: isPublicSQL,
 }
 
-// SearchEntries lists entries in any status for an editor, most recently changed first.
-func (s *Service) SearchEntries(ctx context.Context, kind Kind, filter EntryFilter, page paging.Page) (entries []EntrySummary, hasMore bool, err error) {
+// SearchEntries lists entries in any status for an editor: undated drafts, then the newest publications.
+func (s *Service) SearchEntries(
+	ctx context.Context, kind Kind, filter EntryFilter, page paging.Page,
+) (entries []EntrySummary, hasMore bool, err error) {
 	condition := `search_text LIKE ALL (@patterns)`
 	if statusCondition, isKnown := statusConditions[filter.Status]; isKnown {
 		condition += ` AND ` + statusCondition
@@ -45,8 +47,8 @@ func (s *Service) SearchEntries(ctx context.Context, kind Kind, filter EntryFilt
 		SELECT `+kind.getEntryColumns()+`, `+kind.groupSQL+` AS group FROM `+kind.table+` entry
 		WHERE id = ANY (array(
 			SELECT id FROM `+kind.table+` entry WHERE `+condition+`
-			ORDER BY updated_at DESC, id DESC LIMIT @limit OFFSET @offset))
-		ORDER BY updated_at DESC, id DESC`,
+			ORDER BY published_at DESC, updated_at DESC, id DESC LIMIT @limit OFFSET @offset))
+		ORDER BY published_at DESC, updated_at DESC, id DESC`,
 		pgx.NamedArgs{"patterns": patterns, "now": s.clock.Now(), "limit": page.Limit(), "offset": page.Offset()})
 	entries, hasMore = paging.TrimRows(entries, page)
 	return entries, hasMore, err

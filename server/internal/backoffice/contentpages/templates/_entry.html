@@ -45,7 +45,7 @@
 {{end}}
 
 {{define "publicationPanel"}}
-<section class="card stack" aria-labelledby="publication-heading">
+<section class="card stack sticky" aria-labelledby="publication-heading">
   <div class="row spread"><h2 id="publication-heading">{{t "content.publication"}}</h2>{{template "statusChip" .Status}}</div>
   {{template "input" newField .Form "publishedAt" "content.field.publishedAt" "type" "datetime-local" "hint" (t "content.field.publishedAtHint")}}
   <div class="stack tight">

@@ -182,3 +182,12 @@ article a {
   padding-block: 3rem;
   text-align: center;
 }
+
+@media (max-width: 26rem) {
+  .masthead .button {
+    flex-grow: 1;
+    justify-content: center;
+    padding-inline: 0.5rem;
+    font-size: 0.875rem;
+  }
+}
