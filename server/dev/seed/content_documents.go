@@ -57,9 +57,9 @@ func seedDocuments(ctx context.Context, env environment) error {
 // ensureCategoryPath creates the categories of record that idsByPath lacks, and returns the id of the last.
 func ensureCategoryPath(ctx context.Context, env environment, record documentRecord, idsByPath map[string]uuid.UUID) (uuid.UUID, error) {
 	var parentID *uuid.UUID
-	path := string(record.Collection)
-	for _, title := range record.CategoryPath {
-		path += "/" + title
+	var path string
+	for depth, title := range record.CategoryPath {
+		path = fmt.Sprint(record.Collection, record.CategoryPath[:depth+1])
 		if _, exists := idsByPath[path]; !exists {
 			idsByPath[path] = uuid.New()
 			category := content.Category{ID: idsByPath[path], Collection: record.Collection, ParentID: parentID, Title: title}
