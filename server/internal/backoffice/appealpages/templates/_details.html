@@ -1,8 +1,6 @@
-{{define "applicantName"}}{{.Surname}} {{.GivenName}}{{with .Patronymic}} {{.}}{{end}}{{end}}
-
 {{/* The argument is an *appeals.Appeal. */}}
 {{define "applicantDetails"}}
-<div><dt>{{t "appeal.field.name"}}</dt><dd><strong>{{template "applicantName" .}}</strong></dd></div>
+<div><dt>{{t "appeal.field.name"}}</dt><dd><strong>{{.GetFullName}}</strong></dd></div>
 <div><dt>{{t "appeal.field.postalAddress"}}</dt><dd>{{.PostalAddress}}</dd></div>
 <div><dt>{{t "appeal.field.email"}}</dt><dd>{{.Email}}</dd></div>
 {{with .Phone}}<div><dt>{{t "appeal.field.phone"}}</dt><dd>{{.}}</dd></div>{{end}}

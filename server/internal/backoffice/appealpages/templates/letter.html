@@ -6,7 +6,7 @@
 <article class="card sheet narrow">
   <div class="grid">
     <p><strong>{{.Reply.OfficeName}}</strong><br>{{formatDate (.Reply.At.In $.Location)}}</p>
-    <p><strong>{{template "applicantName" .}}</strong><br>{{with .CompanyName}}{{.}}<br>{{end}}{{.PostalAddress}}</p>
+    <p><strong>{{.GetFullName}}</strong><br>{{with .CompanyName}}{{.}}<br>{{end}}{{.PostalAddress}}</p>
   </div>
   <div class="stack">
     <h1>{{template "title" $}}</h1>

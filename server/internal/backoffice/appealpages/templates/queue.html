@@ -41,7 +41,7 @@
       <tr class="linked">
         <th scope="row" class="nowrap"><a href="/admin/appeals/{{.ID}}">{{.RegistrationNo}}</a> <p class="muted">{{formatDate .SubmittedOn}}</p></th>
         <td>
-          <strong>{{template "applicantName" .}}</strong>
+          <strong>{{.GetFullName}}</strong>
           <p class="muted">{{if eq .Type "extremism" "entrepreneur"}}{{t (print "appeal.type." .Type)}}{{else}}{{index $.TopicTitles .Topic}}{{end}}</p>
           {{if ne .OfficeID $.Member.OfficeID}}<p class="muted">{{.OfficeName}}</p>{{end}}
         </td>
