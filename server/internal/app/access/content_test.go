@@ -36,7 +36,9 @@ var contentRows = slices.Concat(
 // listEditorRows sends forms with no title, which only an editor's request gets far enough to be refused for.
 func listEditorRows(path string, prepare preparer) []row {
 	form := url.Values{"intent": {"publish"}, "version": {"1"}}
-	prepareForm := func(t *testing.T, f *fixture) request { return request{parameters: prepare(t, f).parameters, body: form} }
+	prepareForm := func(t *testing.T, f *fixture) request {
+		return request{parameters: prepare(t, f).parameters, body: form}
+	}
 	return []row{
 		{"GET " + path, allowMembers(200, editor), nil},
 		{"GET " + path + "/new", allowMembers(200, editor), nil},

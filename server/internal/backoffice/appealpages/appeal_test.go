@@ -7,7 +7,6 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
-	"otklik/server/internal/appeals"
 	"otklik/server/internal/appeals/appealstest"
 	"otklik/server/internal/backoffice/webtest"
 	"otklik/server/internal/platform/database"
@@ -28,7 +27,7 @@ func TestShowAppeal_AccountDeleted_IsMarkedForReplyByPost(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	require.NoError(t, database.RunInTransaction(t.Context(), f.server.Pool, func(tx pgx.Tx) error {
-		return ARCHIVE
+		return f.server.Services.Appeals.ArchiveUserAppeals(t.Context(), tx, f.applicant.User.ID)
 	}))
 
 	require.Contains(t, f.openAppeal(t).ListTexts(".chip"), "Reply by post")

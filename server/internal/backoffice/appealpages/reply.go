@@ -45,6 +45,12 @@ func (p *pages) submitReply(request appealRequest) error {
 	if err != nil {
 		return err
 	}
+	if draft.Office.ID != uuid.Nil {
+		err := p.appeals.CheckRedirectTarget(request.Context(), page.Appeal, draft.Office.ID)
+		if err != nil && !form.AddFieldProblem("office", err) {
+			return err
+		}
+	}
 	page.Draft = draft
 	if form.HasErrors() || form.Get("step") == stepEdit {
 		return request.Render("appeal.html", page)

@@ -40,7 +40,7 @@ func TestSendAnswer_WithFile_ReachesApplicant(t *testing.T) {
 
 	reply := f.getAppeal(t).Reply
 	require.Equal(t, replyText, reply.Text)
-	require.Equal(t, replyFile.Content, f.applicant.Get(t, reply.Attachment.URL).Body)
+	require.Equal(t, replyFile.Content, f.applicant.Get(t, reply.Attachment.FileURL).Body)
 }
 
 func TestEditAnswer_AfterPreview_KeepsTextAndFile(t *testing.T) {
