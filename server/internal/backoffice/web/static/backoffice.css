@@ -129,6 +129,8 @@ main:focus-visible { outline: none; }
 
 .grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 13rem), 1fr)); align-items: start; gap: 1rem; }
 
+.sticky { position: sticky; top: 1rem; }
+
 .narrow { max-width: 48rem; }
 
 /* Cards */
@@ -183,7 +185,7 @@ a.stat:hover, a.stat[aria-current] { border-color: var(--accent); box-shadow: 0 
 
 .thumbnail { flex: none; width: 4.5rem; height: 3rem; border-radius: 8px; background: var(--neutral-fill); object-fit: cover; }
 
-.gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 12rem), 1fr)); gap: 1rem; padding: 0; list-style: none; }
+.gallery { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 10rem), 1fr)); gap: 1rem; padding: 0; list-style: none; }
 
 .gallery :is(img, video) { display: block; width: 100%; aspect-ratio: 3 / 2; border-radius: 12px; background: var(--neutral-fill); object-fit: cover; }
 
