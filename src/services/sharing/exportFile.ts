@@ -22,7 +22,7 @@ function getUnusedFileName(directory: Directory, fileName: string): string {
   const usedNames = new Set(directory.list().map((entry) => entry.name.normalize('NFC')));
   let candidate = fileName;
   for (let copyNumber = 2; usedNames.has(candidate); copyNumber += 1) {
-    candidate = fileName.replace(/(\.[^.]+)?$/, ` (${copyNumber})$1`);
+    candidate = fileName.replace(/(\.[^.]+)?$/, `-${copyNumber}$1`);
   }
   return candidate;
 }
