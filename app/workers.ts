@@ -4,5 +4,12 @@ import { AccountSync } from '@/src/features/account';
 import { AppealsSync } from '@/src/features/appeals';
 import { PendingSignInHandler } from '@/src/features/auth';
 
+import { BackgroundTaskScheduler } from './BackgroundTaskScheduler';
+
 /** Components that render nothing and stay mounted while the app runs, for guests too. */
-export const WORKERS: readonly ComponentType[] = [AppealsSync, PendingSignInHandler, AccountSync];
+export const WORKERS: readonly ComponentType[] = [
+  AppealsSync,
+  PendingSignInHandler,
+  AccountSync,
+  BackgroundTaskScheduler,
+];

@@ -39,7 +39,11 @@ export function MapBackground({
             stroke={palette.surface}
             strokeWidth={4}
           />
-          <Path d="M140 0v400M0 110h400M-4 404 404-4" stroke={palette.surface} strokeWidth={8} />
+          <Path
+            d="M140 0v400M0 110h400M-4 404 404-4M-8 8 8-8M392 408l16-16"
+            stroke={palette.surface}
+            strokeWidth={8}
+          />
         </Pattern>
       </Defs>
       <Rect width={size.width} height={size.height} fill="url(#streets)" />

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { App } from '@/app/App';
+import { runBackgroundTask } from '@/app/runBackgroundTask';
 import type { Services } from '@/src/services';
 import type { DeviceState } from '@/testing/fakes/DeviceState';
 import {
@@ -94,9 +95,8 @@ export async function loadBrowserApp(): Promise<ComponentType> {
     showActivityToasts(device);
   }
 
-  // An export is served beside the API; in development the page comes from Metro.
-  const defaultApiUrl = __DEV__ ? getDevApiUrl(window.location.host) : window.location.origin;
-  const apiUrl = configuration?.apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? defaultApiUrl;
+  const apiUrl = configuration?.apiUrl ?? getDevApiUrl(window.location.host);
+  services.backgroundWork.defineTask(() => runBackgroundTask(services, apiUrl));
 
   return function BrowserApp() {
     return <App services={services} apiUrl={apiUrl} />;

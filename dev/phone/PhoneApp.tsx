@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DevSettings } from 'react-native';
 
 import { App } from '@/app/App';
+import { runBackgroundTask } from '@/app/runBackgroundTask';
 import { createDeviceServices } from '@/src/services/createDeviceServices';
 import { DeviceState } from '@/testing/fakes/DeviceState';
 import { createFakePushService } from '@/testing/fakes/fakePushService';
@@ -13,10 +14,10 @@ import { TEST_PUSH_MESSAGE } from '../testPushMessage';
 
 const device = new DeviceState();
 const push = createFakePushService(device);
-const apiUrl =
-  process.env.EXPO_PUBLIC_API_URL ?? getDevApiUrl(Constants.expoConfig?.hostUri ?? 'localhost');
+const apiUrl = getDevApiUrl(Constants.expoConfig?.hostUri ?? 'localhost');
 const services = createDeviceServices(apiUrl, push);
 
+services.backgroundWork.defineTask(() => runBackgroundTask(services, apiUrl));
 showActivityToasts(device);
 DevSettings.addMenuItem('Send a test push message', () => push.emitMessage(TEST_PUSH_MESSAGE));
 
