@@ -5,6 +5,26 @@ import type { TestOptions } from './e2e/support/fixtures';
 
 const SCENE_FILES = '**/*.scenes.ts';
 
+// A full Chromium preloads its address bar for each test, which costs almost a second of CPU time.
+// This list replaces Playwright's own, so it repeats the entries that matter.
+const DISABLED_CHROMIUM_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'HttpsUpgrades',
+  'DestroyProfileOnBrowserClose',
+  'NetworkTimeServiceQuerying',
+  'PreconnectToSearch',
+];
+
 export default defineConfig<TestOptions>({
   testDir: 'e2e',
   globalSetup: './e2e/environment/globalSetup.ts',
@@ -14,7 +34,10 @@ export default defineConfig<TestOptions>({
   expect: { timeout: 30_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'Europe/Moscow',

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { configure, render } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { AppProviders } from '@/app/AppProviders';
 import { loadRuntime } from '@/app/loadRuntime';
 import type { User } from '@/src/api/generated/sdk';
 import { RootStack } from '@/src/components/navigation';
+import { fontSources } from '@/src/constants/fontSources';
 import { SectionsContext } from '@/src/context/SectionsContext';
 import type { Services } from '@/src/services';
 import { readSettings, type Settings, writeSettings } from '@/src/storage/settings';
@@ -38,6 +40,7 @@ export async function createProviders({
   const services = Object.assign(createFakeServices(), options.services);
   await AsyncStorage.setItem(HAS_LAUNCHED_KEY, 'true');
   await writeSettings({ ...(await readSettings()), ...settings });
+  await loadAsync(fontSources);
   const runtime = await loadRuntime(services, TEST_API_URL);
   const { queryClient, sessionStore } = runtime;
   if (user) {

@@ -19,7 +19,7 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 export async function readSettings(): Promise<Settings> {
   return parseJson(await AsyncStorage.getItem(SETTINGS_KEY), settingsSchema) ?? DEFAULT_SETTINGS;

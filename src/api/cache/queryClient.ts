@@ -12,12 +12,15 @@ const MAX_RETRY_COUNT = 1;
 
 export function createQueryClient(fileStorage: FileStorage): QueryClient {
   const persister = experimental_createQueryPersister({
-    storage: createQueryFileStorage(fileStorage),
+    storage: createQueryFileStorage(
+      fileStorage,
+      (queryKey) => queryClient.getQueryState(queryKey) !== undefined,
+    ),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,
   });
 
-  const queryClient = new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: {
         persister: persister.persisterFn,

@@ -26,19 +26,33 @@ function getQueryDirectory([prefix, accountId]: QueryKey): FilePath {
 }
 
 /** `storageKey` is the persister's prefix, followed by the query key as a JSON array. */
+function parseQueryKey(storageKey: string): QueryKey {
+  return JSON.parse(storageKey.slice(storageKey.indexOf('[')));
+}
+
 async function getQueryPath(storageKey: string): Promise<FilePath> {
-  const queryKey: QueryKey = JSON.parse(storageKey.slice(storageKey.indexOf('[')));
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, storageKey);
-  return `${getQueryDirectory(queryKey)}/${digest}.json`;
+  return `${getQueryDirectory(parseQueryKey(storageKey))}/${digest}.json`;
 }
 
 /** Stores each query in a file of its own, so that cached content cannot fill AsyncStorage. */
-export function createQueryFileStorage(fileStorage: FileStorage): AsyncStorage {
+export function createQueryFileStorage(
+  fileStorage: FileStorage,
+  isInMemory: (queryKey: QueryKey) => boolean,
+): AsyncStorage {
+  async function writeQuery(storageKey: string, text: string): Promise<void> {
+    const path = await getQueryPath(storageKey);
+    await fileStorage.writeText(path, text);
+    // A sign-out may have removed the query while this write was pending.
+    if (!isInMemory(parseQueryKey(storageKey))) {
+      await fileStorage.deletePath(path);
+    }
+  }
+
   return {
     getItem: async (key) => fileStorage.readText(await getQueryPath(key)),
     removeItem: async (key) => fileStorage.deletePath(await getQueryPath(key)),
     // A failed write, such as on a full disk, costs only the offline copy.
-    setItem: async (key, text) =>
-      fileStorage.writeText(await getQueryPath(key), text).catch(() => undefined),
+    setItem: (key, text) => writeQuery(key, text).catch(() => undefined),
   };
 }

@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { readSettings } from '@/src/storage/settings';
+import { renderScreens } from '@/testing';
+import { createFakeServices } from '@/testing/fakes';
+
+import { SettingsScreen } from './SettingsScreen';
+
+async function renderSettings() {
+  const services = createFakeServices();
+  await services.fileStorage.writeText('cache/documents/law.pdf', 'x'.repeat(2048));
+  await services.fileStorage.writeText('durable/accounts/1/scan.pdf', 'draft');
+  await services.fileStorage.writeText('durable/favorites/law.pdf', 'favorite');
+  await renderScreens(
+    [{ name: 'Settings', component: SettingsScreen, titleKey: 'common:appName' }],
+    { name: 'Settings' },
+    { services },
+  );
+  await screen.findByRole('button', { name: /^Clear cache, 2\sKB$/ });
+  return services;
+}
+
+function clearCache() {
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  fireEvent.press(screen.getByRole('button', { name: /^Clear cache/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+  return screen.findByRole('button', { name: /^Clear cache, 0\sB$/ });
+}
+
+test('Clear cache deletes the cached files', async () => {
+  const { fileStorage } = await renderSettings();
+
+  await clearCache();
+
+  expect(await fileStorage.listFiles('cache/')).toEqual([]);
+});
+
+test('Clear cache keeps drafts and favorites', async () => {
+  const { fileStorage } = await renderSettings();
+
+  await clearCache();
+
+  expect(await fileStorage.listFiles('durable/')).toHaveLength(2);
+});
+
+test('switching notifications off is stored', async () => {
+  await renderSettings();
+
+  fireEvent(screen.getByRole('switch', { name: 'Notifications' }), 'valueChange', false);
+
+  expect((await readSettings()).notifications).toBe(false);
+});
+
+test('a setting that cannot be stored shows a message', async () => {
+  await renderSettings();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+
+  fireEvent(screen.getByRole('switch', { name: 'Notifications' }), 'valueChange', false);
+
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+});
