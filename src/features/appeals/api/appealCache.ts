@@ -19,13 +19,16 @@ function prependAppeal(data: AppealPages, appeal: Appeal): AppealPages {
 }
 
 /** Shows a newly filed appeal at once, even if the network is lost before the lists reload. */
-export function cacheFiledAppeal(queryClient: QueryClient, appeal: Appeal): void {
+export async function cacheFiledAppeal(queryClient: QueryClient, appeal: Appeal): Promise<void> {
   const accountId = appeal.userId;
+  const listFilter = { queryKey: createAppealListsKey(accountId) };
+  // A list that is loading now may have been read before the appeal was stored.
+  await queryClient.cancelQueries(listFilter);
   queryClient.setQueryData(createAppealKey(accountId, appeal.id), appeal);
   for (const listKey of [createAppealListKey(accountId), createAppealListKey(accountId, 'open')]) {
     queryClient.setQueryData<AppealPages>(listKey, (data) => data && prependAppeal(data, appeal));
   }
-  void queryClient.invalidateQueries({ queryKey: createAppealListsKey(accountId) });
+  void queryClient.invalidateQueries(listFilter);
 }
 
 /** Finds an appeal in the most recently loaded list that holds it. */

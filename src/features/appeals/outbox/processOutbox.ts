@@ -15,7 +15,7 @@ export interface OutboxOptions extends DeliveryOptions {
   /** Also sends the entries whose retry deadline is still ahead. */
   ignoreDeadlines?: boolean;
   /** Runs before the entry is removed, so that the appeal is never absent from the screen. */
-  onAppealFiled?: (appeal: Appeal) => void;
+  onAppealFiled?: (appeal: Appeal) => Promise<void>;
 }
 
 const enqueueRun = createTaskQueue();
@@ -38,7 +38,7 @@ async function processEntry(entry: SendingAppeal, options: OutboxOptions): Promi
   }
   try {
     const appeal = await deliverAppeal(entry, options);
-    options.onAppealFiled?.(appeal);
+    await options.onAppealFiled?.(appeal);
     await removeLocalAppeal(options, entry.id);
     return null;
   } catch (error) {

@@ -16,6 +16,10 @@ export function setUploadProgress(progress: UploadProgress | null): void {
   uploadProgressChanged.emit();
 }
 
+export function isAnyAppealBeingSent(): boolean {
+  return currentProgress !== null;
+}
+
 /** Returns null unless `appealId` is being sent right now. */
 export function getUploadFraction(appealId: string): number | null {
   return currentProgress?.appealId === appealId ? currentProgress.fraction : null;

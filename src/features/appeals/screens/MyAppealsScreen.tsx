@@ -11,7 +11,8 @@ const FILTERS: AppealFilter[] = ['all', 'unsent', 'open', 'closed'];
 
 export function MyAppealsScreen({ route, navigation }: ScreenProps<'MyAppeals'>): ReactElement {
   const { t } = useTranslation('appeals');
-  const filter = route.params?.filter ?? 'all';
+  // A deep link can carry any text here.
+  const filter = FILTERS.find((value) => value === route.params?.filter) ?? 'all';
 
   const filterGroup = (
     <PillGroup

@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+
+import type { AppealType, Session } from '@/src/api/generated/sdk';
+
+import { type Account, createServerClient } from './accounts';
+import type { AppDriver } from './AppDriver';
+import { APPEAL_FIELDS, RECIPIENT, type TestFile } from './appeals';
+import type { FakeDevice } from './FakeDevice';
+import type { Translate } from './translate';
+
+export interface AppealContext {
+  page: Page;
+  app: AppDriver;
+  device: FakeDevice;
+  t: Translate;
+}
+
+/** Files an appeal as a person does, by roles and labels alone. */
+export class AppealDriver {
+  private readonly context: AppealContext;
+
+  constructor(context: AppealContext) {
+    this.context = context;
+  }
+
+  /** Signs in on the screen that is showing, and returns the session that the app received. */
+  async completeSignIn(email?: string): Promise<Account> {
+    const { page, app } = this.context;
+    const [response] = await Promise.all([
+      page.waitForResponse('**/auth/verify'),
+      app.completeSignIn(email),
+    ]);
+    const session: Session = await response.json();
+    return { ...session, client: createServerClient(session.token) };
+  }
+
+  /** Starts on the Appeals hub. */
+  async openForm(type: AppealType = 'general'): Promise<void> {
+    const { app, t } = this.context;
+    await app.getButton(t(`appeals:types.${type}.title`)).click();
+    await app.getField(t('appealForm:fields.text')).waitFor();
+  }
+
+  async openPicker(name: 'recipientOfficeId' | 'topic'): Promise<void> {
+    const { app, t } = this.context;
+    await app.getButton(new RegExp(`^${t(`appealForm:fields.${name}`)}:`)).click();
+  }
+
+  /** Fills in the fields that a general appeal requires. */
+  async fillForm(files: TestFile[] = []): Promise<void> {
+    const { page, app, t } = this.context;
+    await this.openPicker('recipientOfficeId');
+    await page.getByRole('radio', { name: RECIPIENT.region, exact: true }).click();
+    await page.getByRole('radio', { name: RECIPIENT.name }).click();
+    await this.openPicker('topic');
+    const topicSheet = page.getByRole('dialog', { name: t('appealForm:fields.topic') });
+    await topicSheet.getByRole('radio').last().click();
+    await topicSheet.waitFor({ state: 'hidden' });
+    for (const name of ['text', 'surname', 'givenName', 'postalAddress'] as const) {
+      await app.getField(t(`appealForm:fields.${name}`)).fill(APPEAL_FIELDS[name]);
+    }
+    if (files.length > 0) await this.attachFiles(files);
+    await page.getByRole('checkbox', { name: t('appealForm:consent.label') }).check();
+  }
+
+  async attachFiles(files: TestFile[]): Promise<void> {
+    const { app, device, t } = this.context;
+    await device.pickFiles(app.getButton(t('attachments:sources.files.label')), files);
+    await app.getButton(t('attachments:open', { fileName: files[0]?.name })).waitFor();
+  }
+
+  async submitForm(): Promise<void> {
+    const { app, t } = this.context;
+    await app.getButton(t('appealForm:submit.label')).click();
+    await app.getButton(t('appeals:list.open')).waitFor();
+  }
+}

@@ -1,0 +1,76 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createApiClient } from '@/src/api';
+import { createFakeServices } from '@/testing/fakes';
+
+import type { LocalAttachment } from '../storage/localAttachment';
+import { uploadLocalAttachment } from './uploadLocalAttachment';
+
+// axios chooses its adapter on import. These tests run React Native's own XMLHttpRequest.
+jest.mock('axios', () => {
+  globalThis.XMLHttpRequest = jest.requireActual(
+    'react-native/Libraries/Network/XMLHttpRequest',
+  ).default;
+  return jest.requireActual('axios');
+});
+
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
+  default: { sendRequest: jest.fn(), addListener: jest.fn() },
+}));
+
+const ATTACHMENT: LocalAttachment = {
+  id: 'attachment-id',
+  fileName: 'Жалоба №1 (копия).PDF',
+  mime: 'application/pdf',
+  sizeBytes: 10 * 1024 * 1024,
+  path: 'durable/scan.pdf',
+};
+
+/** Returns what JavaScript hands to the phone's native networking module. */
+async function captureNativeRequest() {
+  const { sendRequest } = jest.requireMock('react-native/Libraries/Network/RCTNetworking').default;
+  sendRequest.mockClear();
+  const { fileStorage } = createFakeServices();
+  await fileStorage.writeText(ATTACHMENT.path, '%PDF-');
+  const apiClient = createApiClient({ apiUrl: 'https://otklik.test', token: 'token' });
+
+  void uploadLocalAttachment(ATTACHMENT, { apiClient, fileStorage, appealId: 'appeal-id' });
+
+  await waitFor(() => expect(sendRequest).toHaveBeenCalled());
+  const [method, , url, headers, formData, , , timeoutMs] = sendRequest.mock.calls[0];
+  return { method, url, headers, parts: formData.getParts(), timeoutMs };
+}
+
+test('posts to the appeal with the session token', async () => {
+  expect(await captureNativeRequest()).toMatchObject({
+    method: 'POST',
+    url: 'https://otklik.test/api/v1/appeals/appeal-id/attachments',
+    headers: { authorization: 'Bearer token' },
+  });
+});
+
+test('sends id, fileName and the file by its URI, in that order', async () => {
+  const { parts } = await captureNativeRequest();
+
+  expect(parts).toMatchObject([
+    { fieldName: 'id', string: 'attachment-id' },
+    { fieldName: 'fileName', string: 'Жалоба №1 (копия).PDF' },
+    {
+      fieldName: 'file',
+      uri: 'file:///durable/scan.pdf',
+      headers: { 'content-type': 'application/pdf' },
+    },
+  ]);
+});
+
+test('leaves Content-Type to the native module, which adds the boundary', async () => {
+  const { headers } = await captureNativeRequest();
+
+  expect(headers).not.toHaveProperty('content-type');
+});
+
+test('allows enough time for 10 MB at 128 kbit/s', async () => {
+  const { timeoutMs } = await captureNativeRequest();
+
+  expect(timeoutMs).toBeGreaterThan((ATTACHMENT.sizeBytes * 8) / 128);
+});

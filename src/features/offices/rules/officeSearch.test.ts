@@ -1,0 +1,43 @@
+import { createTestOffice } from '@/testing/testOffices';
+
+import { listRegions, searchOffices, sortOfficesByLevel } from './officeSearch';
+
+const district = createTestOffice({ name: 'Прокуратура Берёзовского района' });
+const regional = createTestOffice({
+  name: 'Прокуратура края',
+  level: 'regional',
+  region: 'Горный край',
+  address: 'г. Кедровск',
+});
+const offices = [district, regional];
+
+test('searchOffices ignores case, ё and word order', () => {
+  expect(searchOffices(offices, { query: 'РАЙОНА березов' })).toEqual([district]);
+});
+
+test('searchOffices matches words from the name, region and address together', () => {
+  expect(searchOffices(offices, { query: 'кедровск горный прокуратура' })).toEqual([regional]);
+});
+
+test('searchOffices keeps only the given region', () => {
+  expect(searchOffices(offices, { query: 'прокуратура', region: 'Горный край' })).toEqual([
+    regional,
+  ]);
+});
+
+test('searchOffices builds the search key of an office once', () => {
+  const getAddress = jest.fn(() => 'г. Кедровск');
+  const office = Object.defineProperty(createTestOffice(), 'address', { get: getAddress });
+
+  ['к', 'ке', 'кед'].forEach((query) => searchOffices([office], { query }));
+
+  expect(getAddress).toHaveBeenCalledTimes(1);
+});
+
+test('listRegions lists each region once, in alphabetical order', () => {
+  expect(listRegions([district, regional, district])).toEqual(['Горный край', 'Озёрная область']);
+});
+
+test('sortOfficesByLevel puts a regional office before a district one', () => {
+  expect(sortOfficesByLevel(offices)).toEqual([regional, district]);
+});
