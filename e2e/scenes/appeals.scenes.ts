@@ -47,6 +47,7 @@ defineScenes('appeals', {
   async 'hub-unsent'(context) {
     await createUnsentAppeals(context);
     await context.app.getButton(context.t('appeals:hub.showRefused')).waitFor();
+    await context.app.getHeading(context.t('appeals:hub.title')).scrollIntoViewIfNeeded();
   },
   list: (context) => openSeededList(context),
   'list-closed': (context) => openSeededList(context, '/my-appeals?filter=closed'),

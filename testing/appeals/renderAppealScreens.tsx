@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import type { Appeal, AppealRequest } from '@/src/api/generated/sdk';
 import { appealsScreens, AppealsHubScreen, AppealsSync } from '@/src/features/appeals';
 import type { RouteName, ScreenDefinition } from '@/src/types/routes';
@@ -37,6 +39,10 @@ export function installAppealsApi(appeals: Appeal[] = []) {
 }
 
 /** Renders the feature's screens for the test user, with the outbox running. */
-export function renderAppealScreens(name: RouteName, params?: object) {
-  return renderScreens(SCREENS, { name, params }, { user: TEST_USER, workers: <AppealsSync /> });
+export async function renderAppealScreens(name: RouteName, params?: object) {
+  const options = { user: TEST_USER, workers: <AppealsSync /> };
+  const context = await renderScreens(SCREENS, { name, params }, options);
+  // A screen reads the local appeals when it mounts.
+  await act(async () => undefined);
+  return context;
 }

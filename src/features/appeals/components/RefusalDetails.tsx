@@ -8,6 +8,7 @@ import { getProblemMessage } from '@/src/i18n';
 import { useLocalAppealActions } from '../hooks/useLocalAppealActions';
 import { FIELD_NAMES } from '../rules/appealFormSchema';
 import type { RefusedAppeal } from '../storage/localAppeal';
+import { useStyles } from '../styles/RefusalDetails.styles';
 
 interface RefusalDetailsProps {
   appeal: RefusedAppeal;
@@ -17,6 +18,7 @@ interface RefusalDetailsProps {
 /** Why an appeal was not sent, with the two ways forward. */
 export function RefusalDetails({ appeal, onDraftCreated }: RefusalDetailsProps): ReactElement {
   const { t } = useTranslation(['appeals', 'appealForm']);
+  const styles = useStyles();
   const language = useLanguage();
   const { sendAgain, editAppeal, isPending } = useLocalAppealActions();
   const { code, fieldNames, fileName } = appeal.refusal;
@@ -32,18 +34,20 @@ export function RefusalDetails({ appeal, onDraftCreated }: RefusalDetailsProps):
   return (
     <>
       <Banner tone="danger" message={lines.filter(Boolean).join('\n')} />
-      <Row isWrapping isSpread>
+      <Row isWrapping>
         <Button
           variant="secondary"
           isCompact
           label={t('outbox.edit')}
           isLoading={isPending}
+          style={styles.action}
           onPress={() => editAppeal(appeal, onDraftCreated)}
         />
         <Button
           variant="text"
           label={t('outbox.sendAgain')}
           isDisabled={isPending}
+          style={styles.action}
           onPress={() => sendAgain(appeal.id)}
         />
       </Row>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, IconText, ProgressBar, Row } from '@/src/components/ui';
+import { Button, Column, IconText, ProgressBar } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
 import { useLocalAppealActions } from '../hooks/useLocalAppealActions';
@@ -32,12 +32,17 @@ export function SendingStatus({ appeal }: { appeal: SendingAppeal }): ReactEleme
   if (appeal.failureCount === 0) return <IconText icon="schedule" text={t('outbox.queued')} />;
 
   return (
-    <Row isSpread isWrapping>
+    <Column gap="xl">
       <IconText
         icon="schedule"
         text={t('outbox.nextAttempt', { time: formatTime(appeal.nextAttemptAtMs) })}
       />
-      <Button variant="text" label={t('outbox.sendNow')} onPress={() => sendAgain(appeal.id)} />
-    </Row>
+      <Button
+        variant="secondary"
+        isCompact
+        label={t('outbox.sendNow')}
+        onPress={() => sendAgain(appeal.id)}
+      />
+    </Column>
   );
 }

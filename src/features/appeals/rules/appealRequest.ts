@@ -15,6 +15,7 @@ export function buildAppealRequest({ id, type, values }: DraftContent): AppealRe
     linkOrLocation: fields.linkOrLocation || undefined,
     patronymic: fields.patronymic || undefined,
     phone: fields.phone || undefined,
+    escalatesAppealId: fields.escalatesAppealId || undefined,
     attachmentIds: attachments.map((attachment) => attachment.id),
   };
 }

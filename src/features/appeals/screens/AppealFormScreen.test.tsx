@@ -98,6 +98,18 @@ describe('fields', () => {
     expect(screen.getByText('This report is not anonymous')).toBeOnTheScreen();
   });
 
+  test('an escalation can be filed without its link to the original', async () => {
+    const { requests } = installAppealsApi();
+    await openDraft({ escalatesAppealId: 'original-id' });
+
+    await pressButton('File as a separate appeal');
+    await pressButton('Submit');
+    await screen.findByText('Appeal submitted');
+
+    const request = requests.find(({ route }) => route === 'POST /appeals');
+    expect(request?.body).not.toHaveProperty('escalatesAppealId');
+  });
+
   test('opens the consent text', async () => {
     await openForm();
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { installFakeApi, TEST_USER } from '@/testing';
 import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
@@ -10,7 +10,8 @@ import { recordRefusal, saveDraft, submitDraft } from '../storage/transitions';
 const CONTENT: DraftContent = { id: 'appeal-id', type: 'general', values: createTestValues() };
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openWithRefusedAppeal() {

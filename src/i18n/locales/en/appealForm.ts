@@ -44,6 +44,7 @@ export const appealForm = {
     anonymity:
       'It goes to the responsible body. The officers who handle it see your name; the app discloses it to nobody else.',
     escalation: 'This is a complaint about how an earlier appeal was handled. The two are linked.',
+    unlinkEscalation: 'File as a separate appeal',
     inspection: 'This message is about inspection No. {{registryNo}}.',
   },
   consent: {

@@ -49,7 +49,7 @@ export const appeals = {
   filters: { all: 'All', unsent: 'Unsent', open: 'Open', closed: 'Closed' },
   hub: {
     title: 'Stand up for your rights',
-    subtitle: 'File an appeal and follow it until it is answered',
+    subtitle: 'No queues and no paper, even on a weak network',
     refused: 'One of your appeals was not sent.',
     showRefused: 'See why',
   },

@@ -49,7 +49,7 @@ export const appeals = {
   filters: { all: 'Все', unsent: 'Не поданы', open: 'В работе', closed: 'Закрыты' },
   hub: {
     title: 'Защитите свои права',
-    subtitle: 'Подайте обращение и следите за ним до самого ответа',
+    subtitle: 'Без очередей и бумаг, даже при слабой связи',
     refused: 'Одно из ваших обращений не отправлено.',
     showRefused: 'Узнать причину',
   },
@@ -100,7 +100,7 @@ export const appeals = {
     confirming: 'Получаем регистрационный номер',
     queued: 'В очереди на отправку',
     nextAttempt: 'Новая попытка в {{time}}',
-    sendNow: 'Повторить',
+    sendNow: 'Повторить сейчас',
     sendAgain: 'Отправить снова',
     edit: 'Изменить',
     refusedFile: 'Файл: {{fileName}}',
