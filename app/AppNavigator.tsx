@@ -2,7 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
-import { createLinking, RootStack, useNavigationTheme } from '@/src/components/navigation';
+import {
+  createLinking,
+  RootStack,
+  ScreenErrorBoundary,
+  useNavigationTheme,
+} from '@/src/components/navigation';
 import { SessionEndHandler } from '@/src/features/auth';
 import { useSections } from '@/src/hooks/useSections';
 
@@ -19,11 +24,14 @@ export function AppNavigator(): ReactElement {
       linking={createLinking(SCREENS, tabSections)}
       onReady={hideSplashScreen}
     >
-      <RootStack screens={SCREENS} />
-      <SessionEndHandler screens={SCREENS} />
-      {WORKERS.map((Worker, index) => (
-        <Worker key={index} />
-      ))}
+      {/* Each screen has its own boundary; this one is for headers, the tab bar and workers. */}
+      <ScreenErrorBoundary>
+        <RootStack screens={SCREENS} />
+        <SessionEndHandler screens={SCREENS} />
+        {WORKERS.map((Worker, index) => (
+          <Worker key={index} />
+        ))}
+      </ScreenErrorBoundary>
     </NavigationContainer>
   );
 }

@@ -21,12 +21,10 @@ export interface AppRuntime {
 
 /** Reads everything that the first frame depends on. It makes no request. */
 export async function loadRuntime(services: Services, apiUrl: string): Promise<AppRuntime> {
-  await deletePreviousInstallation(services);
-  const [initialSettings, initialSession] = await Promise.all([
-    readSettings(),
-    readStoredSession(services.secureStorage),
-  ]);
+  const initialSettings = await readSettings();
   await i18n.changeLanguage(resolveLanguage(initialSettings.language));
+  await deletePreviousInstallation(services);
+  const initialSession = await readStoredSession(services.secureStorage);
 
   const queryClient = createQueryClient(services.fileStorage);
   const sessionStore = createSessionStore({ apiUrl, services, queryClient, initialSession });

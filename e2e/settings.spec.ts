@@ -45,7 +45,10 @@ test('dragging a tab reorders the tab bar', async ({ page, app }) => {
 
   await handles.first().hover();
   await page.mouse.down();
-  await expect(handles.first()).not.toHaveCSS('opacity', '1');
+  // The row grows once the long press has picked it up.
+  await expect
+    .poll(async () => (await handles.first().boundingBox())?.width)
+    .toBeGreaterThan(target.width);
   await page.mouse.move(target.x + target.width / 2, target.bottom, { steps: 20 });
   await page.mouse.up();
 

@@ -13,7 +13,7 @@ export interface Account extends Session {
 }
 
 export function createEmailAddress(): string {
-  return `user-${randomUUID().slice(0, 8)}@example.org`;
+  return `user.${randomUUID().slice(0, 8)}@example.org`;
 }
 
 /** Returns a `client` for the generated SDK; without `token`, a guest's. */

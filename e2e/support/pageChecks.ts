@@ -1,19 +1,40 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
+import type { AxeResults, RunOnly, RunOptions } from 'axe-core';
 
-const WCAG_22_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+declare const axe: { run: (options: RunOptions) => Promise<AxeResults> };
 
-/** Returns one line for each element that violates WCAG 2.2 AA. */
-export async function listAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
-    // The default mode opens a second page, which only cross-origin frames need.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], iframes: false })
-    .withTags(WCAG_22_AA_TAGS)
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
-  );
+const AXE_SOURCE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
+export const WCAG_22_AA_RULES: RunOnly = {
+  type: 'tag',
+  values: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+};
+
+/** Those WCAG rules whose result depends on the theme or the width. */
+export const APPEARANCE_RULES: RunOnly = {
+  type: 'rule',
+  values: ['color-contrast', 'link-in-text-block', 'scrollable-region-focusable', 'target-size'],
+};
+
+/** Returns one entry for each element that violates one of `rules`. */
+export async function listAxeViolations(page: Page, rules: RunOnly): Promise<string[]> {
+  if (await page.evaluate(() => typeof axe === 'undefined')) {
+    // The back office's content security policy would block a script tag.
+    await page.evaluate(AXE_SOURCE);
+  }
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await axe.run({
+      runOnly,
+      resultTypes: ['violations'],
+      iframes: false,
+      selectors: false,
+    });
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 300)}\n${failureSummary}`),
+    );
+  }, rules);
 }
 
 /** Returns the texts and controls that cross a side of the viewport and cannot be scrolled to. */

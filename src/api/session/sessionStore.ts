@@ -88,11 +88,14 @@ export function createSessionStore({
     }
     currentToken = undefined;
     setState({ ...createState(null), endedSession: { accountId, reason } });
-    await deleteStoredSession(secureStorage);
-    await deletePrivateCache(accountId, fileStorage, queryClient);
     if (reason === 'accountDeleted') {
+      // The token goes last: if the app closes before that, the next 401 repeats the cleanup.
       await deleteLocalData(accountId, fileStorage, queryClient);
     }
+    await Promise.all([
+      deleteStoredSession(secureStorage),
+      deletePrivateCache(accountId, fileStorage, queryClient),
+    ]);
   }
 
   async function updateUser(user: User): Promise<void> {

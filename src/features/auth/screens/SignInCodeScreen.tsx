@@ -23,7 +23,9 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
       title={t('code.heading')}
       description={
         <>
-          {t('code.description')} <AppText variant="bodyStrong">{email}</AppText>
+          {t('code.description')}
+          {'\n'}
+          <AppText variant="bodyStrong">{email}</AppText>
         </>
       }
     >

@@ -2,7 +2,7 @@ import { radii } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/createThemedStyles';
 
 export const useStyles = createThemedStyles((palette) => ({
-  cells: { justifyContent: 'center' },
+  cells: { justifyContent: 'space-between' },
   cell: {
     flex: 1,
     maxWidth: 48,

@@ -9,6 +9,9 @@ import { useTabEditor } from '../hooks/useTabEditor';
 import { useStyles } from '../styles/TabEditor.styles';
 import { SectionRow } from './SectionRow';
 
+// `onPressIn` can arrive after a quick tap has ended, and the list would then stay in its drag state.
+const DRAG_DELAY_MS = 100;
+
 interface DraggableTabRowProps {
   section: SectionDefinition;
   index: number;
@@ -44,7 +47,8 @@ export function DraggableTabRow({ section, index }: DraggableTabRowProps): React
         onAccessibilityAction={({ nativeEvent }) =>
           moveTab(index, nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
         }
-        onPressIn={startDrag}
+        onLongPress={startDrag}
+        delayLongPress={DRAG_DELAY_MS}
         style={styles.iconSlot}
       >
         <Icon name="drag-handle" />

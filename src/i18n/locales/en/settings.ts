@@ -6,7 +6,7 @@ export const settings = {
   tabs: {
     title: 'Tab bar',
     description: 'Sections and their order',
-    hint: 'Keep {{min}} to {{max}} tabs at the bottom of the screen. Drag a tab by its handle to reorder.',
+    hint: 'Keep {{min}} to {{max}} tabs at the bottom of the screen. To reorder, hold a tab’s handle and drag.',
     inBar: 'In the tab bar: {{tabCount}} of {{max}}',
     inMore: 'Listed in More',
     alwaysLast: 'Always last',

@@ -1,0 +1,38 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { palettes } from '@/src/constants/theme';
+import { readSettings, writeSettings } from '@/src/storage/settings';
+import { TEST_API_URL } from '@/testing';
+import { createFakeServices } from '@/testing/fakes';
+
+import { App } from './App';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+
+beforeEach(async () => {
+  // The query cache's garbage collection timers would keep Jest running for minutes.
+  jest.useFakeTimers();
+  jest.mocked(hideSplashScreen).mockClear();
+  await writeSettings({ ...(await readSettings()), theme: 'dark', tabs: ['Settings', 'Appeals'] });
+});
+
+test('the splash screen stays until a screen shows in the stored theme', async () => {
+  render(<App services={createFakeServices()} apiUrl={TEST_API_URL} />);
+  expect(hideSplashScreen).not.toHaveBeenCalled();
+
+  await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+
+  expect(screen.getByText('Theme')).toHaveStyle({ color: palettes.dark.heading });
+});
+
+test('a start that fails to read the Keychain can be tried again', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.secureStorage, 'getItem').mockRejectedValueOnce(new Error('locked'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  render(<App services={services} apiUrl={TEST_API_URL} />);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+});

@@ -1,0 +1,99 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readStoredSession } from '@/src/api';
+import { countUnsentAppeals } from '@/src/features/appeals';
+import { installFakeApi, renderScreens, TEST_API_URL, TEST_USER } from '@/testing';
+
+import { accountScreens } from '..';
+
+jest.mock('@/src/features/appeals', () => ({ countUnsentAppeals: jest.fn() }));
+
+async function renderAccount() {
+  jest.mocked(countUnsentAppeals).mockResolvedValue({ outboxCount: 1, draftCount: 2 });
+  installFakeApi({ 'GET /me': () => ({ data: TEST_USER }) });
+  const { services } = await renderScreens(
+    accountScreens,
+    { name: 'Account' },
+    { user: TEST_USER },
+  );
+  services.sourceFiles.setContent(`${TEST_API_URL}/api/v1/me/export`, 'archive');
+  return services;
+}
+
+/** While a dialog is open, its button is the last one with that name. */
+function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+}
+
+async function confirmDeletion() {
+  pressButton('Delete account');
+  await screen.findByText(/no office will receive it/);
+  pressButton('Delete account');
+  pressButton('Delete permanently');
+}
+
+test('the sign-out dialog warns of unsent appeals and drafts', async () => {
+  await renderAccount();
+
+  pressButton('Sign out');
+
+  expect(await screen.findByText('1 unsent appeal, 2 drafts')).toBeOnTheScreen();
+});
+
+test('signing out works when the server cannot be reached', async () => {
+  const { secureStorage } = await renderAccount();
+
+  pressButton('Sign out');
+  pressButton('Sign out');
+
+  await waitFor(async () => expect(await readStoredSession(secureStorage)).toBeNull());
+});
+
+test('a failed sign-out on all devices is shown and keeps the session', async () => {
+  const { secureStorage } = await renderAccount();
+
+  pressButton('Sign out on all devices');
+  pressButton('Sign out');
+
+  expect(await screen.findByText(/internet connection/)).toBeOnTheScreen();
+  expect(await readStoredSession(secureStorage)).not.toBeNull();
+});
+
+test('an export hands the archive over and keeps no copy', async () => {
+  const { device, fileStorage } = await renderAccount();
+
+  pressButton(/^Export my data/);
+
+  await screen.findByText('The archive has been saved');
+  expect(device.activity.exportedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
+  expect(await fileStorage.listFiles('cache/')).toEqual([]);
+});
+
+test('an export on a full disk says that there is no space', async () => {
+  const { device } = await renderAccount();
+  device.updateSettings({ isDiskFull: true });
+
+  pressButton(/^Export my data/);
+
+  expect(await screen.findByText(/no space left/)).toBeOnTheScreen();
+});
+
+test('a confirmed deletion clears the local files', async () => {
+  const { fileStorage } = await renderAccount();
+  await fileStorage.writeText('durable/favorites/law.pdf', 'favorite');
+  installFakeApi({ 'DELETE /me': () => ({ status: 204 }) });
+
+  await confirmDeletion();
+
+  await waitFor(async () => expect(await fileStorage.listFiles('durable/')).toEqual([]));
+});
+
+test('a deletion that the server did not confirm keeps the local files', async () => {
+  const { fileStorage } = await renderAccount();
+  await fileStorage.writeText('durable/favorites/law.pdf', 'favorite');
+
+  await confirmDeletion();
+
+  expect(await screen.findByText(/internet connection/)).toBeOnTheScreen();
+  expect(await fileStorage.listFiles('durable/')).toHaveLength(1);
+});
