@@ -7,7 +7,7 @@ CREATE TABLE appeals (
         extract(year FROM submitted_on)::text || '-'
             || lpad(serial_no::text, greatest(7, length(serial_no::text)), '0')) STORED,
     -- NULL once the account is deleted: the appeal is then archived.
-    user_id                uuid REFERENCES users (id),
+    user_id                uuid REFERENCES users (id) ON DELETE SET NULL,
     -- SHA-256 of the filed content. NULL for an appeal that a redirection opened.
     content_hash           bytea,
     type                   text NOT NULL
@@ -77,6 +77,8 @@ CREATE INDEX appeals_closed_office_idx ON appeals (office_id, status, closed_at,
     INCLUDE (assignee_id) WHERE closed_at IS NOT NULL;
 CREATE INDEX appeals_assignee_id_idx ON appeals (assignee_id, closed_at)
     WHERE assignee_id IS NOT NULL;
+CREATE INDEX appeals_unassigned_idx ON appeals (due_date, serial_no)
+    INCLUDE (office_id, status, closed_at) WHERE assignee_id IS NULL;
 CREATE INDEX appeals_unread_idx ON appeals (due_date, serial_no) INCLUDE (office_id)
     WHERE has_unread_additions;
 CREATE INDEX appeals_surname_key_idx ON appeals (surname_key, serial_no DESC) INCLUDE (office_id);

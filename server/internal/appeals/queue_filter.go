@@ -61,7 +61,8 @@ func (f QueueFilter) buildSQL(scope queueScope, args pgx.NamedArgs) (conditionSQ
 		conditions = append(conditions, `assignee_id = @assigneeID`)
 	}
 	if f.IsUnassigned {
-		conditions = append(conditions, `assignee_id IS NULL`)
+		// The other statuses always have an assignee. Saying so spares a scan that finds nothing.
+		conditions = append(conditions, `assignee_id IS NULL AND status IN ('submitted', 'registered', 'withdrawn')`)
 	}
 	if f.HasUnreadAdditions {
 		conditions = append(conditions, `has_unread_additions`)
