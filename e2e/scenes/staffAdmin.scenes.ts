@@ -22,6 +22,12 @@ defineStaffScenes('staff-admin', {
   audit: ({ page }) => openStaffPage(page, 'admin', '/admin/audit'),
   forbidden: ({ page }) => openStaffPage(page, 'admin', '/admin/appeals'),
 
+  menu: async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await openStaffPage(page, 'admin', '/admin/routing');
+    await page.getByRole('banner').getByRole('button').click();
+  },
+
   'member-errors': async ({ page }) => {
     await openStaffPage(page, 'admin', '/admin/staff/new');
     await page.getByRole('textbox').first().fill('ivan@example');

@@ -1,8 +1,8 @@
 {{/* The argument is an appeals.Status. */}}
 {{define "statusChip" -}}
 <span class="chip
-  {{- if eq . "submitted" "registered"}} info
-  {{- else if eq . "inReview"}} warning
+  {{- if eq . "submitted"}} info
+  {{- else if eq . "inReview"}} accent
   {{- else if eq . "answered"}} success
   {{- else if eq . "rejected"}} danger{{end}}">{{t (print "appeal.status." .)}}</span>
 {{- end}}

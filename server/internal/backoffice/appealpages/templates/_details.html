@@ -8,9 +8,9 @@
 {{with .TaxID}}<div><dt>{{t "appeal.field.taxId"}}</dt><dd>{{.}}</dd></div>{{end}}
 {{end}}
 
-{{/* The argument is an appeals.Attachment. */}}
+{{/* The argument is an appeals.Attachment. A new tab leaves a typed reply in place, also if it has to sign in. */}}
 {{define "file"}}
-<a class="file" href="/admin/appeals/{{.AppealID}}/files/{{.ID}}" download>
+<a class="file" href="/admin/appeals/{{.AppealID}}/files/{{.ID}}" target="_blank">
   {{template "icon" "download"}}<span class="grow">{{.FileName}}</span> <span class="muted nowrap">{{formatBytes .SizeBytes}}</span>
 </a>
 {{end}}
@@ -42,6 +42,12 @@
   {{with .InspectionRegistryNo}}<div><dt>{{t "appeal.field.inspection"}}</dt><dd>{{.}}</dd></div>{{end}}
 </dl>
 {{end}}
+{{range $.Events}}{{if eq .Kind "messageAdded"}}
+<div class="stack tight">
+  <h3>{{t "appeal.event.messageAdded"}} <span class="muted">{{formatDateTime .At $.Location}}</span></h3>
+  <p class="prose">{{.Note}}</p>
+</div>
+{{end}}{{end}}
 {{with .Attachments}}
 <div class="stack tight">
   <h3>{{t "appeal.files" "Count" (len .)}}</h3>
@@ -62,7 +68,7 @@
       {{if .IsRetracted}}<span class="chip danger">{{t "appeal.retracted"}}</span>{{end}}
     </div>
     <p class="muted">{{formatDateTime .At $.Location}}{{with or .AuthorName .OfficeName}} · {{.}}{{end}}</p>
-    {{with .Note}}<p class="prose">{{.}}</p>{{end}}
+    {{if and .Note (ne .Kind "messageAdded")}}<p class="prose">{{.Note}}</p>{{end}}
     {{with .Attachment}}{{template "file" .}}{{end}}
   </li>
   {{end}}

@@ -4,7 +4,7 @@
 {{template "backLink" buildMap "href" "/admin/appeals" "label" "queue.title"}}
 <div class="page-header">
   <div>
-    <div class="row"><h1>{{template "title" .}}</h1> {{template "statusChip" .Appeal.Status}} {{template "markChips" .Appeal}}</div>
+    <div class="row"><h1>{{t "appeal.heading"}} <span class="nowrap">{{t "appeal.number" "Number" .Appeal.RegistrationNo}}</span></h1> {{template "statusChip" .Appeal.Status}} {{template "markChips" .Appeal}}</div>
     <p>{{template "summaryLine" .}}</p>
   </div>
 </div>
@@ -34,7 +34,6 @@
   <div class="stack">
     <section class="card stack">{{template "appealText" .}}</section>
     {{if and .Action (not $isButtonAction)}}{{template "actionForm" .}}{{end}}
-    <section class="card stack">{{template "timeline" .}}</section>
   </div>
   <div class="stack">
     <section class="card stack">
@@ -46,5 +45,6 @@
       <dl class="details">{{template "applicantDetails" .Appeal}}</dl>
     </section>
   </div>
+  <section class="card stack">{{template "timeline" .}}</section>
 </div>
 {{end}}

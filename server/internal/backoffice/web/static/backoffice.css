@@ -95,6 +95,11 @@ main:focus-visible { outline: none; }
 
 .brand-name { display: block; color: var(--accent); font-size: 1.125rem; font-weight: 800; line-height: 1.1; }
 
+/* The menu is a popover on a narrow screen, and part of the sidebar on a wide one. */
+.menu { position: static; display: flex; flex: 1; flex-direction: column; gap: 0.5rem; width: auto; margin: 0; padding: 0; overflow: visible; border: 0; background: var(--surface); color: inherit; }
+
+.sidebar-content > .button { display: none; }
+
 .navigation { display: flex; flex: 1; flex-direction: column; gap: 2px; }
 
 .navigation a { display: flex; align-items: center; gap: 0.75rem; min-height: 44px; padding: 0.5rem 0.75rem; border-radius: 12px; color: var(--body); font-weight: 600; text-decoration: none; }
@@ -104,6 +109,8 @@ main:focus-visible { outline: none; }
 .navigation a[aria-current] { background: var(--accent); color: var(--on-accent); }
 
 .account { display: grid; gap: 0.5rem; padding: 1rem 0.5rem 0; border-top: 1px solid var(--border); overflow-wrap: anywhere; }
+
+.account .row { margin-inline: -0.625rem; }
 
 .page { display: flex; flex-direction: column; gap: 1rem; width: 100%; max-width: 84rem; margin-inline: auto; padding: 1.75rem 2rem 3rem; }
 
@@ -127,6 +134,10 @@ main:focus-visible { outline: none; }
 
 .columns { display: grid; grid-template-columns: minmax(0, 1fr) 21rem; align-items: start; gap: 1rem; }
 
+.columns:has(> :nth-child(3)) { grid-template-rows: auto 1fr; }
+
+.columns:has(> :nth-child(3)) > :nth-child(2) { grid-row: span 2; }
+
 .grid { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 13rem), 1fr)); align-items: start; gap: 1rem; }
 
 .sticky { position: sticky; top: 1rem; }
@@ -143,9 +154,9 @@ main:focus-visible { outline: none; }
 
 .sheet > * + * { margin-top: 1.25rem; padding-top: 1.25rem; border-top: 1px solid var(--border); }
 
-.stats { display: grid; grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr)); gap: 0.75rem; }
+.stats { display: grid; grid-template-columns: repeat(auto-fit, minmax(12rem, 1fr)); gap: 0.5rem 0.75rem; }
 
-.stat { display: flex; flex-wrap: wrap; align-items: center; gap: 0.5rem 0.875rem; padding: 1rem; color: var(--body); text-decoration: none; }
+.stat { display: flex; align-items: center; gap: 0.875rem; padding: 0.75rem 1rem; color: var(--body); text-decoration: none; }
 
 .stat strong { display: block; font-size: 1.5rem; font-weight: 800; line-height: 1.15; }
 
@@ -213,6 +224,8 @@ a.stat:hover, a.stat[aria-current] { border-color: var(--accent); box-shadow: 0 
 
 .info { --tone: var(--info); --tone-fill: var(--info-fill); }
 
+.accent { --tone: var(--accent); --tone-fill: var(--tint); }
+
 .neutral { --tone: var(--neutral); --tone-fill: var(--neutral-fill); }
 
 .chip { display: inline-block; padding: 0.1875rem 0.5rem; border-radius: 6px; background: var(--tone-fill, var(--neutral-fill)); color: var(--tone, var(--neutral)); font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
@@ -273,6 +286,8 @@ input:not([type='checkbox'], [type='radio']), select, textarea { width: 100%; mi
 
 input[autocomplete='one-time-code'][inputmode] { min-height: 56px; font-size: 1.5rem; font-weight: 600; letter-spacing: 0.4em; text-align: center; }
 
+select { padding-right: 2.25rem; appearance: none; background: var(--surface) url('chevron.svg') right 0.625rem center / 1.25rem no-repeat; text-overflow: ellipsis; }
+
 textarea { resize: vertical; }
 
 ::placeholder { color: var(--secondary); opacity: 1; }
@@ -295,9 +310,9 @@ input:is([type='checkbox'], [type='radio']) { flex: none; width: 1.5rem; height:
 
 .filters { display: flex; flex-wrap: wrap; align-items: flex-end; gap: 0.75rem; }
 
-.filters > .field { flex: 1 1 9.5rem; }
+.filters > .field { flex: 1 1 8.5rem; }
 
-.filters > .field:has([type='search'], [role='combobox']) { flex: 2 1 12rem; }
+.filters > .field:has([type='search'], [role='combobox']) { flex: 1.5 1 12rem; }
 
 .filters > .button { min-height: 48px; }
 
@@ -357,13 +372,13 @@ td.actions .row { justify-content: flex-end; }
 
   .sidebar { border-right: 0; border-bottom: 1px solid var(--border); }
 
-  .sidebar-content { position: static; gap: 0.5rem; height: auto; padding: 0.75rem 0.5rem 0.25rem; }
+  .sidebar-content { position: static; flex-direction: row; justify-content: space-between; gap: 0; height: auto; padding: 0.5rem; }
 
-  .navigation { flex-flow: row wrap; padding-inline: 0.5rem; }
+  .sidebar-content > .button { display: inline-flex; }
 
-  .navigation a { gap: 0.375rem; padding-inline: 0.625rem; font-size: 0.875rem; }
+  .menu { position: fixed; inset: 3.75rem 0.5rem auto; max-height: calc(100vh - 4.5rem); padding: 0.5rem; overflow-y: auto; border: 1px solid var(--border); border-radius: 18px; box-shadow: var(--popup-shadow); }
 
-  .account { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 1rem; padding-top: 0.5rem; }
+  .menu:not(:popover-open) { display: none; }
 
   .page { padding: 1.25rem 1rem 2rem; }
 

@@ -17,21 +17,24 @@
       <a class="skip-link" href="#content">{{t "site.skipToContent"}}</a>
       <div class="sidebar-content">
         {{template "brand"}}
-        <nav class="navigation" aria-label="{{t "site.navigation"}}">
-          {{range .Navigation}}
-            <a href="{{.Path}}"{{if eq .Path $.CurrentEntryPath}} aria-current="page"{{end}}>{{template "icon" .Icon}}{{t .Label}}</a>
-          {{end}}
-        </nav>
-        <div class="account">
-          <div>
-            <strong>{{.Member.GetDisplayName}}</strong>
-            <p class="muted">{{or .Member.OfficeName (t (print "role." .Member.Role))}}</p>
-          </div>
-          <div class="row spread">
-            {{template "languageSwitch" .}}
-            <form method="post" action="/admin/sign-out">
-              <button class="button quiet">{{template "icon" "sign-out"}}{{t "site.signOut"}}</button>
-            </form>
+        <button class="button quiet" popovertarget="menu">{{template "icon" "menu"}}{{t "site.menu"}}</button>
+        <div id="menu" class="menu" popover>
+          <nav class="navigation" aria-label="{{t "site.navigation"}}">
+            {{range .Navigation}}
+              <a href="{{.Path}}"{{if eq .Path $.CurrentEntryPath}} aria-current="page"{{end}}>{{template "icon" .Icon}}{{t .Label}}</a>
+            {{end}}
+          </nav>
+          <div class="account">
+            <div>
+              <strong>{{.Member.GetDisplayName}}</strong>
+              <p class="muted">{{or .Member.OfficeName (t (print "role." .Member.Role))}}</p>
+            </div>
+            <div class="row spread">
+              {{template "languageSwitch" .}}
+              <form method="post" action="/admin/sign-out">
+                <button class="button quiet">{{template "icon" "sign-out"}}{{t "site.signOut"}}</button>
+              </form>
+            </div>
           </div>
         </div>
       </div>
