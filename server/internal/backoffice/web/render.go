@@ -29,10 +29,7 @@ type layoutData struct {
 }
 
 func mustParseTemplates(files fs.FS, translators map[string]*Translator) templateSet {
-	// fs.Glob fails only on a malformed pattern.
-	sharedPaths, _ := fs.Glob(files, "templates/_*.html")
-	pagePaths, _ := fs.Glob(files, "templates/[^_]*.html")
-
+	sharedPaths, pagePaths := listPaths(files, "templates/_*.html"), listPaths(files, "templates/[^_]*.html")
 	templates := templateSet{}
 	for language, translator := range translators {
 		kit := template.New("").Funcs(createTemplateFunctions(translator))

@@ -22,7 +22,7 @@ import (
 // HomePath is the prefix of every staff page.
 const HomePath = "/admin"
 
-//go:embed all:templates messages static
+//go:embed all:templates messages static styles
 var kitFiles embed.FS
 
 // Site is the back office. Each page package adds a Section to it at start.
