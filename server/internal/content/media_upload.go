@@ -25,7 +25,6 @@ const (
 	// unsavedMediaLifetime is how long an upload waits for its form to be saved.
 	unsavedMediaLifetime = 24 * time.Hour
 
-	typeWebP      = "image/webp"
 	typeQuickTime = "video/quicktime"
 )
 
@@ -33,9 +32,9 @@ var extensionsByType = map[string]string{
 	upload.TypeJPEG: ".jpg", upload.TypeMP4: ".mp4", typeQuickTime: ".mov", upload.TypePDF: ".pdf", upload.TypeDOCX: ".docx",
 }
 
-// ProcessPhoto reads an uploaded JPEG, PNG or WebP picture for StorePhoto or StoreVideo.
+// ProcessPhoto reads an uploaded JPEG or PNG picture for StorePhoto or StoreVideo.
 func (s *Service) ProcessPhoto(ctx context.Context, source io.Reader) (photo.Encoded, error) {
-	file, err := upload.Spool(source, MaxPhotoBytes, upload.TypeJPEG, upload.TypePNG, typeWebP)
+	file, err := upload.Spool(source, MaxPhotoBytes, upload.TypeJPEG, upload.TypePNG)
 	if err != nil {
 		return photo.Encoded{}, err
 	}

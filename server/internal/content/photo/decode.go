@@ -24,7 +24,8 @@ var (
 	ErrTooManyPixels = problem.New(http.StatusUnprocessableEntity, "too_many_pixels")
 )
 
-var supportedFormats = []string{"jpeg", "png", "apng", "webp"}
+// WebP is absent because its decoder reads lossy files with the wrong luma range, which turns white grey.
+var supportedFormats = []string{"jpeg", "png", "apng"}
 
 // Decode returns the picture in data: upright, opaque and in sRGB. It checks the
 // dimensions in the header first, since a small file can declare a huge picture.

@@ -81,7 +81,7 @@
 {{end}}
 
 {{define "photosField"}}
-{{template "fileInput" newField .Form "photos" (.GetMessageID "addPhotos") "accept" "image/jpeg,image/png,image/webp" "multiple" true
+{{template "fileInput" newField .Form "photos" (.GetMessageID "addPhotos") "accept" "image/jpeg,image/png" "multiple" true
   "maxBytes" .MaxBytes.photo "hint" (t "content.field.photosHint" "Limit" (formatBytes .MaxBytes.photo))}}
 {{end}}
 

@@ -14,7 +14,7 @@
 <div class="grid">
   {{template "fileInput" newField .Form "video" "content.news.addVideo" "accept" "video/mp4,video/quicktime"
     "maxBytes" .MaxBytes.video "hint" (t "content.news.videoHint" "Limit" (formatBytes .MaxBytes.video))}}
-  {{template "fileInput" newField .Form "poster" "content.news.poster" "accept" "image/jpeg,image/png,image/webp"
+  {{template "fileInput" newField .Form "poster" "content.news.poster" "accept" "image/jpeg,image/png"
     "maxBytes" .MaxBytes.photo "hint" (t "content.news.posterHint")}}
 </div>
 {{template "uploadButton" .}}
