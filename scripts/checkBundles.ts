@@ -8,12 +8,12 @@ import { type Platform, readExport } from './bundles/readExport';
 
 const PLATFORMS: Platform[] = ['ios', 'android'];
 const OUTPUT_DIRECTORY = '.cache/bundles';
+const SOURCE_MAP_DIRECTORY = '.cache/bundles-source-maps';
 const METRO_CACHE_DIRECTORY = resolve('.cache/bundles-metro');
 const REPORTED_PACKAGE_COUNT = 12;
 
-function exportBundles(): void {
+function exportBundles(options: string[]): void {
   mkdirSync(METRO_CACHE_DIRECTORY, { recursive: true });
-  const options = ['--output-dir', OUTPUT_DIRECTORY, '--dump-assetmap', '--source-maps'];
   execFileSync('npx', ['expo', 'export', ...options], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
@@ -28,7 +28,7 @@ function exportBundles(): void {
 }
 
 function checkBundle(platform: Platform): void {
-  const bundle = readExport(OUTPUT_DIRECTORY, platform);
+  const bundle = readExport(OUTPUT_DIRECTORY, SOURCE_MAP_DIRECTORY, platform);
   console.log(
     `${platform}: ${(bundle.sizeBytes / 1024 ** 2).toFixed(2)} MB (${bundle.sizeBytes} bytes)`,
   );
@@ -42,5 +42,7 @@ function checkBundle(platform: Platform): void {
   }
 }
 
-exportBundles();
+// A source map takes the debug information out of a bundle, so size is measured without one.
+exportBundles(['--output-dir', OUTPUT_DIRECTORY, '--dump-assetmap']);
+exportBundles(['--output-dir', SOURCE_MAP_DIRECTORY, '--source-maps']);
 PLATFORMS.forEach(checkBundle);

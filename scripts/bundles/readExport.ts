@@ -6,8 +6,13 @@ import type { Bundle } from './bundleRules';
 
 export type Platform = 'ios' | 'android';
 
+interface PlatformMetadata {
+  bundle: string;
+  assets: { path: string; ext: string }[];
+}
+
 interface ExportMetadata {
-  fileMetadata: Record<Platform, { bundle: string; assets: { path: string; ext: string }[] }>;
+  fileMetadata: Record<Platform, PlatformMetadata>;
 }
 
 type AssetMap = Record<string, { name: string; fileHashes: string[] }>;
@@ -45,15 +50,22 @@ function measurePackages(sourceMap: SourceMap): Map<string, number> {
   return bytesByPackage;
 }
 
-/** Reads the output of `expo export --source-maps --dump-assetmap`. */
-export function readExport(outputDirectory: string, platform: Platform): ExportedBundle {
-  const metadata = readJson<ExportMetadata>(join(outputDirectory, 'metadata.json'));
+function readMetadata(directory: string, platform: Platform): PlatformMetadata {
+  return readJson<ExportMetadata>(join(directory, 'metadata.json')).fileMetadata[platform];
+}
+
+/** Reads two outputs of `expo export`: one with `--dump-assetmap`, one with `--source-maps`. */
+export function readExport(
+  outputDirectory: string,
+  sourceMapDirectory: string,
+  platform: Platform,
+): ExportedBundle {
   const knownAssets = Object.values(readJson<AssetMap>(join(outputDirectory, 'assetmap.json')));
-  const { bundle, assets } = metadata.fileMetadata[platform];
-  const bundlePath = join(outputDirectory, bundle);
-  const sourceMapPayload = readJson<SourceMapPayload>(`${bundlePath}.map`);
+  const { bundle, assets } = readMetadata(outputDirectory, platform);
+  const sourceMapName = `${readMetadata(sourceMapDirectory, platform).bundle}.map`;
+  const sourceMapPayload = readJson<SourceMapPayload>(join(sourceMapDirectory, sourceMapName));
   return {
-    sizeBytes: statSync(bundlePath).size,
+    sizeBytes: statSync(join(outputDirectory, bundle)).size,
     sourcePaths: sourceMapPayload.sources,
     fontNames: assets
       .filter(({ ext }) => FONT_EXTENSIONS.includes(ext))
