@@ -14,6 +14,7 @@ const ICONS: Record<EmptyReason, IconName> = {
   yearNotLoaded: 'event-busy',
   planNotLoaded: 'event-busy',
   incompleteNumber: 'pin',
+  noNumberMatches: 'search-off',
   noMatches: 'search-off',
 };
 
@@ -41,7 +42,7 @@ export function NoResultsNotice({ search, coverage }: NoResultsNoticeProps): Rea
       title={title}
       hint={
         years && reason !== 'incompleteNumber'
-          ? `${hint}\n${t('empty.loadedYears', { years })}`
+          ? `${hint}\n\n${t('empty.loadedYears', { years })}`
           : hint
       }
       action={hasClearableFilters(criteria) ? clearAction : undefined}

@@ -24,6 +24,8 @@ export function useRecentSearches(): RecentSearches {
     queryKey,
     queryFn: async () => parseJson(await AsyncStorage.getItem(storageKey), searchesSchema) ?? [],
     persister: undefined,
+    // A refetch could overtake a pending write and restore the previous list.
+    staleTime: Infinity,
   });
   const { mutate: saveSearches } = useMutation({
     mutationFn: (updated: string[]) => AsyncStorage.setItem(storageKey, JSON.stringify(updated)),

@@ -17,7 +17,7 @@ test.each([
   ['register', 'заря', 2024, 'yearNotLoaded'],
   ['plan', 'заря', 2025, 'planNotLoaded'],
   ['register', 'ИНН 0000 000 01', undefined, 'incompleteNumber'],
-  ['register', 'ИНН 0000 000 018', undefined, 'noMatches'],
+  ['register', 'ИНН 0000 000 018', undefined, 'noNumberMatches'],
 ] as const)(
   'getEmptyReason in the %s for "%s" and year %s is %s',
   (scope, query, year, expected) => {

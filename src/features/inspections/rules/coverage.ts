@@ -7,7 +7,12 @@ const OFFERED_YEAR_COUNT = 5;
 const IDENTIFIER_LENGTHS = [10, 12, 20, 21];
 
 export type EmptyReason =
-  'registerNotLoaded' | 'yearNotLoaded' | 'planNotLoaded' | 'incompleteNumber' | 'noMatches';
+  | 'registerNotLoaded'
+  | 'yearNotLoaded'
+  | 'planNotLoaded'
+  | 'incompleteNumber'
+  | 'noNumberMatches'
+  | 'noMatches';
 
 export function getLoadedYears(coverage: RegisterCoverage, scope: SearchScope): number[] {
   return scope === 'plan' ? coverage.planYears : coverage.years;
@@ -34,6 +39,6 @@ export function getEmptyReason(
     return scope === 'plan' ? 'planNotLoaded' : 'yearNotLoaded';
   }
   const digits = normalizeTaxId(query);
-  const isIncompleteNumber = /^\d+$/.test(digits) && !IDENTIFIER_LENGTHS.includes(digits.length);
-  return isIncompleteNumber ? 'incompleteNumber' : 'noMatches';
+  if (!/^\d+$/.test(digits)) return 'noMatches';
+  return IDENTIFIER_LENGTHS.includes(digits.length) ? 'noNumberMatches' : 'incompleteNumber';
 }

@@ -11,7 +11,7 @@ export const inspections = {
   },
   search: {
     label: 'Name, tax ID or registry number',
-    placeholder: 'Name, tax ID or registry number',
+    placeholder: 'Name, tax ID or number',
     latest: 'Latest in the register',
     updatedAt: 'Register updated {{time}}',
     showMore: 'Show more',
@@ -56,6 +56,10 @@ export const inspections = {
       title: 'Check the number',
       hint: 'A tax ID has 10 or 12 digits, and a registry number has 20 or 21.',
     },
+    noNumberMatches: {
+      title: 'Nothing found',
+      hint: 'Check the digits, or try to broaden the filters.',
+    },
     noMatches: {
       title: 'Nothing found',
       hint: 'Try to broaden the filters, use fewer words, or search by tax ID.',
@@ -85,7 +89,7 @@ export const inspections = {
   },
   subscriptions: {
     title: 'Subscriptions',
-    description: 'Hear of new inspections on your business',
+    description: 'Alerts about new inspections',
     offer: 'Get a notification when an inspection on tax ID {{taxId}} is added or changed.',
     active: 'You will be notified of new and changed inspections on tax ID {{taxId}}.',
     subscribe: 'Subscribe',
