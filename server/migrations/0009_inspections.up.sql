@@ -34,7 +34,6 @@ CREATE INDEX inspections_plan_region_idx ON inspections (plan_year, region, kind
 CREATE TABLE inspection_names (
     subject_key      bigint NOT NULL,
     inspection_count integer NOT NULL,
-    word_count       integer NOT NULL,
     tokens           tsvector NOT NULL
 );
 

@@ -3,8 +3,6 @@ package inspections
 import (
 	"context"
 	"fmt"
-	"slices"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 )
@@ -56,26 +54,19 @@ func (r importRun) rebuildNames(ctx context.Context) error {
 
 func insertNames(ctx context.Context, tx pgx.Tx, subjects []subjectSummary) error {
 	var keys []int64
-	var inspectionCounts, wordCounts []int
-	var tokenLists []string
+	var inspectionCounts []int
+	var vectors []string
 	for _, subject := range subjects {
-		markers := slices.Concat(
-			formatFacetMarkers(facetRegion, subject.Regions...),
-			formatFacetMarkers(facetYear, subject.Years...),
-			formatFacetMarkers(facetPlanYear, subject.PlanYears...),
-			formatFacetMarkers(facetKind, subject.Kinds...),
-			formatFacetMarkers(facetSubjectType, subject.SubjectTypes...))
 		for _, words := range groupSpellings(subject.Names) {
 			keys = append(keys, subject.Key)
 			inspectionCounts = append(inspectionCounts, subject.InspectionCount)
-			wordCounts = append(wordCounts, len(words))
-			tokenLists = append(tokenLists, strings.Join(append(formatNameTokens(words), markers...), " "))
+			vectors = append(vectors, formatNameVector(words, subject))
 		}
 	}
 	_, err := tx.Exec(ctx, `
-		INSERT INTO inspection_names (subject_key, inspection_count, word_count, tokens)
-		SELECT * FROM unnest($1::bigint[], $2::integer[], $3::integer[], $4::text[]::tsvector[])`,
-		keys, inspectionCounts, wordCounts, tokenLists)
+		INSERT INTO inspection_names (subject_key, inspection_count, tokens)
+		SELECT * FROM unnest($1::bigint[], $2::integer[], $3::text[]::tsvector[])`,
+		keys, inspectionCounts, vectors)
 	return err
 }
 

@@ -2,6 +2,7 @@ package inspections_test
 
 import (
 	"fmt"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -38,20 +39,43 @@ func TestSearchInspections_SameDate_PagesInStableOrder(t *testing.T) {
 	}
 }
 
-// More than a thousand matches are ranked tier by tier, and here each tier ends inside a page.
-func TestSearchInspections_FrequentWord_PagesThroughEveryMatchInOrder(t *testing.T) {
+func TestSearchInspections_SameName_PutsMostInspectedSubjectFirst(t *testing.T) {
+	t.Parallel()
+	var rows []cells
+	for _, inspectionCount := range []int{1, 7, 8, 19, 20} {
+		rows = append(rows, slices.Repeat([]cells{{"taxId": fmt.Sprintf("%010d", inspectionCount)}}, inspectionCount)...)
+	}
+	server := startServerWithRows(t, rows...)
+
+	var taxIDs []string
+	for _, item := range listAllPages(t, server, formatSearchPath("заря")) {
+		taxIDs = append(taxIDs, item.TaxID)
+	}
+
+	require.Equal(t, []string{"0000000020", "0000000019", "0000000008", "0000000007", "0000000001"}, slices.Compact(taxIDs))
+}
+
+func TestSearchInspections_SeveralNamesOfSubjectMatch_ListsEachInspectionOnce(t *testing.T) {
+	t.Parallel()
+	server := startServerWithRows(t,
+		cells{"subjectName": "Заря север"}, cells{"subjectName": "Заря юг"},
+		cells{"subjectName": "Заря в Зарядье"}, cells{"subjectName": "Зарядье"})
+
+	require.ElementsMatch(t, []int{1, 2, 3, 4}, listPositions(t, server, formatSearchPath("заря")))
+}
+
+func TestSearchInspections_NamesOfEveryLength_PagesThroughAllInOrder(t *testing.T) {
 	t.Parallel()
 	var rows []cells
 	var expected []int
-	for _, word := range []string{"Заря", "Зарядье"} {
-		for _, extraWords := range []string{"", "север", "север юг", "север юг восток", "север юг восток запад"} {
-			for range 130 {
-				rows = append(rows, cells{"taxId": fmt.Sprintf("%010d", len(rows)), "subjectName": word + " " + extraWords})
-				expected = append(expected, len(rows))
-			}
+	for _, name := range []string{"Заря", "Зарядье"} {
+		for extraWord := range 15 {
+			rows = append(rows, cells{"taxId": fmt.Sprintf("%010d", len(rows)), "subjectName": name})
+			expected = append(expected, len(rows))
+			name += fmt.Sprint(" ", extraWord)
 		}
 	}
 	server := startServerWithRows(t, rows...)
 
-	require.Equal(t, expected, listPositions(t, server, formatSearchPath("заря")+"&size=100"))
+	require.Equal(t, expected, listPositions(t, server, formatSearchPath("заря")+"&size=7"))
 }

@@ -2,92 +2,107 @@ package inspections
 
 import (
 	"fmt"
+	"slices"
+	"strconv"
 	"strings"
 	"unicode/utf8"
 )
 
-// A row of inspection_names is indexed by tokens: its words, and markers that let the same
-// GIN index narrow a search by name length and by the filters. No word contains a marker's "=" or "*".
-
-// maxIndexedPrefixLength is the longest prefix that has its own token. GIN expands a longer one
-// at query time; a short one would expand to a large part of the index.
-const maxIndexedPrefixLength = 3
-
-// The facets that markers are made for.
 const (
-	facetRegion      = "r"
-	facetYear        = "y"
-	facetPlanYear    = "p"
-	facetKind        = "k"
-	facetSubjectType = "t"
+	// Names with this many words or more rank alike.
+	maxRankedWordCount = 12
+	// maxIndexedPrefixLength is the longest prefix that has its own token. GIN expands a longer
+	// one at query time; a short one would expand to a large part of the index.
+	maxIndexedPrefixLength = 3
 )
 
-// quoteToken needs no escaping: words are letters and digits, and a marker holds a number.
-func quoteToken(token string) string {
-	return "'" + token + "'"
+// The kinds of token.
+const (
+	tokenWord = "w"
+	// tokenStem is a word without its last letter: its prefixes are the word's unfinished forms.
+	tokenStem        = "s"
+	tokenShortPrefix = "x"
+	tokenRegion      = "r"
+	tokenYear        = "y"
+	tokenPlanYear    = "p"
+	tokenKind        = "k"
+	tokenSubjectType = "t"
+)
+
+// inspectionCountFloors splits the names of one length by how often their subject was inspected.
+var inspectionCountFloors = []int{20, 8, 0}
+
+// rankClass groups the names that are neighbours in the result order; a lower class comes first.
+// Every token starts with its name's class, which partitions the GIN index: a search reads the
+// classes in order and stops at a full page, instead of ranking every match of a frequent word.
+type rankClass int
+
+func getRankClass(wordCount, inspectionCount int) rankClass {
+	countIndex := slices.IndexFunc(inspectionCountFloors, func(floor int) bool { return inspectionCount >= floor })
+	return rankClass(min(wordCount, maxRankedWordCount)*len(inspectionCountFloors) + countIndex)
 }
 
-// formatFacetMarkers returns a token for each value that is not the zero value. Values may share
-// a token, since the search checks the filters again on the inspections themselves.
-func formatFacetMarkers[T comparable](facet string, values ...T) []string {
+// formatToken needs no escaping: value is always letters or digits.
+func (c rankClass) formatToken(kind, value string) string {
+	return "'" + strconv.Itoa(int(c)) + kind + value + "'"
+}
+
+// formatFilterTokens skips zero values. Two values may share a hash, since the tokens only
+// narrow the names: the search checks the filters again on each inspection.
+func formatFilterTokens[T comparable](class rankClass, kind string, values ...T) []string {
 	var tokens []string
 	for _, value := range values {
 		if value != *new(T) {
-			tokens = append(tokens, quoteToken(fmt.Sprintf("%s=%x", facet, hashText(fmt.Sprint(value))&0xffff)))
+			tokens = append(tokens, class.formatToken(kind, strconv.FormatUint(hashText(fmt.Sprint(value))&0xffff, 16)))
 		}
 	}
 	return tokens
 }
 
-func formatWordCountMarker(wordCount int) string {
-	return quoteToken(fmt.Sprintf("w=%d", wordCount))
-}
-
-// formatNameTokens returns the tokens of a stored name.
-func formatNameTokens(words []string) []string {
-	tokens := []string{formatWordCountMarker(len(words))}
+// formatNameVector returns the tsvector of one of subject's names.
+func formatNameVector(words []string, subject subjectSummary) string {
+	class := getRankClass(len(words), subject.InspectionCount)
+	tokens := slices.Concat(
+		formatFilterTokens(class, tokenRegion, subject.Regions...),
+		formatFilterTokens(class, tokenYear, subject.Years...),
+		formatFilterTokens(class, tokenPlanYear, subject.PlanYears...),
+		formatFilterTokens(class, tokenKind, subject.Kinds...),
+		formatFilterTokens(class, tokenSubjectType, subject.SubjectTypes...))
 	for _, word := range words {
-		tokens = append(tokens, quoteToken(word))
 		characters := []rune(word)
-		for length := 1; length <= min(len(characters), maxIndexedPrefixLength); length++ {
-			tokens = append(tokens, formatPrefixTerm(string(characters[:length])))
+		stem := characters[:len(characters)-1]
+		tokens = append(tokens, class.formatToken(tokenWord, word))
+		for length := 1; length <= min(len(stem), maxIndexedPrefixLength); length++ {
+			tokens = append(tokens, class.formatToken(tokenShortPrefix, string(stem[:length])))
+		}
+		if len(stem) > maxIndexedPrefixLength {
+			tokens = append(tokens, class.formatToken(tokenStem, string(stem)))
 		}
 	}
-	return tokens
+	return strings.Join(tokens, " ")
 }
 
-// formatPrefixTerm returns the tsquery term that matches each word that starts with prefix.
-func formatPrefixTerm(prefix string) string {
-	if utf8.RuneCountInString(prefix) <= maxIndexedPrefixLength {
-		return quoteToken(prefix + "*")
-	}
-	return quoteToken(prefix) + ":*"
-}
-
-// formatTokenQuery returns the tsquery for the names in tier that have all of words and may pass filters.
-func formatTokenQuery(words []string, filters Filters, tier matchTier) string {
-	terms := make([]string, len(words))
-	for index, word := range words {
-		terms[index] = quoteToken(word)
-	}
-	if tier.allowsPrefix {
-		terms[len(words)-1] = formatPrefixTerm(words[len(words)-1])
-	}
-	if tier.maxExtraWords != anyWordCount {
-		var alternatives []string
-		for extraWords := range tier.maxExtraWords + 1 {
-			alternatives = append(alternatives, formatWordCountMarker(len(words)+extraWords))
+// formatTierQueries returns tsqueries that together match each name with all of words, best first:
+// one for each class with the last word whole, then one for each class with it unfinished.
+func formatTierQueries(words []string, filters Filters) []string {
+	lastWord := words[len(words)-1]
+	var wholeWordQueries, prefixQueries []string
+	for class := getRankClass(len(words), inspectionCountFloors[0]); class <= getRankClass(maxRankedWordCount, 0); class++ {
+		terms := slices.Concat(
+			formatFilterTokens(class, tokenRegion, filters.Region),
+			formatFilterTokens(class, tokenYear, filters.Year),
+			formatFilterTokens(class, tokenPlanYear, filters.PlanYear),
+			formatFilterTokens(class, tokenKind, filters.Kind),
+			formatFilterTokens(class, tokenSubjectType, filters.SubjectType))
+		for _, word := range words[:len(words)-1] {
+			terms = append(terms, class.formatToken(tokenWord, word))
 		}
-		if tier.allowsPrefix {
-			// A name of any length with the whole word outranks every name with only its prefix.
-			alternatives = append(alternatives, quoteToken(words[len(words)-1]))
+		prefixTerm := class.formatToken(tokenStem, lastWord) + ":*"
+		if utf8.RuneCountInString(lastWord) <= maxIndexedPrefixLength {
+			prefixTerm = class.formatToken(tokenShortPrefix, lastWord)
 		}
-		terms = append(terms, "("+strings.Join(alternatives, " | ")+")")
+		wholeWordQueries = append(wholeWordQueries, strings.Join(append(terms, class.formatToken(tokenWord, lastWord)), " & "))
+		prefixQueries = append(prefixQueries, strings.Join(append(terms, prefixTerm), " & "))
 	}
-	terms = append(terms, formatFacetMarkers(facetRegion, filters.Region)...)
-	terms = append(terms, formatFacetMarkers(facetYear, filters.Year)...)
-	terms = append(terms, formatFacetMarkers(facetPlanYear, filters.PlanYear)...)
-	terms = append(terms, formatFacetMarkers(facetKind, filters.Kind)...)
-	terms = append(terms, formatFacetMarkers(facetSubjectType, filters.SubjectType)...)
-	return strings.Join(terms, " & ")
+	return append(wholeWordQueries, prefixQueries...)
 }
