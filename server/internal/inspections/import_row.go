@@ -3,12 +3,11 @@ package inspections
 import (
 	"fmt"
 	"math"
-	"strconv"
-	"strings"
 	"time"
 	"unicode/utf8"
 
 	"otklik/server/internal/platform/csvfile"
+	"otklik/server/internal/platform/text"
 )
 
 const (
@@ -40,7 +39,7 @@ func parseInspectionRow(row *csvfile.Row) importedInspection {
 		TaxID:           row.ParseDigits("taxId", organisationTaxIDLength, personTaxIDLength),
 		SubjectName:     parseText(row, "subjectName", maxTextLength),
 		SubjectType:     csvfile.ParseChoice(row, "subjectType", allSubjectTypes...),
-		Region:          parseText(row, "region", maxRegionLength),
+		Region:          text.CollapseSpaces(parseText(row, "region", maxRegionLength)),
 		Kind:            csvfile.ParseChoice(row, "kind", allKinds...),
 		SupervisingBody: parseText(row, "supervisingBody", maxTextLength),
 		StartDate:       parseDate(row, "startDate"),
@@ -82,8 +81,8 @@ func parseDate(row *csvfile.Row, column string) time.Time {
 
 func parseYear(row *csvfile.Row, column string) int {
 	// A data tool writes 2026.0 for a whole number in a column that has empty cells.
-	number, err := strconv.ParseFloat(strings.Replace(row.GetText(column), ",", ".", 1), 64)
-	if err != nil || number < minYear || number > maxYear || number != math.Trunc(number) {
+	number := row.ParseDecimal(column)
+	if number < minYear || number > maxYear || number != math.Trunc(number) {
 		row.RefuseValue(column, fmt.Sprintf("expected a year from %d to %d", minYear, maxYear))
 	}
 	return int(number)

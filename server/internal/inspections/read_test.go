@@ -60,3 +60,10 @@ func TestGetCoverage_LastRowOfYearCorrected_DropsYear(t *testing.T) {
 
 	require.Equal(t, []int{2026}, getCoverage(t, server).Years)
 }
+
+func TestGetCoverage_RegionWithNoBreakSpace_IsListedOnce(t *testing.T) {
+	t.Parallel()
+	server := startServerWithRows(t, cells{"region": "Камчатский край"}, cells{"region": "Камчатский\u00A0край"})
+
+	require.Equal(t, []string{"Камчатский край"}, getCoverage(t, server).Regions)
+}

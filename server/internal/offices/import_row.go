@@ -12,6 +12,7 @@ import (
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/csvfile"
 	"otklik/server/internal/platform/problem"
+	"otklik/server/internal/platform/text"
 )
 
 // ImportColumns is the format of an office file.
@@ -68,7 +69,7 @@ func parseOffice(row *csvfile.Row, office Office) Office {
 	office.Code = row.GetText("code")
 	office.Name = row.GetText("name")
 	office.Level = csvfile.ParseChoice(row, "level", openapi.OfficeLevelFederal, openapi.OfficeLevelRegional, openapi.OfficeLevelDistrict)
-	office.Region = row.GetText("region")
+	office.Region = text.CollapseSpaces(row.GetText("region"))
 	office.Address = row.GetText("address")
 	office.Lat = row.ParseDecimal("lat")
 	office.Lng = row.ParseDecimal("lng")

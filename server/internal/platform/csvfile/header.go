@@ -71,9 +71,6 @@ func parseHeader(line, delimiter string, columns Columns) header {
 
 func checkHeader(header header, columns Columns, lineNumber int) error {
 	for index, name := range header.names {
-		if strings.Contains(name, "\r") {
-			return fmt.Errorf("line %d: lines end with CR alone; they must end with LF or CRLF", lineNumber)
-		}
 		if lastIndex, isKnown := header.indexByName[name]; isKnown && lastIndex != index {
 			return fmt.Errorf("line %d: the header has column %s twice", lineNumber, name)
 		}

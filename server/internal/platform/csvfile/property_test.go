@@ -40,9 +40,10 @@ func FuzzParseRows(f *testing.F) {
 	for _, seed := range []string{"01,a\n", "01,\"a\"\"b\r\nc\"\r\n", "01, \"a\" \n,\n", "01,\"a", "\xff,\x00"} {
 		f.Add(seed)
 	}
+	lineEndingReplacer := strings.NewReplacer("\r\n", "\n", "\r", "\n")
 	f.Fuzz(func(t *testing.T, body string) {
 		rows, err := readFile("code,name\n"+body, csvfile.DefaultEncoding)
-		records, referenceErr := csv.NewReader(strings.NewReader("code,name\n" + body)).ReadAll()
+		records, referenceErr := csv.NewReader(strings.NewReader("code,name\n" + lineEndingReplacer.Replace(body))).ReadAll()
 		if err != nil || referenceErr != nil {
 			return
 		}

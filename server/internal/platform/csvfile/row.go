@@ -12,9 +12,9 @@ import (
 const maxQuotedValueLength = 80
 
 var (
-	decimalPattern = regexp.MustCompile(`^[+-]?\d+([.,]\d+)?$`)
+	decimalPattern = regexp.MustCompile(`^[+-]?\d+([.,]\d+)?([Ee][+-]?\d+)?$`)
 	// A spreadsheet or a database export may append midnight to a date.
-	dateLayouts = []string{time.DateOnly, "2.1.2006", "2006-01-02 00:00:00", "2.1.2006 0:00", "2.1.2006 0:00:00"}
+	dateLayouts = []string{time.DateOnly, "2.1.2006", "2006/1/2", "2006-01-02 00:00:00", "2.1.2006 0:00", "2.1.2006 0:00:00"}
 )
 
 // RowError locates a bad value in a file.

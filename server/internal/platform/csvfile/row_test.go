@@ -31,7 +31,7 @@ func parseLevel(row *csvfile.Row, column string) string {
 
 func TestParseDate_AcceptedSpellings_GiveSameDay(t *testing.T) {
 	t.Parallel()
-	for _, cell := range []string{"2026-02-01", "01.02.2026", "1.2.2026", "01.02.2026 0:00", "2026-02-01 00:00:00"} {
+	for _, cell := range []string{"2026-02-01", "01.02.2026", "1.2.2026", "2026/02/01", "01.02.2026 0:00", "2026-02-01 00:00:00"} {
 		date, err := parseCell(t, cell, (*csvfile.Row).ParseDate)
 
 		require.NoError(t, err)
@@ -48,9 +48,9 @@ func TestParseDate_AmbiguousOrImpossible_RefusesRow(t *testing.T) {
 	}
 }
 
-func TestParseDecimal_PointOrComma_GivesSameNumber(t *testing.T) {
+func TestParseDecimal_AcceptedSpellings_GiveSameNumber(t *testing.T) {
 	t.Parallel()
-	for _, cell := range []string{"-55.75", "-55,75"} {
+	for _, cell := range []string{"-55.75", "-55,75", "-5,575E+01"} {
 		number, err := parseCell(t, cell, (*csvfile.Row).ParseDecimal)
 
 		require.NoError(t, err)

@@ -2,6 +2,7 @@ package csvfile
 
 import (
 	"bufio"
+	"bytes"
 	"errors"
 	"fmt"
 	"io"
@@ -22,7 +23,17 @@ type lineScanner struct {
 func newLineScanner(source io.Reader) *lineScanner {
 	scanner := bufio.NewScanner(source)
 	scanner.Buffer(make([]byte, maxRecordBytes), maxRecordBytes)
+	scanner.Split(scanLine)
 	return &lineScanner{scanner: scanner}
+}
+
+// scanLine is bufio.ScanLines that also ends a line at a CR alone, as Excel's "CSV (Macintosh)" does.
+func scanLine(data []byte, atEOF bool) (advance int, line []byte, err error) {
+	end := bytes.IndexAny(data, "\r\n")
+	if end >= 0 && end+1 < len(data) && data[end] == '\r' && data[end+1] != '\n' {
+		return end + 1, data[:end], nil
+	}
+	return bufio.ScanLines(data, atEOF)
 }
 
 // readLine returns the next line without its ending, or io.EOF.
@@ -31,7 +42,7 @@ func (s *lineScanner) readLine() (string, error) {
 	if !s.scanner.Scan() {
 		switch err := s.scanner.Err(); {
 		case errors.Is(err, bufio.ErrTooLong):
-			return "", fmt.Errorf("line %d is longer than %d bytes; lines must end with LF or CRLF", s.lineNumber, maxRecordBytes)
+			return "", fmt.Errorf("line %d is longer than %d bytes", s.lineNumber, maxRecordBytes)
 		case err != nil:
 			return "", fmt.Errorf("read line %d: %w", s.lineNumber, err)
 		}
