@@ -12,7 +12,9 @@ import type { TranslationKey } from '@/src/i18n';
 import type { SectionName, TabName } from '../sections';
 import type { AccountRoutes } from './account';
 import type { AppealsRoutes } from './appeals';
+import type { AppointmentsRoutes } from './appointments';
 import type { AuthRoutes } from './auth';
+import type { OfficesRoutes } from './offices';
 import type { SettingsRoutes } from './settings';
 
 export type TabParamList = Record<TabName, undefined>;
@@ -26,8 +28,10 @@ type SectionRoutes = Record<SectionName, undefined> & {
 export type RootStackParamList =
   & AccountRoutes
   & AppealsRoutes
+  & AppointmentsRoutes
   & AuthRoutes
   & InspectionsRoutes
+  & OfficesRoutes
   & SettingsRoutes
   & SectionRoutes;
 

@@ -1,0 +1,3 @@
+export type OfficesRoutes = {
+  OfficeDetail: { officeId: string };
+};
