@@ -33,6 +33,18 @@ func GetUser(ctx context.Context, querier database.Querier, userID uuid.UUID) (o
 	return user, nil
 }
 
+// QueueUserLock serialises a user's writes, which keeps repeats and quotas exact under
+// parallel requests. It also orders them with the account's deletion.
+func QueueUserLock(batch *pgx.Batch, userID uuid.UUID) {
+	batch.Queue(`SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, userID).QueryRow(func(row pgx.Row) error {
+		err := row.Scan()
+		if errors.Is(err, pgx.ErrNoRows) {
+			return ErrAccountDeleted
+		}
+		return err
+	})
+}
+
 // DeleteUser removes the profile and its pending code. The sessions lose their user_id,
 // so each token gets ErrAccountDeleted until it would have expired.
 func DeleteUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/accounts"
 	"otklik/server/internal/openapi"
 )
 
@@ -52,7 +53,7 @@ func (s *Service) ExportUserAppeals(ctx context.Context, userID uuid.UUID) ([]Ex
 // an appeal first and then refers to that row.
 func (s *Service) ArchiveUserAppeals(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
 	batch := &pgx.Batch{}
-	queueUserLock(batch, userID)
+	accounts.QueueUserLock(batch, userID)
 	batch.Queue(`UPDATE appeals SET user_id = NULL, content_hash = NULL, version = version + 1 WHERE user_id = $1`, userID)
 	batch.Queue(`WITH deleted_files AS (DELETE FROM attachments WHERE user_id = $2 RETURNING blob_key)`+releaseBlobsSQL,
 		s.clock.Now(), userID)

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/accounts"
 	"otklik/server/internal/openapi"
 )
 
@@ -52,7 +53,7 @@ func lockFilingState(
 ) (state *filingState, err error) {
 	officeID := uuid.NullUUID{UUID: submission.OfficeID, Valid: submission.OfficeID != uuid.Nil}
 	batch := &pgx.Batch{}
-	queueUserLock(batch, submission.UserID)
+	accounts.QueueUserLock(batch, submission.UserID)
 	batch.Queue(filingStateSQL,
 		submission.ID, contentHash, submission.UserID, now.Add(-appealQuotaWindow), submission.Topic, officeID,
 	).Query(func(rows pgx.Rows) (err error) {

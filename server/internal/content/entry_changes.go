@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"maps"
-	"net/http"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,9 +15,6 @@ import (
 	"otklik/server/internal/platform/problem"
 	"otklik/server/internal/platform/text"
 )
-
-// ErrEditConflict means that the entry has changed since the version being saved was read.
-var ErrEditConflict = problem.New(http.StatusConflict, "edit_conflict")
 
 // entryChange is a validated entry with the statement that inserts or updates it.
 type entryChange struct {
@@ -50,7 +46,7 @@ func (s *Service) saveEntry(ctx context.Context, staffID uuid.UUID, change entry
 		}
 		result, err := tx.Exec(ctx, change.upsertSQL, args)
 		if err == nil && result.RowsAffected() == 0 {
-			err = ErrEditConflict
+			err = problem.ErrEditConflict
 		}
 		if err != nil {
 			return fmt.Errorf("save %s %s at version %d: %w", kind.Name, entry.ID, entry.Version, err)

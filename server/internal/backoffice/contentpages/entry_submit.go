@@ -37,7 +37,7 @@ func (p entryPages) submitForm(request *web.Request) error {
 		return p.renderForm(request, stored, entry)
 	}
 	err = p.editor.saveEntry(request, entry)
-	if errors.Is(err, content.ErrEditConflict) {
+	if errors.Is(err, problem.ErrEditConflict) {
 		// The editor has now been warned, so the next save overwrites.
 		form.Set("version", strconv.Itoa(stored.Version))
 	}

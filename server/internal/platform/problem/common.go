@@ -19,6 +19,7 @@ var (
 	ErrMethodNotAllowed     = New(http.StatusMethodNotAllowed, "method_not_allowed")
 	ErrRequestTimeout       = New(http.StatusRequestTimeout, "request_timeout")
 	ErrIdempotencyConflict  = New(http.StatusConflict, "idempotency_conflict")
+	ErrEditConflict         = New(http.StatusConflict, "edit_conflict")
 	ErrBodyTooLarge         = New(http.StatusRequestEntityTooLarge, "body_too_large")
 	ErrUnsupportedMediaType = New(http.StatusUnsupportedMediaType, "unsupported_media_type")
 	ErrValidationFailed     = New(http.StatusUnprocessableEntity, "validation_failed")
