@@ -9,6 +9,7 @@ var steps = []step{
 	{"holidays", seedHolidays},
 	{"inspections", seedInspections},
 	{"content", seedContent},
+	{"quiz", seedQuiz},
 	{"appeals", seedAppeals},
 }
 

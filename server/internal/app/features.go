@@ -12,6 +12,7 @@ import (
 	"otklik/server/internal/notifications"
 	"otklik/server/internal/offices"
 	"otklik/server/internal/operator"
+	"otklik/server/internal/quiz"
 	"otklik/server/internal/staff"
 )
 
@@ -25,6 +26,7 @@ type Services struct {
 	Appeals       *appeals.Service
 	Staff         *staff.Service
 	Content       *content.Service
+	Quiz          *quiz.Service
 }
 
 // NewServices builds the services, each after those that it uses.
@@ -36,6 +38,7 @@ func NewServices(deps Dependencies) Services {
 	services.Appeals = appeals.NewService(deps.Pool, deps.Bucket, deps.Clock, deps.Settings.Appeals)
 	services.Staff = staff.NewService(deps.Pool, deps.Clock)
 	services.Content = content.NewService(deps.Pool, deps.Bucket, deps.Clock, string(deps.Settings.PublicURL))
+	services.Quiz = quiz.NewService(deps.Pool, deps.Clock)
 	services.Offices = offices.NewDirectory(deps.Pool)
 	services.Inspections = inspections.NewService(deps.Pool, deps.Clock)
 	return services
@@ -52,6 +55,7 @@ type apiHandlers struct {
 	*notifications.NotificationsHandler
 	*appeals.AppealsHandler
 	*content.ContentHandler
+	*quiz.QuizHandler
 }
 
 func newAPIHandlers(services Services) apiHandlers {
@@ -61,6 +65,7 @@ func newAPIHandlers(services Services) apiHandlers {
 	handlers.NotificationsHandler = notifications.NewHandler(services.Notifications)
 	handlers.AppealsHandler = appeals.NewHandler(services.Appeals)
 	handlers.ContentHandler = content.NewHandler(services.Content)
+	handlers.QuizHandler = quiz.NewHandler(services.Quiz)
 	handlers.OfficesHandler = offices.NewHandler(services.Offices)
 	handlers.InspectionsHandler = inspections.NewHandler(services.Inspections)
 	return handlers
@@ -79,6 +84,7 @@ func registerPages(router *gin.Engine, deps Dependencies, services Services) err
 		Operator: services.Operator,
 		Appeals:  services.Appeals,
 		Content:  services.Content,
+		Quiz:     services.Quiz,
 	})
 }
 

@@ -15,6 +15,7 @@ import (
 	"otklik/server/internal/backoffice/officepages"
 	"otklik/server/internal/backoffice/officepicker"
 	"otklik/server/internal/backoffice/operatorpages"
+	"otklik/server/internal/backoffice/quizpages"
 	"otklik/server/internal/backoffice/setuppages"
 	"otklik/server/internal/backoffice/signinpages"
 	"otklik/server/internal/backoffice/staffpages"
@@ -23,6 +24,7 @@ import (
 	"otklik/server/internal/operator"
 	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/config"
+	"otklik/server/internal/quiz"
 	"otklik/server/internal/staff"
 )
 
@@ -36,6 +38,7 @@ type Dependencies struct {
 	Operator *operator.Service
 	Appeals  *appeals.Service
 	Content  *content.Service
+	Quiz     *quiz.Service
 }
 
 // RegisterRoutes adds every staff page to router. The sidebar lists them in this order.
@@ -48,6 +51,7 @@ func RegisterRoutes(router *gin.Engine, deps Dependencies) error {
 
 	signinpages.Register(site, deps.Accounts, deps.Staff)
 	contentpages.Register(site, deps.Content, deps.Pool, deps.Clock)
+	quizpages.Register(site, deps.Quiz)
 	appealpages.Register(site, deps.Appeals, deps.Operator, deps.Staff, picker)
 	setuppages.Register(site, deps.Pool, deps.Clock, deps.Staff, deps.Operator)
 	staffpages.Register(site, deps.Staff, picker)

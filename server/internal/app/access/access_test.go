@@ -20,6 +20,7 @@ var rowsByFeature = map[string][]row{
 	"staff":         staffRows,
 	"admin":         adminRows,
 	"content":       contentRows,
+	"quiz":          quizRows,
 	"inspections":   inspectionRows,
 	"unimplemented": unimplementedRows,
 }

@@ -15,9 +15,4 @@ var unimplementedRows = []row{
 	{"POST /api/v1/appointments", allowUsers(422), sendFixed(request{body: struct{}{}})},
 	{"GET /api/v1/appointments/:id", allowUsers(500), sendUnknownID},
 	{"DELETE /api/v1/appointments/:id", allowUsers(500), sendUnknownID},
-
-	{"GET /api/v1/quiz/sets", allowEveryone(500), nil},
-	{"GET /api/v1/quiz/sets/:id", allowEveryone(500), sendUnknownID},
-	{"POST /api/v1/quiz/results", allowEveryone(422), sendFixed(request{body: struct{}{}})},
-	{"GET /api/v1/quiz/leaderboard", allowEveryone(500), nil},
 }
