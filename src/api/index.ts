@@ -1,5 +1,10 @@
 export { type ApiClient, createApiClient, getAuthHeaders, resolveUrl } from './apiClient';
-export { clearCache, getCacheSizeBytes, pruneQueryCache } from './cache/cacheSize';
+export {
+  clearCache,
+  getCacheSizeBytes,
+  pruneDownloadCache,
+  pruneQueryCache,
+} from './cache/cacheSize';
 export { createQueryClient } from './cache/queryClient';
 export { createPinnedKey, createPrivateKey } from './cache/queryKeys';
 export { hasProblemCode, isRetryableError, NetworkError, ProblemError } from './errors';

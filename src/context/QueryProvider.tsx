@@ -7,7 +7,7 @@ import {
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { pruneQueryCache } from '@/src/api';
+import { pruneDownloadCache, pruneQueryCache } from '@/src/api';
 import { useServices } from '@/src/hooks/useServices';
 
 interface QueryProviderProps {
@@ -29,6 +29,7 @@ export function QueryProvider({ queryClient, children }: QueryProviderProps): Re
       focusManager.setFocused(appState !== 'background');
       if (appState === 'background') {
         void pruneQueryCache(fileStorage);
+        void pruneDownloadCache(fileStorage);
       }
     });
     return () => subscription.remove();

@@ -5,14 +5,15 @@ import type { FilePath, FileStorage } from '@/src/services';
 import { QUERY_CACHE_DIRECTORY } from './queryFileStorage';
 
 const MAX_QUERY_CACHE_BYTES = 20 * 1024 * 1024;
+const MAX_DOWNLOAD_CACHE_BYTES = 250 * 1024 * 1024;
 const CACHE_DIRECTORIES: FilePath[] = [QUERY_CACHE_DIRECTORY, 'cache/'];
 
-/** Deletes the least recently updated queries until the rest fit in `maxBytes`. */
-export async function pruneQueryCache(
+async function pruneDirectory(
   fileStorage: FileStorage,
-  maxBytes = MAX_QUERY_CACHE_BYTES,
+  directoryPath: FilePath,
+  maxBytes: number,
 ): Promise<void> {
-  const files = await fileStorage.listFiles(QUERY_CACHE_DIRECTORY);
+  const files = await fileStorage.listFiles(directoryPath);
   files.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
   let totalBytes = 0;
   for (const file of files) {
@@ -21,6 +22,22 @@ export async function pruneQueryCache(
       await fileStorage.deletePath(file.path);
     }
   }
+}
+
+/** Deletes the least recently updated queries until the rest fit in `maxBytes`. */
+export function pruneQueryCache(
+  fileStorage: FileStorage,
+  maxBytes = MAX_QUERY_CACHE_BYTES,
+): Promise<void> {
+  return pruneDirectory(fileStorage, QUERY_CACHE_DIRECTORY, maxBytes);
+}
+
+/** Deletes the oldest downloads until the rest fit in `maxBytes`. Favorites are not in `cache/`. */
+export function pruneDownloadCache(
+  fileStorage: FileStorage,
+  maxBytes = MAX_DOWNLOAD_CACHE_BYTES,
+): Promise<void> {
+  return pruneDirectory(fileStorage, 'cache/', maxBytes);
 }
 
 /** Returns the size of the files that `clearCache` deletes. */
