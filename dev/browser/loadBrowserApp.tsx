@@ -14,6 +14,7 @@ import {
   createFakeExternalLinks,
   createFakeLocation,
   createFakeMediaLibrary,
+  createFakeScreenReader,
 } from '@/testing/fakes/fakeSystemServices';
 
 import { getDevApiUrl } from '../apiUrl';
@@ -55,6 +56,7 @@ async function createBrowserServices(device: DeviceState): Promise<BrowserServic
     push: createFakePushService(device),
     backgroundWork: createFakeBackgroundWork(),
     eventStream: createBrowserEventStream(device),
+    screenReader: createFakeScreenReader(device),
     appearance: {
       setTheme(theme) {
         document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;

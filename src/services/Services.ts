@@ -13,6 +13,7 @@ import type { MapViewProps } from './mapView/MapViewProps';
 import type { MediaLibrary } from './mediaLibrary/MediaLibrary';
 import type { Pickers } from './pickers/Pickers';
 import type { PushService } from './push/PushService';
+import type { ScreenReader } from './screenReader/ScreenReader';
 import type { SecureStorage } from './secureStorage/SecureStorage';
 import type { Sharing } from './sharing/Sharing';
 
@@ -34,4 +35,5 @@ export interface Services {
   backgroundWork: BackgroundWork;
   eventStream: EventStream;
   appearance: AppearanceService;
+  screenReader: ScreenReader;
 }

@@ -9,11 +9,13 @@ import { deviceEventStream } from './eventStream/deviceEventStream';
 import { deviceExternalLinks } from './externalLinks/deviceExternalLinks';
 import { deletePartialFiles } from './fileStorage/deviceFiles';
 import { deviceFileStorage } from './fileStorage/deviceFileStorage';
+import { limitImageCache } from './limitImageCache';
 import { deviceLocation } from './location/deviceLocation';
 import { DeviceMapView } from './mapView/DeviceMapView';
 import { deviceMediaLibrary } from './mediaLibrary/deviceMediaLibrary';
 import { devicePickers } from './pickers/devicePickers';
 import type { PushService } from './push/PushService';
+import { deviceScreenReader } from './screenReader/deviceScreenReader';
 import { deviceSecureStorage } from './secureStorage/deviceSecureStorage';
 import type { Services } from './Services';
 import { deviceSharing } from './sharing/deviceSharing';
@@ -21,6 +23,7 @@ import { deviceSharing } from './sharing/deviceSharing';
 /** Call once, from an entry point, before anything writes a file. */
 export function createDeviceServices(apiUrl: string, push: PushService): Services {
   deletePartialFiles();
+  limitImageCache();
   return {
     secureStorage: deviceSecureStorage,
     fileStorage: deviceFileStorage,
@@ -38,5 +41,6 @@ export function createDeviceServices(apiUrl: string, push: PushService): Service
     backgroundWork: deviceBackgroundWork,
     eventStream: deviceEventStream,
     appearance: deviceAppearance,
+    screenReader: deviceScreenReader,
   };
 }

@@ -15,6 +15,7 @@ export type * from './mediaLibrary/MediaLibrary';
 export type * from './permissionStatus';
 export type * from './pickers/Pickers';
 export type * from './push/PushService';
+export type * from './screenReader/ScreenReader';
 export type * from './secureStorage/SecureStorage';
 export type * from './Services';
 export type * from './sharing/Sharing';

@@ -17,6 +17,7 @@ export interface DeviceSettings extends Record<PermissionName, PermissionStatus>
   permissionPromptAnswer: 'granted' | 'denied';
   isOnline: boolean;
   isDiskFull: boolean;
+  isScreenReaderEnabled: boolean;
   /** Null if no position is available. */
   position: Coordinates | null;
   installedMapApps: MapAppId[];
@@ -45,6 +46,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   permissionPromptAnswer: 'granted',
   isOnline: true,
   isDiskFull: false,
+  isScreenReaderEnabled: false,
   position: { latitude: 55.7558, longitude: 37.6173 },
   installedMapApps: ['yandexMaps', 'twoGis', 'googleMaps'],
   hasPhoneApp: true,

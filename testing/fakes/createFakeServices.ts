@@ -13,6 +13,7 @@ import {
   createFakeExternalLinks,
   createFakeLocation,
   createFakeMediaLibrary,
+  createFakeScreenReader,
   createFakeSharing,
 } from './fakeSystemServices';
 
@@ -47,6 +48,7 @@ export function createFakeServices(settings: Partial<DeviceSettings> = {}): Fake
     push: createFakePushService(device),
     backgroundWork: createFakeBackgroundWork(),
     eventStream: createFakeEventStream(device),
+    screenReader: createFakeScreenReader(device),
     appearance: { setTheme: () => undefined },
   };
 }

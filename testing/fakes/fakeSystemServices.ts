@@ -4,6 +4,7 @@ import type {
   FileStorage,
   LocationService,
   MediaLibrary,
+  ScreenReader,
   Sharing,
 } from '@/src/services';
 import { buildEmailUrl, buildPhoneUrl } from '@/src/services/externalLinks/contactUrls';
@@ -15,6 +16,14 @@ export function createFakeConnectivity(device: DeviceState): Connectivity {
   return {
     isOnline: () => device.settings.isOnline,
     subscribe: device.connectivityChanges.subscribe,
+  };
+}
+
+export function createFakeScreenReader(device: DeviceState): ScreenReader {
+  return {
+    isEnabled: async () => device.settings.isScreenReaderEnabled,
+    subscribe: (listener) =>
+      device.settingsChanges.subscribe((settings) => listener(settings.isScreenReaderEnabled)),
   };
 }
 

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from './useServices';
+
+export function useIsScreenReaderEnabled(): boolean {
+  const { screenReader } = useServices();
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    void screenReader.isEnabled().then(setIsEnabled);
+    return screenReader.subscribe(setIsEnabled);
+  }, [screenReader]);
+
+  return isEnabled;
+}
