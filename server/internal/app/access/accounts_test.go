@@ -5,7 +5,9 @@ import "otklik/server/internal/openapi"
 // A valid sign-in request succeeds only once, so every caller sends one that is refused for its content.
 var accountRows = []row{
 	{"POST /api/v1/auth/code", allowEveryone(422), sendFixed(request{body: openapi.SignInCodeRequest{Email: "ivan@example"}})},
-	{"POST /api/v1/auth/verify", allowEveryone(422), sendFixed(request{body: openapi.SignInVerification{Email: "a@example.org", Code: "000000"}})},
+	{"POST /api/v1/auth/verify", allowEveryone(422), sendFixed(request{
+		body: openapi.SignInVerification{Email: "a@example.org", Code: "000000"},
+	})},
 	{"DELETE /api/v1/auth/session", allowUsers(204), sendFixed(request{endsSessions: true})},
 	{"DELETE /api/v1/me/sessions", allowUsers(204), sendFixed(request{endsSessions: true})},
 	{"GET /api/v1/me", allowUsers(200), nil},

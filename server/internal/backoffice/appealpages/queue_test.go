@@ -52,7 +52,8 @@ func TestFilterQueue_Assignee_SeparatesMineFromUnassigned(t *testing.T) {
 	f.startReview(t)
 	other := f.fileAnotherAppeal(t)
 
-	require.Equal(t, []string{f.appeal.RegistrationNo}, listNumbers(f.searchQueue(t, webtest.Fields{"assignee": f.browser.Member.ID.String()})))
+	assignedPage := f.searchQueue(t, webtest.Fields{"assignee": f.browser.Member.ID.String()})
+	require.Equal(t, []string{f.appeal.RegistrationNo}, listNumbers(assignedPage))
 	require.Equal(t, []string{other.RegistrationNo}, listNumbers(f.searchQueue(t, webtest.Fields{"assignee": "none"})))
 }
 

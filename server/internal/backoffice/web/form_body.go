@@ -82,7 +82,7 @@ func (f *Form) readParts(request *http.Request, limits FileLimits) error {
 	fileCount, remainingTextBytes := 0, int64(maxTextBytes)
 	for range maxPartCount {
 		part, err := reader.NextPart()
-		//nolint:errorlint // NextPart wraps io.EOF when the body is truncated.
+		// Not errors.Is: NextPart wraps io.EOF when the body is truncated.
 		if err == io.EOF {
 			return nil
 		}

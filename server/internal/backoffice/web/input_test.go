@@ -10,7 +10,10 @@ import (
 )
 
 func FuzzResolveLocalURL_StaysInBackOffice(f *testing.F) {
-	for _, seed := range []string{"", "/admin/staff?role=admin", "//other.example/admin", "https://other.example", `/admin/..\..\x`, "/admin/%2e%2e/x", "/administrator"} {
+	for _, seed := range []string{
+		"", "/admin/staff?role=admin", "//other.example/admin", "https://other.example",
+		`/admin/..\..\x`, "/admin/%2e%2e/x", "/administrator",
+	} {
 		f.Add(seed)
 	}
 	f.Fuzz(func(t *testing.T, target string) {

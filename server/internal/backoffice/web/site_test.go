@@ -44,7 +44,9 @@ func TestSubmitForm_FromAnotherOrigin_IsRefused(t *testing.T) {
 	browser := signInAdmin(t)
 	page := browser.OpenPage(t, "/admin/staff/new")
 
-	for _, header := range []http.Header{{"Sec-Fetch-Site": {"cross-site"}}, {"Sec-Fetch-Site": {"same-site"}}, {"Origin": {"https://other.example"}}} {
+	for _, header := range []http.Header{
+		{"Sec-Fetch-Site": {"cross-site"}}, {"Sec-Fetch-Site": {"same-site"}}, {"Origin": {"https://other.example"}},
+	} {
 		browser.Header = header
 		require.Equal(t, http.StatusForbidden, page.SubmitForm(t, "Save", editorFields).StatusCode, header)
 	}
