@@ -82,7 +82,7 @@ func TestPreviewAnswer_RefusedFile_KeepsText(t *testing.T) {
 	}{
 		{createPDF(appeals.MaxAttachmentBytes + 1), "“scan.pdf” is 10.1 MB, and the limit is 10 MB."},
 		{createPDF(0), "The file is empty or is not one of the allowed types."},
-		{webtest.File{Field: "file", Name: "page.pdf", Content: []byte("<html></html>")}, "The file is empty or is not one of the allowed types."},
+		{webtest.File{Field: "file", Name: "a.pdf", Content: []byte("<html></html>")}, "The file is empty or is not one of the allowed types."},
 	} {
 		page := previewAnswer(t, appealPage, testCase.file)
 
