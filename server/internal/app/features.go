@@ -5,6 +5,7 @@ import (
 
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/appeals"
+	"otklik/server/internal/appointments"
 	"otklik/server/internal/backoffice"
 	"otklik/server/internal/content"
 	"otklik/server/internal/content/sharepage"
@@ -24,6 +25,7 @@ type Services struct {
 	Operator      *operator.Service
 	Notifications *notifications.Service
 	Appeals       *appeals.Service
+	Appointments  *appointments.Service
 	Staff         *staff.Service
 	Content       *content.Service
 	Quiz          *quiz.Service
@@ -36,6 +38,7 @@ func NewServices(deps Dependencies) Services {
 	services.Operator = operator.NewService(deps.Pool, deps.Clock)
 	services.Notifications = notifications.NewService(deps.Pool, deps.Clock, deps.Mailer, deps.Logger)
 	services.Appeals = appeals.NewService(deps.Pool, deps.Bucket, deps.Clock, deps.Settings.Appeals)
+	services.Appointments = appointments.NewService(deps.Pool, deps.Clock)
 	services.Staff = staff.NewService(deps.Pool, deps.Clock)
 	services.Content = content.NewService(deps.Pool, deps.Bucket, deps.Clock, string(deps.Settings.PublicURL))
 	services.Quiz = quiz.NewService(deps.Pool, deps.Clock)
@@ -54,6 +57,7 @@ type apiHandlers struct {
 	*operator.OperatorHandler
 	*notifications.NotificationsHandler
 	*appeals.AppealsHandler
+	*appointments.AppointmentsHandler
 	*content.ContentHandler
 	*quiz.QuizHandler
 }
@@ -64,6 +68,7 @@ func newAPIHandlers(services Services) apiHandlers {
 	handlers.OperatorHandler = operator.NewHandler(services.Operator)
 	handlers.NotificationsHandler = notifications.NewHandler(services.Notifications)
 	handlers.AppealsHandler = appeals.NewHandler(services.Appeals)
+	handlers.AppointmentsHandler = appointments.NewHandler(services.Appointments)
 	handlers.ContentHandler = content.NewHandler(services.Content)
 	handlers.QuizHandler = quiz.NewHandler(services.Quiz)
 	handlers.OfficesHandler = offices.NewHandler(services.Offices)
@@ -94,6 +99,7 @@ func listJobs(services Services) []job {
 		{"delete-expired-sessions", "@daily", services.Accounts.DeleteExpiredSessions},
 		{"delete-expired-appeal-data", "17 * * * *", services.Appeals.DeleteExpiredData},
 		{"recalculate-due-dates", "*/15 * * * *", services.Appeals.RecalculateDueDates},
+		{"send-appointment-reminders", "* * * * *", services.Appointments.SendReminders},
 		{"delete-expired-staff-sessions", "@hourly", services.Staff.DeleteExpiredSessions},
 		{"delete-expired-media", "* * * * *", services.Content.DeleteExpiredMedia},
 	}

@@ -1,5 +1,12 @@
 package notifications
 
+const (
+	russianVisitDetails = "\n\n{office}\n\nВозьмите с собой паспорт или другой документ, удостоверяющий личность.\n" +
+		"Отменить запись в приложении можно не позднее чем за 24 часа до приёма."
+	englishVisitDetails = "\n\n{office}\n\nPlease bring your passport or another identity document.\n" +
+		"You can cancel in the app up to 24 hours before the appointment."
+)
+
 var russianMailLocale = mailLocale{
 	templates: map[Kind]mailTemplate{
 		KindAppealStatusChanged: {
@@ -16,11 +23,11 @@ var russianMailLocale = mailLocale{
 		},
 		KindAppointmentBooked: {
 			subject: "Вы записаны на приём {slotStart}",
-			body:    "Вы записаны на приём {slotStart} по местному времени приёмной. Возьмите с собой паспорт.",
+			body:    "Вы записаны на приём {slotStart} по местному времени приёмной." + russianVisitDetails,
 		},
 		KindAppointmentReminder: {
 			subject: "Напоминание о приёме {slotStart}",
-			body:    "Напоминаем: вы записаны на приём {slotStart} по местному времени приёмной. Возьмите с собой паспорт.",
+			body:    "Напоминаем: вы записаны на приём {slotStart} по местному времени приёмной." + russianVisitDetails,
 		},
 		KindAppointmentCancelled: {
 			subject: "Приём {slotStart} отменён",
@@ -60,11 +67,11 @@ var englishMailLocale = mailLocale{
 		},
 		KindAppointmentBooked: {
 			subject: "Your appointment on {slotStart} is booked",
-			body:    "Your appointment is on {slotStart}, the office's local time. Please bring your passport.",
+			body:    "Your appointment is on {slotStart}, the office's local time." + englishVisitDetails,
 		},
 		KindAppointmentReminder: {
 			subject: "Reminder: your appointment on {slotStart}",
-			body:    "A reminder that your appointment is on {slotStart}, the office's local time. Please bring your passport.",
+			body:    "A reminder that your appointment is on {slotStart}, the office's local time." + englishVisitDetails,
 		},
 		KindAppointmentCancelled: {
 			subject: "Your appointment on {slotStart} is cancelled",

@@ -32,6 +32,7 @@ func composeMessage(queued *queuedMail) mail.Message {
 		"{number}", queued.Subject.RegistrationNo,
 		"{status}", locale.statusLabels[queued.Subject.Status],
 		"{slotStart}", queued.Subject.SlotStart.Format(locale.dateTimeLayout),
+		"{office}", queued.Subject.OfficeName+"\n"+queued.Subject.OfficeAddress,
 		"{taxId}", queued.Subject.TaxID,
 	)
 	message := mail.Message{

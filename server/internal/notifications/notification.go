@@ -23,7 +23,7 @@ const (
 )
 
 // Subject identifies an appeal, an appointment or a subscription. It appears in e-mail and
-// on the lock screen, so it has no field for a text, a topic or a name.
+// on the lock screen, so it has no field for a text, a topic or a person's name.
 type Subject struct {
 	AppealID       uuid.UUID `json:"appealId,omitzero"`
 	RegistrationNo string    `json:"registrationNo,omitzero"`
@@ -32,6 +32,9 @@ type Subject struct {
 	AppointmentID uuid.UUID `json:"appointmentId,omitzero"`
 	// SlotStart must be in the office's time zone: its UTC offset is stored and shown.
 	SlotStart time.Time `json:"slotStart,omitzero"`
+	// OfficeName and OfficeAddress appear in e-mail only.
+	OfficeName    string `json:"officeName,omitzero"`
+	OfficeAddress string `json:"officeAddress,omitzero"`
 
 	TaxID string `json:"taxId,omitzero"`
 }

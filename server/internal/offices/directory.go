@@ -58,13 +58,18 @@ func (d *Directory) encodeOffices(ctx context.Context) ([]byte, error) {
 	items := make([]openapi.Office, 0, len(offices))
 	for _, office := range offices {
 		if office.IsActive {
-			items = append(items, openapi.Office{
-				ID: office.ID, Code: office.Code, ParentID: office.ParentID, Name: office.Name,
-				Kind: office.Kind, Level: office.Level, Region: office.Region, Address: office.Address,
-				Lat: office.Lat, Lng: office.Lng, TimeZone: office.TimeZone, Phones: office.Phones,
-				Email: office.Email, Hours: office.Hours, AcceptsBookings: len(schedules[office.ID]) > 0,
-			})
+			items = append(items, ToAPIOffice(office, len(schedules[office.ID]) > 0))
 		}
 	}
 	return json.Marshal(openapi.OfficeList{Items: items})
+}
+
+// ToAPIOffice returns office as the API shows it.
+func ToAPIOffice(office Office, acceptsBookings bool) openapi.Office {
+	return openapi.Office{
+		ID: office.ID, Code: office.Code, ParentID: office.ParentID, Name: office.Name,
+		Kind: office.Kind, Level: office.Level, Region: office.Region, Address: office.Address,
+		Lat: office.Lat, Lng: office.Lng, TimeZone: office.TimeZone, Phones: office.Phones,
+		Email: office.Email, Hours: office.Hours, AcceptsBookings: acceptsBookings,
+	}
 }

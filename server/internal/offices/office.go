@@ -8,8 +8,12 @@ import (
 	"otklik/server/internal/openapi"
 )
 
-// DefaultSlotMinutes is the length of a visit unless the office sets another.
-const DefaultSlotMinutes = 30
+// The default length of a visit, and the range in which an office can set another.
+const (
+	DefaultSlotMinutes = 30
+	MinSlotMinutes     = 5
+	MaxSlotMinutes     = 480
+)
 
 // Office is a prosecutor's office or another government body.
 type Office struct {

@@ -21,6 +21,11 @@ type ScheduleDay struct {
 	End   time.Duration
 }
 
+// GetWeekday returns Weekday in the numbering of package time.
+func (d ScheduleDay) GetWeekday() time.Weekday {
+	return time.Weekday(d.Weekday % 7)
+}
+
 // GetSchedule returns an office's weekly schedule from Monday on. It is empty when the office takes no bookings.
 func GetSchedule(ctx context.Context, db database.Querier, officeID uuid.UUID) ([]ScheduleDay, error) {
 	rows, _ := db.Query(ctx, `
@@ -100,4 +105,12 @@ func listSchedules(ctx context.Context, db database.Querier) (map[uuid.UUID][]Sc
 		return nil, fmt.Errorf("list office schedules: %w", err)
 	}
 	return schedules, nil
+}
+
+// SetSlotMinutes sets the length of an office's future slots. Existing bookings keep theirs.
+func SetSlotMinutes(ctx context.Context, db database.Querier, officeID uuid.UUID, slotMinutes int) error {
+	if _, err := db.Exec(ctx, `UPDATE offices SET slot_minutes = $2 WHERE id = $1`, officeID, slotMinutes); err != nil {
+		return fmt.Errorf("set slot length %d of office %s: %w", slotMinutes, officeID, err)
+	}
+	return nil
 }

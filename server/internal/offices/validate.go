@@ -14,8 +14,6 @@ const (
 	maxTextLength  = 500
 	maxPhoneLength = 100
 	maxPhoneCount  = 10
-	minSlotMinutes = 5
-	maxSlotMinutes = 480
 )
 
 var (
@@ -60,6 +58,6 @@ func validateOffice(office Office) []problem.FieldError {
 	_, emailErr := text.NormalizeEmail(office.Email)
 	checkField("email", office.Email == "" || emailErr == nil, problem.FieldInvalid)
 	checkText("hours", office.Hours, maxTextLength)
-	checkField("slotMinutes", office.SlotMinutes >= minSlotMinutes && office.SlotMinutes <= maxSlotMinutes, problem.FieldOutOfRange)
+	checkField("slotMinutes", office.SlotMinutes >= MinSlotMinutes && office.SlotMinutes <= MaxSlotMinutes, problem.FieldOutOfRange)
 	return fieldErrors
 }

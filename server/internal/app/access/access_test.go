@@ -17,6 +17,7 @@ var rowsByFeature = map[string][]row{
 	"accounts":      accountRows,
 	"appeals":       appealRows,
 	"appeal pages":  appealPageRows,
+	"appointments":  appointmentRows,
 	"staff":         staffRows,
 	"admin":         adminRows,
 	"content":       contentRows,
