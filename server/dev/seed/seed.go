@@ -11,6 +11,7 @@ var steps = []step{
 	{"content", seedContent},
 	{"quiz", seedQuiz},
 	{"appeals", seedAppeals},
+	{"appointments", seedAppointments},
 }
 
 // Logins are the test logins that the dev server prints.

@@ -81,15 +81,16 @@ func newAPIHandlers(services Services) apiHandlers {
 func registerPages(router *gin.Engine, deps Dependencies, services Services) error {
 	sharepage.Register(router, services.Content)
 	return backoffice.RegisterRoutes(router, backoffice.Dependencies{
-		Settings: deps.Settings,
-		Pool:     deps.Pool,
-		Clock:    deps.Clock,
-		Accounts: services.Accounts,
-		Staff:    services.Staff,
-		Operator: services.Operator,
-		Appeals:  services.Appeals,
-		Content:  services.Content,
-		Quiz:     services.Quiz,
+		Settings:     deps.Settings,
+		Pool:         deps.Pool,
+		Clock:        deps.Clock,
+		Accounts:     services.Accounts,
+		Staff:        services.Staff,
+		Operator:     services.Operator,
+		Appeals:      services.Appeals,
+		Appointments: services.Appointments,
+		Content:      services.Content,
+		Quiz:         services.Quiz,
 	})
 }
 

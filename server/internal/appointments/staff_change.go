@@ -24,14 +24,16 @@ const (
 )
 
 // ViewAppointment returns an appointment at the member's office, and records the view.
-func (s *Service) ViewAppointment(ctx context.Context, member staff.Member, id uuid.UUID) (*Appointment, error) {
-	return s.runAsOfficer(ctx, member, id, actionView, func(pgx.Tx, *Appointment, time.Time) error { return nil })
+func (s *Service) ViewAppointment(ctx context.Context, member staff.Member, id uuid.UUID) (viewed *Appointment, err error) {
+	err = s.runAsOfficer(ctx, member, id, actionView, func(_ pgx.Tx, appointment *Appointment, _ time.Time) error {
+		viewed = appointment
+		return nil
+	})
+	return viewed, err
 }
 
 // RecordAttendance marks an appointment as attended or missed.
-func (s *Service) RecordAttendance(
-	ctx context.Context, member staff.Member, id uuid.UUID, status openapi.AppointmentStatus,
-) (*Appointment, error) {
+func (s *Service) RecordAttendance(ctx context.Context, member staff.Member, id uuid.UUID, status openapi.AppointmentStatus) error {
 	return s.runAsOfficer(ctx, member, id, actionAttendance, func(tx pgx.Tx, appointment *Appointment, now time.Time) error {
 		if !appointment.CanRecordAttendance(status, now) {
 			return ErrChangeNotAllowed
@@ -42,7 +44,7 @@ func (s *Service) RecordAttendance(
 }
 
 // CancelByOffice cancels an appointment and notifies the visitor, who reads reason in the app.
-func (s *Service) CancelByOffice(ctx context.Context, member staff.Member, id uuid.UUID, reason string) (*Appointment, error) {
+func (s *Service) CancelByOffice(ctx context.Context, member staff.Member, id uuid.UUID, reason string) error {
 	return s.runAsOfficer(ctx, member, id, actionCancel, func(tx pgx.Tx, appointment *Appointment, now time.Time) error {
 		if !appointment.CanOfficeCancel(now) {
 			return ErrChangeNotAllowed
@@ -62,7 +64,7 @@ func (s *Service) CancelByOffice(ctx context.Context, member staff.Member, id uu
 }
 
 // KeepAppointment accepts an appointment's current conflict. A different conflict lists it again.
-func (s *Service) KeepAppointment(ctx context.Context, member staff.Member, id uuid.UUID) (*Appointment, error) {
+func (s *Service) KeepAppointment(ctx context.Context, member staff.Member, id uuid.UUID) error {
 	return s.runAsOfficer(ctx, member, id, actionKeep, func(tx pgx.Tx, appointment *Appointment, now time.Time) error {
 		if !appointment.CanOfficeCancel(now) {
 			return ErrChangeNotAllowed
@@ -80,10 +82,10 @@ func (s *Service) KeepAppointment(ctx context.Context, member staff.Member, id u
 // all in one transaction.
 func (s *Service) runAsOfficer(
 	ctx context.Context, member staff.Member, id uuid.UUID, action audit.Action, operation func(pgx.Tx, *Appointment, time.Time) error,
-) (appointment *Appointment, err error) {
+) error {
 	now := s.clock.Now()
-	err = database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
-		appointment, err = findAppointment(ctx, tx, `WHERE a.id = $1 AND a.office_id = $2 FOR NO KEY UPDATE`, id, member.OfficeID)
+	err := database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
+		appointment, err := findAppointment(ctx, tx, `WHERE a.id = $1 AND a.office_id = $2 FOR NO KEY UPDATE`, id, member.OfficeID)
 		if err != nil {
 			return err
 		}
@@ -95,7 +97,7 @@ func (s *Service) runAsOfficer(
 		})
 	})
 	if err != nil {
-		return nil, fmt.Errorf("run %s on %s: %w", action, id, err)
+		return fmt.Errorf("run %s on %s: %w", action, id, err)
 	}
-	return appointment, nil
+	return nil
 }

@@ -8,7 +8,9 @@ import (
 
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/appeals"
+	"otklik/server/internal/appointments"
 	"otklik/server/internal/backoffice/appealpages"
+	"otklik/server/internal/backoffice/appointmentpages"
 	"otklik/server/internal/backoffice/auditpages"
 	"otklik/server/internal/backoffice/contentpages"
 	"otklik/server/internal/backoffice/holidaypages"
@@ -30,15 +32,16 @@ import (
 
 // Dependencies is what the staff pages use. The services are those of the API.
 type Dependencies struct {
-	Settings config.Application
-	Pool     *pgxpool.Pool
-	Clock    clock.Clock
-	Accounts *accounts.Service
-	Staff    *staff.Service
-	Operator *operator.Service
-	Appeals  *appeals.Service
-	Content  *content.Service
-	Quiz     *quiz.Service
+	Settings     config.Application
+	Pool         *pgxpool.Pool
+	Clock        clock.Clock
+	Accounts     *accounts.Service
+	Staff        *staff.Service
+	Operator     *operator.Service
+	Appeals      *appeals.Service
+	Appointments *appointments.Service
+	Content      *content.Service
+	Quiz         *quiz.Service
 }
 
 // RegisterRoutes adds every staff page to router. The sidebar lists them in this order.
@@ -53,6 +56,7 @@ func RegisterRoutes(router *gin.Engine, deps Dependencies) error {
 	contentpages.Register(site, deps.Content, deps.Pool, deps.Clock)
 	quizpages.Register(site, deps.Quiz)
 	appealpages.Register(site, deps.Appeals, deps.Operator, deps.Staff, picker)
+	appointmentpages.Register(site, deps.Appointments, deps.Pool, deps.Clock)
 	setuppages.Register(site, deps.Pool, deps.Clock, deps.Staff, deps.Operator)
 	staffpages.Register(site, deps.Staff, picker)
 	officepages.Register(site, deps.Pool, deps.Clock, picker)

@@ -19,9 +19,6 @@ import (
 const (
 	actionSave   audit.Action = "holiday.save"
 	actionDelete audit.Action = "holiday.delete"
-
-	// maxRangeDays keeps a mistyped year from postponing every deadline by a year.
-	maxRangeDays = 31
 )
 
 type listPage struct {
@@ -54,7 +51,7 @@ func (p *pages) showList(request *web.Request) error {
 
 func (p *pages) addHolidays(request *web.Request) error {
 	form := request.Form
-	dates := readDates(form)
+	dates := form.RequireDateRange("date", "lastDate")
 	if form.HasErrors() {
 		return p.showList(request)
 	}
@@ -68,23 +65,6 @@ func (p *pages) addHolidays(request *web.Request) error {
 		return err
 	}
 	return request.RedirectWithFlash(getYearPath(dates[0]), "holidays.added", "Count", len(dates))
-}
-
-func readDates(form *web.Form) []time.Time {
-	firstDate := form.RequireDate("date")
-	if form.Get("lastDate") == "" || form.HasErrors() {
-		return []time.Time{firstDate}
-	}
-	lastDate := form.RequireDate("lastDate")
-	if lastDate.Before(firstDate) || !lastDate.Before(firstDate.AddDate(0, 0, maxRangeDays)) {
-		form.AddError("lastDate", "holidays.invalidRange", "Max", maxRangeDays)
-		return nil
-	}
-	var dates []time.Time
-	for date := firstDate; !date.After(lastDate); date = date.AddDate(0, 0, 1) {
-		dates = append(dates, date)
-	}
-	return dates
 }
 
 func (p *pages) deleteHoliday(request *web.Request) error {

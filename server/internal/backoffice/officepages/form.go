@@ -80,19 +80,24 @@ func (p *pages) readForm(request *web.Request, office offices.Office) (offices.O
 	office.Kind = openapi.OfficeKind(form.Get("kind"))
 	office.Level = openapi.OfficeLevel(form.Get("level"))
 	office.Region = form.Get("region")
-	office.Address = form.Get("address")
-	office.Lat = readCoordinate(form, "lat", maxLatitude)
-	office.Lng = readCoordinate(form, "lng", maxLongitude)
 	office.TimeZone = form.Get("timeZone")
-	office.Phones = offices.SplitPhones(form.Get("phones"))
-	office.Email = form.Get("email")
-	office.Hours = form.Get("hours")
+	readContactFields(form, &office)
 	office.ParentID = nil
 	parent, err := p.picker.ReadField(request, "parentId")
 	if parent.ID != uuid.Nil {
 		office.ParentID = &parent.ID
 	}
 	return office, err
+}
+
+// readContactFields reads the fields that an office's own officers can change too.
+func readContactFields(form *web.Form, office *offices.Office) {
+	office.Address = form.Get("address")
+	office.Lat = readCoordinate(form, "lat", maxLatitude)
+	office.Lng = readCoordinate(form, "lng", maxLongitude)
+	office.Phones = offices.SplitPhones(form.Get("phones"))
+	office.Email = form.Get("email")
+	office.Hours = form.Get("hours")
 }
 
 func readCoordinate(form *web.Form, name string, maxDegrees float64) float64 {

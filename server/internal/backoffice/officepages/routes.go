@@ -1,4 +1,5 @@
-// Package officepages lets an admin list, add, edit and close offices.
+// Package officepages lets an admin list, add, edit and close offices, and an officer edit
+// the contacts of their own.
 package officepages
 
 import (
@@ -12,7 +13,10 @@ import (
 	"otklik/server/internal/staff"
 )
 
-const listPath = "/admin/offices"
+const (
+	listPath      = "/admin/offices"
+	ownOfficePath = "/admin/own-office"
+)
 
 //go:embed all:templates messages
 var files embed.FS
@@ -36,4 +40,9 @@ func Register(site *web.Site, pool *pgxpool.Pool, clock clock.Clock, picker *off
 	section.POST(listPath+"/:id/deactivate", p.deactivateOffice)
 	section.POST(listPath+"/:id/activate", p.activateOffice)
 	section.WithRoles(staff.RoleAdmin, staff.RoleOfficer).GET("/admin/office-suggestions", picker.SendSuggestions)
+
+	officerSection := section.WithRoles(staff.RoleOfficer)
+	officerSection.AddNavigation(web.NavigationEntry{Path: ownOfficePath, Label: "offices.own.title", Icon: "office"})
+	officerSection.GET(ownOfficePath, p.showOwnOffice)
+	officerSection.POST(ownOfficePath, p.updateOwnOffice)
 }

@@ -10,6 +10,9 @@ import (
 	"github.com/google/uuid"
 )
 
+// maxRangeDays keeps a mistyped year from selecting a whole year of dates.
+const maxRangeDays = 31
+
 // Browsers send a line break as CRLF, and PostgreSQL stores no NUL.
 var textCleaner = strings.NewReplacer("\r\n", "\n", "\x00", "")
 
@@ -112,6 +115,24 @@ func (f *Form) RequireDate(name string) time.Time {
 	}
 	f.AddError(name, "form.invalidDate")
 	return time.Time{}
+}
+
+// RequireDateRange returns each date from the field firstName to the optional field lastName.
+func (f *Form) RequireDateRange(firstName, lastName string) []time.Time {
+	firstDate := f.RequireDate(firstName)
+	if f.Get(lastName) == "" || f.HasErrors() {
+		return []time.Time{firstDate}
+	}
+	lastDate := f.RequireDate(lastName)
+	if lastDate.Before(firstDate) || !lastDate.Before(firstDate.AddDate(0, 0, maxRangeDays)) {
+		f.AddError(lastName, "form.invalidDateRange", "Max", maxRangeDays)
+		return nil
+	}
+	var dates []time.Time
+	for date := firstDate; !date.After(lastDate); date = date.AddDate(0, 0, 1) {
+		dates = append(dates, date)
+	}
+	return dates
 }
 
 // AddError shows a message beside the field name, or above the form if name is empty.

@@ -29,20 +29,9 @@
       {{template "input" newField .Form "region" "offices.field.region" "required" true}}
       {{template "select" newField .Form "timeZone" "offices.field.timeZone" "choices" .TimeZones}}
     </div>
-    {{template "input" newField .Form "address" "offices.field.address" "required" true}}
-    <div class="grid">
-      {{template "input" newField .Form "lat" "offices.field.lat" "required" true "placeholder" "55.7558"}}
-      {{template "input" newField .Form "lng" "offices.field.lng" "required" true "placeholder" "37.6173"}}
-    </div>
+    {{template "addressFields" .}}
   </section>
-  <section class="card stack">
-    <h2>{{t "offices.section.contacts"}}</h2>
-    <div class="grid">
-      {{template "textarea" newField .Form "phones" "offices.field.phones" "optional" true "rows" 3 "hint" (t "offices.hint.phones")}}
-      {{template "textarea" newField .Form "hours" "offices.field.hours" "optional" true "rows" 3}}
-    </div>
-    {{template "input" newField .Form "email" "offices.field.email" "optional" true "inputmode" "email"}}
-  </section>
+  {{template "contactsSection" .}}
   <div class="row">
     <button class="button primary">{{t "common.save"}}</button>
     <a class="button quiet" href="/admin/offices">{{t "common.cancel"}}</a>

@@ -13,6 +13,10 @@
   overflow-wrap: anywhere;
 }
 
+.breakable {
+  overflow-wrap: anywhere;
+}
+
 .nowrap {
   white-space: nowrap;
 }

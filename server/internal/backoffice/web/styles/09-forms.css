@@ -178,3 +178,30 @@ input:is([type='checkbox'], [type='radio']) {
   outline: 2px solid var(--accent);
   outline-offset: -2px;
 }
+
+.weekday {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) repeat(2, minmax(0, 12rem));
+  align-items: start;
+  gap: 0.25rem 1rem;
+  padding-bottom: 1rem;
+  border-bottom: 1px solid var(--border);
+}
+
+.weekday > .field:first-of-type {
+  align-self: center;
+}
+
+.weekday:not(:has(:checked)) > .field:not(:first-of-type) {
+  display: none;
+}
+
+@media screen and (max-width: 36rem) {
+  .weekday {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .weekday > .field:first-of-type {
+    grid-column: 1 / -1;
+  }
+}
