@@ -2,6 +2,7 @@ import { accountScreens } from '@/src/features/account';
 import { appealsScreens } from '@/src/features/appeals';
 import { authScreens } from '@/src/features/auth';
 import { inspectionsScreens } from '@/src/features/inspections';
+import { quizScreens } from '@/src/features/quiz';
 import { settingsScreens } from '@/src/features/settings';
 import type { ScreenDefinition } from '@/src/types/routes';
 
@@ -30,6 +31,7 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...appealsScreens,
   ...authScreens,
   ...inspectionsScreens,
+  ...quizScreens,
   ...settingsScreens,
   ...accountScreens,
 ];

@@ -15,6 +15,7 @@ import type { AppealsRoutes } from './appeals';
 import type { AppointmentsRoutes } from './appointments';
 import type { AuthRoutes } from './auth';
 import type { OfficesRoutes } from './offices';
+import type { QuizRoutes } from './quiz';
 import type { SettingsRoutes } from './settings';
 
 export type TabParamList = Record<TabName, undefined>;
@@ -32,6 +33,7 @@ export type RootStackParamList =
   & AuthRoutes
   & InspectionsRoutes
   & OfficesRoutes
+  & QuizRoutes
   & SettingsRoutes
   & SectionRoutes;
 

@@ -33,3 +33,11 @@ test('an expiry opens Sign in with the closed screen as its destination', () => 
     getRoutesAfterSessionEnd([TABS, FORM], [FORM.name], { accountId: 'first', reason: 'expired' }),
   ).toEqual([TABS, { name: 'SignIn', params: { destination, isSessionExpired: true } }]);
 });
+
+test('a destination that is already on top is not opened twice', () => {
+  const routes = [{ name: 'Tabs' }, { name: 'QuizResult' }];
+
+  expect(
+    getRoutesAfterSignIn([...routes, { name: 'SignIn' }], 'account', { name: 'QuizResult' }),
+  ).toEqual(routes);
+});

@@ -9,14 +9,15 @@ interface StackRoute {
 
 const SIGN_IN_ROUTE_NAMES = ['SignIn', 'SignInCode'];
 
-/** Closes the sign-in screens, and opens `destination` unless it belongs to another account. */
+/** Closes the sign-in screens, and opens `destination` unless it is on top or another account's. */
 export function getRoutesAfterSignIn(
   routes: readonly StackRoute[],
   accountId: string,
   destination: SignInDestination | undefined,
 ): StackRoute[] {
   const remainingRoutes = routes.filter(({ name }) => !SIGN_IN_ROUTE_NAMES.includes(name));
-  if (!destination || (destination.accountId ?? accountId) !== accountId) {
+  const isOnTop = remainingRoutes.at(-1)?.name === destination?.name;
+  if (!destination || isOnTop || (destination.accountId ?? accountId) !== accountId) {
     return remainingRoutes;
   }
   return [...remainingRoutes, { name: destination.name, params: destination.params }];

@@ -9,4 +9,5 @@ export { inspections } from './inspections';
 export { navigation } from './navigation';
 export { offices } from './offices';
 export { problems } from './problems';
+export { quiz } from './quiz';
 export { settings } from './settings';

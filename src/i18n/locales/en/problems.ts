@@ -18,6 +18,7 @@ export const problems = {
   mail_unavailable: 'The code could not be sent. Check the address, or try again in a few minutes.',
   not_found: 'This item was not found. It may have been removed.',
   office_unavailable: 'This office is not available. Choose another.',
+  quiz_set_changed: 'The questions were updated while you were playing.',
   rate_limited: 'Too many attempts. Try again later.',
   subscription_limit: 'You have reached the limit on subscriptions. Remove one first.',
   topic_unavailable: 'The topic is no longer available. Choose another.',

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LeaderboardEntry } from '@/src/api/generated/sdk';
+import { AppText, Card, Column, Row } from '@/src/components/ui';
+
+import { useDurationText } from '../hooks/useDurationText';
+import { useStyles } from '../styles/RowCard.styles';
+import { CircleBadge } from './CircleBadge';
+
+const MEDAL_RANK_COUNT = 3;
+
+export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }): ReactElement {
+  const { t } = useTranslation('quiz');
+  const styles = useStyles();
+  const { rank, displayName, score, isCurrentUser } = entry;
+  const durationText = useDurationText(entry.durationSec);
+  const rankText = t(isCurrentUser ? 'leaderboard.ownRank' : 'leaderboard.rank', { rank });
+
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={[rankText, displayName, t('points', { count: score }), durationText].join(', ')}
+      style={[styles.card, isCurrentUser && styles.highlighted]}
+    >
+      <Row gap="xl">
+        <CircleBadge
+          label={String(rank)}
+          tone={rank <= MEDAL_RANK_COUNT ? 'warning' : 'neutral'}
+          isFilled={isCurrentUser}
+        />
+        <Column gap="xxs" isFlexible>
+          <AppText variant="bodyStrong">{displayName}</AppText>
+          <AppText variant="caption" color="body">
+            {durationText}
+          </AppText>
+        </Column>
+        <AppText variant="heading" color="accent" style={styles.score}>
+          {score}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { QuizSetsScreen } from './screens/QuizSetsScreen';
+export { quizScreens } from './screens/quizScreens';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListScreen } from '@/src/components/layout';
+import { QueryContent, StaleDataBanner } from '@/src/components/query';
+import { AppText, Column, EmptyState, SectionTitle, SkeletonCards } from '@/src/components/ui';
+
+import { useLeaderboard } from '../api/quizQueries';
+import { LeaderboardRow } from '../components/LeaderboardRow';
+import { OwnRankSection } from '../components/OwnRankSection';
+
+export function LeaderboardScreen(): ReactElement {
+  const { t } = useTranslation('quiz');
+  const query = useLeaderboard();
+
+  return (
+    <ListScreen
+      data={query.data?.items}
+      keyExtractor={(entry) => String(entry.rank)}
+      renderItem={({ item }) => <LeaderboardRow entry={item} />}
+      onRefresh={query.refetch}
+      ListHeaderComponent={
+        <Column gap="xl">
+          <StaleDataBanner query={query} />
+          {query.data && <OwnRankSection entry={query.data.me} />}
+          <Column gap="xxs">
+            <SectionTitle title={t('leaderboard.topPlayers')} />
+            <AppText variant="caption">{t('leaderboard.explanation')}</AppText>
+          </Column>
+        </Column>
+      }
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={<SkeletonCards />}>
+          {() => (
+            <EmptyState
+              icon="emoji-events"
+              title={t('leaderboard.emptyTitle')}
+              hint={t('leaderboard.emptyHint')}
+            />
+          )}
+        </QueryContent>
+      }
+    />
+  );
+}

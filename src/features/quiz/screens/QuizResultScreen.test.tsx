@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createProblem, installFakeApi, renderScreens } from '@/testing';
+
+import { ANSWERS, GUEST_RESULT, QUIZ_SET } from '../testing/fixtures';
+import { quizScreens } from './quizScreens';
+
+const SUBMIT_ROUTE = 'POST /quiz/results';
+
+function renderResult() {
+  return renderScreens(quizScreens, {
+    name: 'QuizResult',
+    params: { set: QUIZ_SET, answers: ANSWERS },
+  });
+}
+
+test('the review marks a question whose time ran out', async () => {
+  installFakeApi({ [SUBMIT_ROUTE]: () => ({ data: GUEST_RESULT }) });
+
+  await renderResult();
+
+  expect(await screen.findByText('Time ran out')).toBeVisible();
+  expect(screen.getByText('Пояснение 1')).toBeVisible();
+});
+
+test('a failed submission is sent again with the same answers', async () => {
+  const { handlers, requests } = installFakeApi();
+  await renderResult();
+  const resendButton = await screen.findByRole('button', { name: 'Send again' });
+  handlers[SUBMIT_ROUTE] = () => ({ data: GUEST_RESULT });
+
+  fireEvent.press(resendButton);
+
+  expect(await screen.findByText('99 points')).toBeVisible();
+  expect(requests.at(-1)?.body).toEqual({ setId: QUIZ_SET.id, answers: ANSWERS });
+});
+
+test('answers to an edited set lead to a new attempt', async () => {
+  installFakeApi({
+    [SUBMIT_ROUTE]: () => createProblem(409, 'quiz_set_changed'),
+    'GET /quiz/sets/:id': () => ({ data: QUIZ_SET }),
+  });
+  await renderResult();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Play again' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+
+  expect(screen.getByText('Question 1 of 10')).toBeVisible();
+});
+
+test('answers to an unpublished set get an explanation', async () => {
+  installFakeApi({ [SUBMIT_ROUTE]: () => createProblem(404, 'not_found') });
+
+  await renderResult();
+
+  expect(await screen.findByText('This set is no longer available')).toBeVisible();
+});
