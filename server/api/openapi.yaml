@@ -1336,6 +1336,7 @@ components:
         - reason
         - status
         - cancellableUntil
+        - canCancel
         - createdAt
       properties:
         id: { type: string, format: uuid }
@@ -1347,6 +1348,9 @@ components:
         visitorName: { type: string }
         status: { $ref: '#/components/schemas/AppointmentStatus' }
         cancellableUntil: { $ref: '#/components/schemas/SlotStart' }
+        canCancel:
+          description: Whether the user can still cancel, by the server's clock
+          type: boolean
         cancellationReason:
           description: Present when the office cancelled
           type: string

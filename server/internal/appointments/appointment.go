@@ -52,6 +52,10 @@ func (a *Appointment) CanRecordAttendance(status openapi.AppointmentStatus, now 
 	return status == openapi.AppointmentStatusMissed && !now.Before(a.SlotStart)
 }
 
+func (a *Appointment) canVisitorCancel(now time.Time) bool {
+	return a.Status == openapi.AppointmentStatusBooked && !now.After(a.getCancellableUntil())
+}
+
 func (a *Appointment) getCancellableUntil() time.Time {
 	return a.SlotStart.Add(-cancellationNotice)
 }

@@ -21,7 +21,7 @@ func (s *Service) CancelAppointment(ctx context.Context, userID, id uuid.UUID) e
 		if err != nil || appointment.Status == openapi.AppointmentStatusCancelled {
 			return err
 		}
-		if appointment.Status != openapi.AppointmentStatusBooked || s.clock.Now().After(appointment.getCancellableUntil()) {
+		if !appointment.canVisitorCancel(s.clock.Now()) {
 			return ErrCancellationTooLate.WithDetail(
 				"an appointment can be cancelled up to 24 hours before its slot; the office's phone: %s",
 				cmp.Or(strings.Join(appointment.Office.Phones, "; "), "not listed"))

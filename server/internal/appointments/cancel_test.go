@@ -36,6 +36,17 @@ func TestCancelAppointment_Within24Hours_Returns422WithPhone(t *testing.T) {
 	require.Contains(t, *refusal.Detail, officePhone)
 }
 
+func TestGetAppointment_AroundCancellationLimit_ReportsCanCancel(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	appointment := f.bookSlot(t, mondaySlot)
+
+	f.Clock.SetTime(mondaySlot.Add(-12 * time.Hour))
+
+	require.True(t, appointment.CanCancel)
+	require.False(t, appointmentstest.GetAppointment(t, f.client, appointment.ID).CanCancel)
+}
+
 func TestCancelAppointment_InTime_FreesSlot(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -57,9 +57,9 @@ func (h *AppointmentsHandler) BookAppointment(
 		return nil, err
 	}
 	if isCreated {
-		return openapi.BookAppointment201JSONResponse(toAPIAppointment(appointment)), nil
+		return openapi.BookAppointment201JSONResponse(h.service.toAPIAppointment(appointment)), nil
 	}
-	return openapi.BookAppointment200JSONResponse(toAPIAppointment(appointment)), nil
+	return openapi.BookAppointment200JSONResponse(h.service.toAPIAppointment(appointment)), nil
 }
 
 // ListAppointments implements GET /appointments.
@@ -71,7 +71,7 @@ func (h *AppointmentsHandler) ListAppointments(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListAppointments200JSONResponse{Items: toAPIAppointments(appointments), Page: page.Number, HasMore: hasMore}, nil
+	return openapi.ListAppointments200JSONResponse{Items: h.service.toAPIAppointments(appointments), Page: page.Number, HasMore: hasMore}, nil
 }
 
 // GetAppointment implements GET /appointments/{id}.
@@ -82,7 +82,7 @@ func (h *AppointmentsHandler) GetAppointment(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetAppointment200JSONResponse(toAPIAppointment(appointment)), nil
+	return openapi.GetAppointment200JSONResponse(h.service.toAPIAppointment(appointment)), nil
 }
 
 // CancelAppointment implements DELETE /appointments/{id}.
@@ -95,21 +95,21 @@ func (h *AppointmentsHandler) CancelAppointment(
 	return openapi.CancelAppointment204Response{}, nil
 }
 
-func toAPIAppointment(appointment *Appointment) openapi.Appointment {
+func (s *Service) toAPIAppointment(appointment *Appointment) openapi.Appointment {
 	return openapi.Appointment{
 		ID: appointment.ID, UserID: appointment.UserID.UUID, OfficeID: appointment.OfficeID,
 		Office:    offices.ToAPIOffice(appointment.Office, appointment.OfficeAcceptsBookings),
 		SlotStart: appointment.SlotStart, CancellableUntil: appointment.getCancellableUntil(),
 		Reason: appointment.Reason, VisitorName: optional.OmitZero(appointment.VisitorName),
 		Status: appointment.Status, CancellationReason: optional.OmitZero(appointment.CancellationReason),
-		CreatedAt: appointment.CreatedAt,
+		CanCancel: appointment.canVisitorCancel(s.clock.Now()), CreatedAt: appointment.CreatedAt,
 	}
 }
 
-func toAPIAppointments(appointments []*Appointment) []openapi.Appointment {
+func (s *Service) toAPIAppointments(appointments []*Appointment) []openapi.Appointment {
 	items := make([]openapi.Appointment, len(appointments))
 	for index, appointment := range appointments {
-		items[index] = toAPIAppointment(appointment)
+		items[index] = s.toAPIAppointment(appointment)
 	}
 	return items
 }

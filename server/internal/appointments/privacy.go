@@ -14,7 +14,7 @@ import (
 // ExportUserAppointments returns all of the user's appointments, earliest slot first.
 func (s *Service) ExportUserAppointments(ctx context.Context, userID uuid.UUID) ([]openapi.Appointment, error) {
 	appointments, err := queryAppointments(ctx, s.pool, `WHERE a.user_id = $1 ORDER BY a.slot_start, a.created_at`, userID)
-	return toAPIAppointments(appointments), err
+	return s.toAPIAppointments(appointments), err
 }
 
 // AnonymizeUserAppointments cancels the user's upcoming appointments, however near, and erases

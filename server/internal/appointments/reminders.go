@@ -52,7 +52,7 @@ func sendReminderBatch(ctx context.Context, tx pgx.Tx, now time.Time) (claimedCo
 	for _, appointment := range due {
 		ids = append(ids, appointment.ID)
 		// A reminder offers to cancel, so one that an outage has delayed past that limit is dropped.
-		if !now.After(appointment.getCancellableUntil()) {
+		if appointment.canVisitorCancel(now) {
 			reminders = append(reminders, appointment.buildNotification(notifications.KindAppointmentReminder, nil))
 		}
 	}
