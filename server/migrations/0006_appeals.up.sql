@@ -1,8 +1,34 @@
 CREATE SEQUENCE appeal_serial_no_seq;
 
+-- PostgreSQL starts a new timeline after each archive recovery and each promotion of a standby.
+CREATE FUNCTION get_wal_timeline() RETURNS integer LANGUAGE sql
+    RETURN ('x' || left(pg_walfile_name(pg_current_wal_insert_lsn()), 8))::bit(32)::integer;
+
+-- One row: the timeline on which the last number was issued.
+CREATE TABLE appeal_numbering (timeline integer NOT NULL);
+INSERT INTO appeal_numbering VALUES (get_wal_timeline());
+
+-- A recovery can lose the last appeals, whose numbers their senders already hold, so each new
+-- timeline skips 100,000 numbers. A second recovery from the same backup is two timelines ahead.
+-- The row lock makes parallel callers wait for the skip.
+CREATE FUNCTION issue_appeal_serial_no() RETURNS bigint LANGUAGE plpgsql AS $$
+DECLARE
+    current_timeline integer := get_wal_timeline();
+    last_timeline integer;
+BEGIN
+    SELECT timeline INTO last_timeline FROM appeal_numbering WHERE timeline <> current_timeline FOR UPDATE;
+    IF FOUND THEN
+        PERFORM setval('appeal_serial_no_seq',
+            nextval('appeal_serial_no_seq') + 100000::bigint * abs(current_timeline - last_timeline));
+        UPDATE appeal_numbering SET timeline = current_timeline;
+    END IF;
+    RETURN nextval('appeal_serial_no_seq');
+END
+$$;
+
 CREATE TABLE appeals (
     id                     uuid PRIMARY KEY,
-    serial_no              bigint NOT NULL UNIQUE DEFAULT nextval('appeal_serial_no_seq'),
+    serial_no              bigint NOT NULL UNIQUE DEFAULT issue_appeal_serial_no(),
     registration_no        text NOT NULL GENERATED ALWAYS AS (
         extract(year FROM submitted_on)::text || '-'
             || lpad(serial_no::text, greatest(7, length(serial_no::text)), '0')) STORED,

@@ -137,3 +137,14 @@ func TestCreateAppeal_SequenceSkippedAhead_KeepsEveryDigit(t *testing.T) {
 
 	require.Equal(t, "2027-10000002", f.fileAppeal(t).RegistrationNo)
 }
+
+func TestCreateAppeal_InParallelOnNewTimeline_SkipsNumbersOnce(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	_, err := f.Pool.Exec(t.Context(), `UPDATE appeal_numbering SET timeline = timeline - 1`)
+	require.NoError(t, err)
+
+	apitest.SendInParallel(8, func(int) apitest.Response { return f.SignInUser(t).Post(t, "/appeals", f.newRequest()) })
+
+	require.Equal(t, 8, f.CountRows(t, "appeals WHERE serial_no BETWEEN 100002 AND 100009"))
+}
