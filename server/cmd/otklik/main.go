@@ -31,6 +31,7 @@ func newRootCommand() *cli.Command {
 			newMigrateCommand(),
 			newStaffCommand(),
 			newImportCommand(),
+			newVerifyCommand(),
 		},
 	}
 }
