@@ -3,6 +3,7 @@ package appealstest
 
 import (
 	"bytes"
+	"errors"
 	"mime/multipart"
 	"net/http"
 	"testing"
@@ -43,19 +44,28 @@ func NewRequest(officeID uuid.UUID) openapi.AppealRequest {
 	}
 }
 
-// NewUploadBody returns the multipart body of file's upload.
-func NewUploadBody(t testing.TB, file File) apitest.RawBody {
-	t.Helper()
+// EncodeUpload returns the multipart body of file's upload.
+func EncodeUpload(file File) (apitest.RawBody, error) {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
-	require.NoError(t, form.WriteField("id", file.ID.String()))
-	require.NoError(t, form.WriteField("fileName", file.Name))
+	if err := errors.Join(form.WriteField("id", file.ID.String()), form.WriteField("fileName", file.Name)); err != nil {
+		return apitest.RawBody{}, err
+	}
 	part, err := form.CreateFormFile("file", "upload")
-	require.NoError(t, err)
+	if err != nil {
+		return apitest.RawBody{}, err
+	}
 	_, err = part.Write(file.Content)
+	err = errors.Join(err, form.Close())
+	return apitest.RawBody{ContentType: form.FormDataContentType(), Content: body.Bytes()}, err
+}
+
+// NewUploadBody is EncodeUpload for a test.
+func NewUploadBody(t testing.TB, file File) apitest.RawBody {
+	t.Helper()
+	body, err := EncodeUpload(file)
 	require.NoError(t, err)
-	require.NoError(t, form.Close())
-	return apitest.RawBody{ContentType: form.FormDataContentType(), Content: body.Bytes()}
+	return body
 }
 
 // UploadFile sends file for the appeal appealID.

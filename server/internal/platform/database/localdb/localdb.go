@@ -31,7 +31,12 @@ type Database struct {
 
 // GetDefault returns the database of DATABASE_URL, or otklik_dev on the local server.
 func GetDefault() (Database, error) {
-	address, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultURL))
+	return ParseURL(cmp.Or(os.Getenv("DATABASE_URL"), defaultURL))
+}
+
+// ParseURL returns the database that databaseURL names.
+func ParseURL(databaseURL string) (Database, error) {
+	address, err := url.Parse(databaseURL)
 	if err != nil || !strings.HasPrefix(address.Scheme, "postgres") {
 		return Database{}, errors.New("setting DATABASE_URL is invalid: expected postgres://USER:PASSWORD@HOST:PORT/DATABASE")
 	}

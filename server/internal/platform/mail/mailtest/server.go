@@ -2,6 +2,9 @@
 package mailtest
 
 import (
+	"context"
+	"io"
+	"log"
 	"net"
 	"net/netip"
 	"slices"
@@ -25,17 +28,28 @@ type Server struct {
 	// Settings connect a mail.SMTPMailer to this server.
 	Settings config.SMTP
 
+	listener  net.Listener
 	isStopped atomic.Bool
 	mutex     sync.Mutex
-	messages  []mail.Message
+	mailboxes map[string][]mail.Message
 }
 
 // StartServer runs a server until the test ends.
 func StartServer(t testing.TB) *Server {
 	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	server, err := OpenServer(t.Context())
 	require.NoError(t, err)
-	server := &Server{Settings: config.SMTP{
+	t.Cleanup(func() { require.NoError(t, server.Close()) })
+	return server
+}
+
+// OpenServer runs a server until Close.
+func OpenServer(ctx context.Context) (*Server, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
+	if err != nil {
+		return nil, err
+	}
+	server := &Server{listener: listener, mailboxes: map[string][]mail.Message{}, Settings: config.SMTP{
 		Host: "127.0.0.1",
 		Port: netip.MustParseAddrPort(listener.Addr().String()).Port(),
 		TLS:  config.TLSModeNone,
@@ -43,10 +57,16 @@ func StartServer(t testing.TB) *Server {
 	}}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(server.openSession))
 	smtpServer.EnableSMTPUTF8 = true
+	// The default logger reports each client that disconnects.
+	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
 	// Serve returns when the listener closes.
 	go func() { _ = smtpServer.Serve(listener) }()
-	t.Cleanup(func() { require.NoError(t, listener.Close()) })
-	return server
+	return server, nil
+}
+
+// Close releases the port.
+func (s *Server) Close() error {
+	return s.listener.Close()
 }
 
 // Stop makes the server refuse every session. It keeps the port, so that no other test takes it.
@@ -63,7 +83,7 @@ func (s *Server) Start() {
 func (s *Server) ListMessages(recipient string) []mail.Message {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	return slices.DeleteFunc(slices.Clone(s.messages), func(message mail.Message) bool { return message.To != recipient })
+	return slices.Clone(s.mailboxes[recipient])
 }
 
 // WaitForMessages returns recipient's messages once there are at least count.
@@ -78,11 +98,11 @@ func (s *Server) WaitForMessages(t testing.TB, recipient string, count int) []ma
 func (s *Server) DeleteMessages(recipient string) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.messages = slices.DeleteFunc(s.messages, func(message mail.Message) bool { return message.To == recipient })
+	delete(s.mailboxes, recipient)
 }
 
 func (s *Server) addMessage(message mail.Message) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.messages = append(s.messages, message)
+	s.mailboxes[message.To] = append(s.mailboxes[message.To], message)
 }
