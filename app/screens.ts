@@ -1,9 +1,12 @@
 import { accountScreens } from '@/src/features/account';
 import { appealsScreens } from '@/src/features/appeals';
 import { authScreens } from '@/src/features/auth';
+import { documentsScreens } from '@/src/features/documents';
 import { inspectionsScreens } from '@/src/features/inspections';
+import { newsScreens } from '@/src/features/news';
 import { quizScreens } from '@/src/features/quiz';
 import { settingsScreens } from '@/src/features/settings';
+import { storiesScreens } from '@/src/features/stories';
 import type { ScreenDefinition } from '@/src/types/routes';
 
 import { SECTIONS } from './sections';
@@ -30,8 +33,11 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...sectionScreens,
   ...appealsScreens,
   ...authScreens,
+  ...documentsScreens,
   ...inspectionsScreens,
   ...quizScreens,
+  ...newsScreens,
   ...settingsScreens,
+  ...storiesScreens,
   ...accountScreens,
 ];

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { AccountSync } from '@/src/features/account';
 import { AppealsSync } from '@/src/features/appeals';
 import { PendingSignInHandler } from '@/src/features/auth';
+import { FavoritesSync } from '@/src/features/favorites';
 
 import { BackgroundTaskScheduler } from './BackgroundTaskScheduler';
 
@@ -11,5 +12,6 @@ export const WORKERS: readonly ComponentType[] = [
   AppealsSync,
   PendingSignInHandler,
   AccountSync,
+  FavoritesSync,
   BackgroundTaskScheduler,
 ];

@@ -30,6 +30,9 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// The real module extends a native class on import, which jest-expo does not provide.
+jest.mock('expo-video', () => ({}));
+
 // axios reads this global on import, and Node's own would turn the phone's file part into text.
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 

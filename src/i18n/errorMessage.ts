@@ -29,5 +29,8 @@ export function getErrorMessage(error: unknown, language: Language): string {
       ? t('errors.server')
       : getProblemMessage(error.code, language);
   }
+  if (error instanceof FileStorageError && error.httpStatus === 404) {
+    return getProblemMessage('not_found', language);
+  }
   return t(fileErrorCode === 'diskFull' ? 'errors.diskFull' : 'errors.unknown');
 }

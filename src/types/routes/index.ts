@@ -14,6 +14,7 @@ import type { AccountRoutes } from './account';
 import type { AppealsRoutes } from './appeals';
 import type { AppointmentsRoutes } from './appointments';
 import type { AuthRoutes } from './auth';
+import type { ContentRoutes } from './content';
 import type { OfficesRoutes } from './offices';
 import type { QuizRoutes } from './quiz';
 import type { SettingsRoutes } from './settings';
@@ -31,6 +32,7 @@ export type RootStackParamList =
   & AppealsRoutes
   & AppointmentsRoutes
   & AuthRoutes
+  & ContentRoutes
   & InspectionsRoutes
   & OfficesRoutes
   & QuizRoutes

@@ -7,10 +7,10 @@ import { StaleDataBanner } from '@/src/components/query';
 import { Button, Column, ErrorText, IconText, SearchField } from '@/src/components/ui';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { joinPages } from '@/src/utils/joinPages';
 
 import type { InspectionSearch } from '../hooks/useInspectionSearch';
 import { parseTaxId } from '../rules/parseTaxId';
-import { joinPages } from '../rules/presentation';
 import { InspectionCard } from './InspectionCard';
 import { SearchFilterBar } from './SearchFilterBar';
 import { SearchPlaceholder } from './SearchPlaceholder';

@@ -1,5 +1,4 @@
-import { createInspection } from '../testing/fixtures';
-import { abbreviateLegalForm, getStatusTone, joinPages } from './presentation';
+import { abbreviateLegalForm, getStatusTone } from './presentation';
 
 test.each([
   ['ОБЩЕСТВО С ОГРАНИЧЕННОЙ  ОТВЕТСТВЕННОСТЬЮ"ЗАРЯ"', 'ООО "ЗАРЯ"'],
@@ -16,11 +15,4 @@ test.each([
   ['Отменено', 'neutral'],
 ])('getStatusTone of %s is %s', (status, expected) => {
   expect(getStatusTone(status)).toBe(expected);
-});
-
-test('joinPages lists an inspection that is on two pages once', () => {
-  const items = [createInspection()];
-  const pages = [1, 2].map((page) => ({ items, page, hasMore: true }));
-
-  expect(joinPages(pages)).toEqual(items);
 });

@@ -1,4 +1,3 @@
-import type { Inspection, InspectionPage } from '@/src/api/generated/sdk';
 import type { Tone } from '@/src/constants/theme';
 
 const LEGAL_FORM_ABBREVIATIONS: readonly [RegExp, string][] = [
@@ -27,10 +26,4 @@ export function abbreviateLegalForm(name: string): string {
 
 export function getStatusTone(status: string): Tone {
   return STATUS_TONES.find(([pattern]) => pattern.test(status))?.[1] ?? 'neutral';
-}
-
-/** Lists each inspection once: an import between two requests can move one to the next page. */
-export function joinPages(pages: readonly InspectionPage[]): Inspection[] {
-  const inspections = pages.flatMap((page) => page.items);
-  return [...new Map(inspections.map((inspection) => [inspection.id, inspection])).values()];
 }

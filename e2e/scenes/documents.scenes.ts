@@ -1,0 +1,38 @@
+import { defineScenes } from '../support';
+import {
+  findDocument,
+  saveFavorite,
+  SEED_DOCUMENT_TITLE,
+  SEED_SAMPLE_TITLE,
+} from '../support/content';
+
+defineScenes('documents', {
+  library: async ({ app }) => {
+    await app.open('/library');
+    await app.getButton('Памятки').waitFor();
+  },
+
+  'category-offline': async ({ page, app, device, t }) => {
+    await app.open('/library');
+    await app.getButton('Памятки').click();
+    await device.setOffline(true);
+    await page.getByText(t('common:noConnection')).filter({ visible: true }).waitFor();
+  },
+
+  'search-empty': async ({ page, app, t }) => {
+    await app.open('/samples');
+    await page.getByRole('searchbox').fill('космодром');
+    await app.getHeading(t('common:nothingFound')).waitFor();
+  },
+
+  sample: async ({ page, app, t }) => {
+    await app.open(`/documents/${(await findDocument(SEED_SAMPLE_TITLE)).id}`);
+    await saveFavorite(page, t);
+  },
+
+  viewer: async ({ page, app, t }) => {
+    await app.open(`/documents/${(await findDocument(SEED_DOCUMENT_TITLE)).id}`);
+    await app.getButton(t('documents:detail.open')).click();
+    await page.getByRole('dialog').waitFor();
+  },
+});

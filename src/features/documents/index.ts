@@ -1,0 +1,2 @@
+export { LibraryScreen, SamplesScreen } from './screens/CollectionScreens';
+export { documentsScreens } from './screens/documentsScreens';

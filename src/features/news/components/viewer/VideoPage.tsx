@@ -1,0 +1,39 @@
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { resolveUrl } from '@/src/api';
+import { ViewerFailure } from '@/src/features/content';
+import { useApiClient } from '@/src/hooks/useApiClient';
+
+import { useStyles } from '../../styles/MediaViewer.styles';
+
+export function VideoPage({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation('news');
+  const styles = useStyles();
+  const source = resolveUrl(useApiClient(), url);
+  const player = useVideoPlayer(source, (createdPlayer) => createdPlayer.play());
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+
+  async function reloadVideo(): Promise<void> {
+    await player.replaceAsync(source);
+    player.play();
+  }
+
+  return (
+    <>
+      <VideoView
+        player={player}
+        contentFit="contain"
+        // Android's default surface does not follow the transform of a swipe.
+        surfaceType="textureView"
+        fullscreenOptions={{ enable: true }}
+        style={styles.video}
+      />
+      {status === 'error' && (
+        <ViewerFailure message={t('viewer.videoFailed')} onRetry={reloadVideo} />
+      )}
+    </>
+  );
+}

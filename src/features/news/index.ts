@@ -1,0 +1,2 @@
+export { NewsFeedScreen } from './screens/NewsFeedScreen';
+export { newsScreens } from './screens/newsScreens';
