@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { zAppealRequest } from '@/src/api/generated/schemas/zod.gen';
 import type { AppealType } from '@/src/api/generated/sdk';
 import { isValidEmail, normalizeEmail } from '@/src/rules/email';
+import { normalizePhone } from '@/src/rules/phone';
 import { normalizeTaxId } from '@/src/rules/taxId';
 import { normalizeMultilineText, normalizeSingleLineText } from '@/src/utils/text';
 
 import { appealValuesSchema } from '../storage/localAppeal';
 import type { AppealValues } from '../storage/localAppeal';
-import { normalizePhone } from './phone';
 
 const contract = zAppealRequest.shape;
 

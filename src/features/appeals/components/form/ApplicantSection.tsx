@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '@/src/components/ui';
 import { useSession } from '@/src/hooks/useSession';
 
 import { useApplicantAutofill } from '../../hooks/useApplicantAutofill';
-import { FormSection } from './FormSection';
 import { FormTextField } from './FormTextField';
 
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;

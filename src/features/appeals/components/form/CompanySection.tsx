@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormSection } from '@/src/components/ui';
 import { hasWrongCheckDigit } from '@/src/rules/taxId';
 
 import type { AppealValues } from '../../storage/localAppeal';
-import { FormSection } from './FormSection';
 import { FormTextField } from './FormTextField';
 
 function TaxIdField(): ReactElement {

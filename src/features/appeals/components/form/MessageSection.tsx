@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Office } from '@/src/api/generated/sdk';
+import { FormSection } from '@/src/components/ui';
 import { AttachmentsEditor } from '@/src/features/attachments';
 import { OfficeField } from '@/src/features/offices';
 import { useAccountId } from '@/src/hooks/useAccountId';
@@ -14,7 +15,6 @@ import {
   getAppealDirectory,
 } from '../../storage/localAppeal';
 import { AppealTextField } from './AppealTextField';
-import { FormSection } from './FormSection';
 import { FormTextField } from './FormTextField';
 import { TopicField } from './TopicField';
 

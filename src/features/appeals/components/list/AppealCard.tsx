@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Appeal } from '@/src/api/generated/sdk';
-import { AppText, Card, Chip, Column, Icon, Row } from '@/src/components/ui';
+import { AppText, Card, Chip, Column, Excerpt, Icon, Row } from '@/src/components/ui';
 
 import { AppealProgress } from '../AppealProgress';
 import { DueDateText } from '../DueDateText';
 import { StatusChip } from '../StatusChip';
-import { AppealExcerpt } from './AppealExcerpt';
 
 export function AppealCard({ appeal }: { appeal: Appeal }): ReactElement {
   const { t } = useTranslation('appeals');
@@ -22,7 +21,7 @@ export function AppealCard({ appeal }: { appeal: Appeal }): ReactElement {
       </Row>
       <Column gap="xs">
         <AppText variant="subheading">{appeal.recipientOfficeName}</AppText>
-        <AppealExcerpt text={appeal.text} />
+        <Excerpt text={appeal.text} />
       </Column>
       <AppealProgress status={appeal.status} />
       <Row isSpread>

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, Card, Column, IconText, Row } from '@/src/components/ui';
+import { AppText, Button, Card, Column, Excerpt, IconText, Row } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
 import type { LocalAppeal } from '../../storage/localAppeal';
 import { RefusalDetails } from '../RefusalDetails';
 import { SendingStatus } from '../SendingStatus';
 import { StatusChip } from '../StatusChip';
-import { AppealExcerpt } from './AppealExcerpt';
 import { DeleteAppealButton } from './DeleteAppealButton';
 
 /** A draft or an outbox entry. A sending one cannot be deleted: the server may already hold it. */
@@ -32,7 +31,7 @@ export function LocalAppealCard({ appeal }: { appeal: LocalAppeal }): ReactEleme
       <Row gap="xs">
         <Column gap="xs" isFlexible>
           <AppText variant="subheading">{t(`types.${appeal.type}.title`)}</AppText>
-          <AppealExcerpt text={text} />
+          <Excerpt text={text} />
           {attachments.length > 0 && (
             <IconText
               icon="attach-file"

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/src/components/ui';
 import { normalizeSingleLineText } from '@/src/utils/text';
 
-// A screen reader reads past `numberOfLines`, and would read all 4,000 characters.
+import { AppText } from './AppText';
+
+// A screen reader reads past `numberOfLines`, and would read the whole text.
 const MAX_EXCERPT_LENGTH = 160;
 
-export function AppealExcerpt({ text }: { text: string }): ReactElement | null {
+export function Excerpt({ text }: { text: string }): ReactElement | null {
   const excerpt = normalizeSingleLineText(text.slice(0, MAX_EXCERPT_LENGTH));
   return excerpt === '' ? null : <AppText numberOfLines={2}>{excerpt}</AppText>;
 }

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText, Card, Column } from '@/src/components/ui';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Column } from './Stack';
 
 interface FormSectionProps {
   title: string;
