@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/accounts"
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/problem"
@@ -41,7 +42,7 @@ func (s *Service) CreateSubscription(ctx context.Context, userID uuid.UUID, taxI
 		var count int
 		batch := &pgx.Batch{}
 		// The lock makes parallel requests count each other's rows.
-		batch.Queue(`SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, userID)
+		accounts.QueueUserLock(batch, userID)
 		batch.Queue(`
 			INSERT INTO subscriptions (user_id, tax_id, subject_key, created_at) VALUES ($1, $2, $3, $4)
 			ON CONFLICT DO NOTHING`, userID, taxID, deriveSubjectKey(taxID, ""), s.clock.Now())
