@@ -13,6 +13,7 @@ import (
 	"otklik/server/internal/notifications"
 	"otklik/server/internal/offices"
 	"otklik/server/internal/operator"
+	"otklik/server/internal/privacy"
 	"otklik/server/internal/quiz"
 	"otklik/server/internal/staff"
 )
@@ -29,6 +30,7 @@ type Services struct {
 	Staff         *staff.Service
 	Content       *content.Service
 	Quiz          *quiz.Service
+	Privacy       *privacy.Service
 }
 
 // NewServices builds the services, each after those that it uses.
@@ -44,12 +46,15 @@ func NewServices(deps Dependencies) Services {
 	services.Quiz = quiz.NewService(deps.Pool, deps.Clock)
 	services.Offices = offices.NewDirectory(deps.Pool)
 	services.Inspections = inspections.NewService(deps.Pool, deps.Clock)
+	services.Privacy = &privacy.Service{
+		Pool: deps.Pool, Clock: deps.Clock,
+		Appeals: services.Appeals, Appointments: services.Appointments, Inspections: services.Inspections, Quiz: services.Quiz,
+	}
 	return services
 }
 
 // apiHandlers implements the generated interface, with one embedded handler per feature.
 type apiHandlers struct {
-	missingOperations
 	systemHandler
 	*accounts.AccountsHandler
 	*offices.OfficesHandler
@@ -60,6 +65,7 @@ type apiHandlers struct {
 	*appointments.AppointmentsHandler
 	*content.ContentHandler
 	*quiz.QuizHandler
+	*privacy.PrivacyHandler
 }
 
 func newAPIHandlers(services Services) apiHandlers {
@@ -73,6 +79,7 @@ func newAPIHandlers(services Services) apiHandlers {
 	handlers.QuizHandler = quiz.NewHandler(services.Quiz)
 	handlers.OfficesHandler = offices.NewHandler(services.Offices)
 	handlers.InspectionsHandler = inspections.NewHandler(services.Inspections)
+	handlers.PrivacyHandler = privacy.NewHandler(services.Privacy)
 	return handlers
 }
 

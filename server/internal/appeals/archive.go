@@ -3,6 +3,7 @@ package appeals
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -15,8 +16,10 @@ import (
 type ExportedAppeal struct {
 	Appeal openapi.Appeal        `json:"appeal"`
 	Events []openapi.AppealEvent `json:"events"`
-	// Files are the applicant's files and the reply's file. OpenAttachment reads each.
+	// Files are the applicant's files and then the reply's file. OpenAttachment reads each.
 	Files []Attachment `json:"-"`
+	// Location is the time zone of the recipient office.
+	Location *time.Location `json:"-"`
 }
 
 // ExportUserAppeals returns all of the user's appeals, oldest first.
@@ -42,7 +45,7 @@ func (s *Service) ExportUserAppeals(ctx context.Context, userID uuid.UUID) ([]Ex
 		if appeal.Reply != nil && appeal.Reply.Attachment != nil {
 			files = append(files, *appeal.Reply.Attachment)
 		}
-		exported[index] = ExportedAppeal{Appeal: toAPIAppeal(appeal), Events: eventsByAppeal[appeal.ID], Files: files}
+		exported[index] = ExportedAppeal{Appeal: toAPIAppeal(appeal), Events: eventsByAppeal[appeal.ID], Files: files, Location: appeal.location}
 	}
 	return exported, nil
 }

@@ -51,7 +51,7 @@ func (h *AppealsHandler) DownloadAttachment(
 func (h *AppealsHandler) DownloadReceipt(
 	ctx context.Context, request openapi.DownloadReceiptRequestObject,
 ) (openapi.DownloadReceiptResponseObject, error) {
-	fileName, content, err := h.service.createReceipt(ctx, accounts.GetUserID(ctx), request.ID, request.Params.Language)
+	fileName, content, err := h.service.CreateReceipt(ctx, accounts.GetUserID(ctx), request.ID, request.Params.Language)
 	if err != nil {
 		return nil, err
 	}

@@ -22,8 +22,8 @@ type receipt struct {
 	labels   *receiptLabels
 }
 
-// createReceipt renders one of the user's appeals. A nil language selects the account's.
-func (s *Service) createReceipt(
+// CreateReceipt renders one of the user's appeals. A nil language selects the account's.
+func (s *Service) CreateReceipt(
 	ctx context.Context, userID, id uuid.UUID, language *openapi.Language,
 ) (fileName string, content []byte, err error) {
 	appeal, err := s.GetAppeal(ctx, userID, id)

@@ -13,17 +13,16 @@ import (
 )
 
 var rowsByFeature = map[string][]row{
-	"system":        systemRows,
-	"accounts":      accountRows,
-	"appeals":       appealRows,
-	"appeal pages":  appealPageRows,
-	"appointments":  appointmentRows,
-	"staff":         staffRows,
-	"admin":         adminRows,
-	"content":       contentRows,
-	"quiz":          quizRows,
-	"inspections":   inspectionRows,
-	"unimplemented": unimplementedRows,
+	"system":       systemRows,
+	"accounts":     accountRows,
+	"appeals":      appealRows,
+	"appeal pages": appealPageRows,
+	"appointments": appointmentRows,
+	"staff":        staffRows,
+	"admin":        adminRows,
+	"content":      contentRows,
+	"quiz":         quizRows,
+	"inspections":  inspectionRows,
 }
 
 type row struct {

@@ -10,6 +10,8 @@ var accountRows = []row{
 	})},
 	{"DELETE /api/v1/auth/session", allowUsers(204), sendFixed(request{endsSessions: true})},
 	{"DELETE /api/v1/me/sessions", allowUsers(204), sendFixed(request{endsSessions: true})},
+	{"DELETE /api/v1/me", allowUsers(204), sendFixed(request{endsSessions: true})},
+	{"GET /api/v1/me/export", allowUsers(200), nil},
 	{"GET /api/v1/me", allowUsers(200), nil},
 	{"PATCH /api/v1/me", allowUsers(200), sendFixed(request{body: openapi.UserUpdate{}})},
 	{"PUT /api/v1/me/push-token", allowUsers(204), sendFixed(request{body: openapi.PushTokenUpdate{PushToken: "token"}})},

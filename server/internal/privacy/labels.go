@@ -1,0 +1,86 @@
+package privacy
+
+import "otklik/server/internal/openapi"
+
+type exportLabels struct {
+	title               string
+	captionFormat       string
+	dateLayout          string
+	profile             string
+	email               string
+	displayName         string
+	createdAt           string
+	appeals             string
+	appealFormat        string
+	files               string
+	reply               string
+	appointments        string
+	quizResults         string
+	quizResultFormat    string
+	subscriptions       string
+	eventKinds          map[openapi.AppealEventKind]string
+	appointmentStatuses map[openapi.AppointmentStatus]string
+}
+
+var labelsByLanguage = map[openapi.Language]*exportLabels{
+	openapi.LanguageRu: {
+		title: "Мои данные",
+		captionFormat: "Выгрузка из приложения «Отклик» от %s. Тексты обращений, файлы и ответы лежат в папке «Обращения». " +
+			"Файл data.json содержит те же сведения для программ.",
+		dateLayout:       "02.01.2006",
+		profile:          "Профиль",
+		email:            "Электронная почта",
+		displayName:      "Имя в рейтинге",
+		createdAt:        "Создан",
+		appeals:          "Обращения",
+		appealFormat:     "Обращение № %s",
+		files:            "Файлы",
+		reply:            "Ответ",
+		appointments:     "Записи на приём",
+		quizResults:      "Лучшие результаты викторины",
+		quizResultFormat: "%s. Баллы: %d, время: %d с",
+		subscriptions:    "Подписки на проверки по ИНН",
+		eventKinds: map[openapi.AppealEventKind]string{
+			openapi.AppealEventKindMessageAdded:    "Добавлено сообщение",
+			openapi.AppealEventKindAttachmentAdded: "Добавлен файл",
+			openapi.AppealEventKindExtended:        "Срок ответа продлён",
+			openapi.AppealEventKindReplyRetracted:  "Ответ отозван",
+		},
+		appointmentStatuses: map[openapi.AppointmentStatus]string{
+			openapi.AppointmentStatusBooked:    "Запись подтверждена",
+			openapi.AppointmentStatusCancelled: "Запись отменена",
+			openapi.AppointmentStatusAttended:  "Приём состоялся",
+			openapi.AppointmentStatusMissed:    "Приём пропущен",
+		},
+	},
+	openapi.LanguageEn: {
+		title: "My data",
+		captionFormat: "Exported from Otklik on %s. The appeals’ texts, files and replies are in the “Appeals” folder. " +
+			"data.json holds the same records for programs to read.",
+		dateLayout:       "2 January 2006",
+		profile:          "Profile",
+		email:            "E-mail",
+		displayName:      "Display name",
+		createdAt:        "Created",
+		appeals:          "Appeals",
+		appealFormat:     "Appeal No. %s",
+		files:            "Files",
+		reply:            "Reply",
+		appointments:     "Appointments",
+		quizResults:      "Best quiz results",
+		quizResultFormat: "%s. Points: %d, time: %d s",
+		subscriptions:    "Inspection subscriptions by tax ID",
+		eventKinds: map[openapi.AppealEventKind]string{
+			openapi.AppealEventKindMessageAdded:    "Message added",
+			openapi.AppealEventKindAttachmentAdded: "File added",
+			openapi.AppealEventKindExtended:        "Deadline extended",
+			openapi.AppealEventKindReplyRetracted:  "Reply retracted",
+		},
+		appointmentStatuses: map[openapi.AppointmentStatus]string{
+			openapi.AppointmentStatusBooked:    "Booked",
+			openapi.AppointmentStatusCancelled: "Cancelled",
+			openapi.AppointmentStatusAttended:  "Attended",
+			openapi.AppointmentStatusMissed:    "Missed",
+		},
+	},
+}
