@@ -25,7 +25,7 @@ func searchByFilters(ctx context.Context, tx pgx.Tx, filters Filters, page pagin
 		rangeSQL += ` AND plan_year = @planYear`
 	}
 	if filters.Year != 0 {
-		rangeSQL += ` AND start_date BETWEEN make_date(@year, 1, 1) AND make_date(@year, 12, 31)`
+		rangeSQL += ` AND start_date BETWEEN make_date(@firstYear, 1, 1) AND make_date(@lastYear, 12, 31)`
 	}
 	return queryInspections(ctx, tx, `
 		SELECT `+inspectionColumns+` FROM inspections

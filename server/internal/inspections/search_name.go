@@ -10,26 +10,22 @@ import (
 )
 
 // rankedInspectionsSQL lists each matching subject once, in the first tier that one of its names
-// matches. Both sorts are incremental, so PostgreSQL stops reading tiers and subjects at a full page.
+// matches. The lateral joins can only run as nested loops, which keep the order of their inputs and
+// stop at a full page. With an outer ORDER BY, PostgreSQL reads and sorts the matches of every tier.
 const rankedInspectionsSQL = `
-	WITH ranked_names AS (
-		SELECT tier.rank, inspection_count, subject_key
-		FROM unnest(@tiers::tsquery[]) WITH ORDINALITY tier (query, rank)
-		JOIN inspection_names ON tokens @@ tier.query
-		ORDER BY rank, inspection_count DESC, subject_key
-	), subject AS (
-		SELECT DISTINCT ON (rank, inspection_count, subject_key) * FROM ranked_names
-		ORDER BY rank, inspection_count DESC, subject_key
-	)
 	SELECT newest.*
-	FROM subject, LATERAL (
+	FROM unnest(@tiers::tsquery[]) WITH ORDINALITY tier (query, rank),
+	LATERAL (
+		SELECT DISTINCT inspection_count, subject_key FROM inspection_names WHERE tokens @@ tier.query
+		ORDER BY inspection_count DESC, subject_key
+	) subject,
+	LATERAL (
 		SELECT ` + inspectionColumns + ` FROM inspections
-		WHERE subject_key = subject.subject_key AND ` + passesFiltersSQL + `
-		  AND NOT (SELECT bool_or(tokens @@ ANY ((@tiers::tsquery[])[:subject.rank - 1]))
+		WHERE subject_key = subject.subject_key AND ` + filterConditionSQL + `
+		  AND NOT (SELECT bool_or(tokens @@ ANY ((@tiers::tsquery[])[:tier.rank - 1]))
 		           FROM inspection_names WHERE subject_key = subject.subject_key)
 		ORDER BY start_date DESC, id DESC LIMIT @rowsThroughPage
 	) newest
-	ORDER BY rank, inspection_count DESC, subject_key, start_date DESC, id DESC
 	LIMIT @limit OFFSET @offset`
 
 func searchByName(ctx context.Context, tx pgx.Tx, query parsedQuery, filters Filters, page paging.Page) ([]Inspection, error) {
