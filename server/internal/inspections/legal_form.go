@@ -11,11 +11,12 @@ import (
 var (
 	// Each legal form has exactly one of these.
 	legalFormNouns = strings.Fields(`
-		ооо одо ао оао зао пао нао ип кфх спк тсж тсн снт ано
-		гуп муп фгуп фкп гкп мкп
-		фгбу фгку фгау фку фбу фау гбу гку гау мбу мку мау
+		ооо одо ао оао зао пао нао ип кфх кх фх пк спк схпк тсж тсн снт ано нко
+		гп мп гуп муп фгуп огуп кгуп фкп гкп мкп
+		фгу фгбу фгку фгау фку фбу фау гбу гку гау мбу мку мау огбу огку огау кгбу кгку кгау
+		фгбук гбук гаук мбук мкук маук гбпоу гапоу чоу чдоу
 		фгбоу фгаоу гбоу гкоу гаоу мбоу мкоу маоу моу гбдоу мбдоу мкдоу мадоу мдоу
-		фбуз фгбуз гбуз гауз гкуз гуз мбуз
+		фбуз фгбуз гбуз гауз гкуз гуз мбуз огбуз огауз кгбуз кгауз чуз
 		общество общества предприниматель хозяйство кооператив товарищество
 		организация предприятие учреждение`)
 
@@ -28,21 +29,27 @@ var (
 		образовательное общеобразовательное дошкольное здравоохранения`)
 )
 
-// removeLegalForm drops the words of legal forms. When that leaves nothing of two forms,
-// as in ООО «СПК», the second one is the name.
+func isLegalFormNoun(word string) bool {
+	return slices.Contains(legalFormNouns, word)
+}
+
+func isLegalFormWord(word string) bool {
+	return isLegalFormNoun(word) || slices.Contains(legalFormModifiers, word)
+}
+
+// removeLegalForm drops the words of legal forms. When that leaves nothing, as in ООО «СПК» or
+// ООО «Фермерское», the last word is the name, unless it is the only noun or the "с" of "общество с".
 func removeLegalForm(words []string) []string {
-	var nameWords, nouns []string
-	for _, word := range words {
-		if slices.Contains(legalFormNouns, word) {
-			nouns = append(nouns, word)
-		} else if !slices.Contains(legalFormModifiers, word) {
-			nameWords = append(nameWords, word)
-		}
+	nameWords := slices.DeleteFunc(slices.Clone(words), isLegalFormWord)
+	if len(nameWords) > 0 || len(words) == 0 {
+		return nameWords
 	}
-	if len(nameWords) == 0 && len(nouns) > 1 {
-		return nouns[len(nouns)-1:]
+	precedingWords, lastWord := words[:len(words)-1], words[len(words)-1]
+	isOnlyNoun := isLegalFormNoun(lastWord) && !slices.ContainsFunc(precedingWords, isLegalFormNoun)
+	if isOnlyNoun || slices.Equal(words, []string{"общество", "с"}) {
+		return nil
 	}
-	return nameWords
+	return []string{lastWord}
 }
 
 // isLegalFormPrefix reports whether an unfinished word of two letters or more may belong to a legal form.

@@ -2,6 +2,7 @@ package inspections
 
 import (
 	"net/http"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -10,6 +11,8 @@ import (
 
 // ErrQueryNeedsName refuses a query that is only a legal form, which millions of subjects share.
 var ErrQueryNeedsName = problem.New(http.StatusUnprocessableEntity, "query_needs_name")
+
+var digitGroupsPattern = regexp.MustCompile(`\d+( \d+)*`)
 
 // parsedQuery is what a person typed. At most one of taxID, registryNo and nameWords is set.
 type parsedQuery struct {
@@ -22,12 +25,7 @@ type parsedQuery struct {
 // parseQuery prefers an identifier to a name: a name pasted beside it may be spelled in another way.
 func parseQuery(typed string) parsedQuery {
 	words := splitWords(typed)
-	// An identifier may be typed in groups of digits, alone or after its label.
-	joinedGroups := strings.Join(words[slices.Index(words, "инн")+1:], "")
-	for _, candidate := range slices.Concat([]string{joinedGroups}, words) {
-		if strings.Trim(candidate, "0123456789") != "" {
-			continue
-		}
+	for _, candidate := range listNumbers(words) {
 		switch len(candidate) {
 		case organisationTaxIDLength, personTaxIDLength:
 			return parsedQuery{taxID: candidate}
@@ -35,5 +33,15 @@ func parseQuery(typed string) parsedQuery {
 			return parsedQuery{registryNo: candidate}
 		}
 	}
-	return parsedQuery{nameWords: extractNameWords(typed), hasLegalForm: len(removeLegalForm(words)) < len(words)}
+	return parsedQuery{nameWords: extractNameWords(typed), hasLegalForm: slices.ContainsFunc(words, isLegalFormWord)}
+}
+
+// listNumbers returns each run of digit groups joined, as in "0000 000 018", and then its groups.
+func listNumbers(words []string) []string {
+	var numbers []string
+	for _, run := range digitGroupsPattern.FindAllString(strings.Join(words, " "), -1) {
+		groups := strings.Fields(run)
+		numbers = slices.Concat(numbers, []string{strings.Join(groups, "")}, groups)
+	}
+	return numbers
 }

@@ -5,7 +5,6 @@ import (
 	"slices"
 	"strconv"
 	"strings"
-	"unicode/utf8"
 )
 
 const (
@@ -80,29 +79,4 @@ func formatNameVector(words []string, subject subjectSummary) string {
 		}
 	}
 	return strings.Join(tokens, " ")
-}
-
-// formatTierQueries returns tsqueries that together match each name with all of words, best first:
-// one for each class with the last word whole, then one for each class with it unfinished.
-func formatTierQueries(words []string, filters Filters) []string {
-	lastWord := words[len(words)-1]
-	var wholeWordQueries, prefixQueries []string
-	for class := getRankClass(len(words), inspectionCountFloors[0]); class <= getRankClass(maxRankedWordCount, 0); class++ {
-		terms := slices.Concat(
-			formatFilterTokens(class, tokenRegion, filters.Region),
-			formatFilterTokens(class, tokenYear, filters.Year),
-			formatFilterTokens(class, tokenPlanYear, filters.PlanYear),
-			formatFilterTokens(class, tokenKind, filters.Kind),
-			formatFilterTokens(class, tokenSubjectType, filters.SubjectType))
-		for _, word := range words[:len(words)-1] {
-			terms = append(terms, class.formatToken(tokenWord, word))
-		}
-		prefixTerm := class.formatToken(tokenStem, lastWord) + ":*"
-		if utf8.RuneCountInString(lastWord) <= maxIndexedPrefixLength {
-			prefixTerm = class.formatToken(tokenShortPrefix, lastWord)
-		}
-		wholeWordQueries = append(wholeWordQueries, strings.Join(append(terms, class.formatToken(tokenWord, lastWord)), " & "))
-		prefixQueries = append(prefixQueries, strings.Join(append(terms, prefixTerm), " & "))
-	}
-	return append(wholeWordQueries, prefixQueries...)
 }
