@@ -2,7 +2,6 @@ package inspections
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"iter"
 	"strings"
@@ -32,6 +31,9 @@ var (
 func (r importRun) stageChanges(ctx context.Context) (csvfile.Summary, error) {
 	rowCount, err := r.copyRows(ctx)
 	if err != nil {
+		return csvfile.Summary{}, err
+	}
+	if err := r.refuseRoundedNumbers(ctx); err != nil {
 		return csvfile.Summary{}, err
 	}
 	repeatCount, err := r.deleteRepeatedRows(ctx)
@@ -93,46 +95,6 @@ func (r importRun) copyRows(ctx context.Context) (int64, error) {
 	}
 	r.reportProgress(Progress{Step: "rows read", Count: rowCount, Total: rowCount})
 	return rowCount, nil
-}
-
-// deleteRepeatedRows keeps the first of identical rows. Two rows that share a key and differ
-// are an error, since either choice would silently lose one.
-func (r importRun) deleteRepeatedRows(ctx context.Context) (int64, error) {
-	repeatedKeys, err := r.tx.Exec(ctx, `
-		ANALYZE staged_inspections (id);
-		CREATE TEMPORARY TABLE repeated_keys ON COMMIT DROP AS
-		SELECT id, min(line) AS line FROM staged_inspections GROUP BY id HAVING count(*) > 1`)
-	if err != nil {
-		return 0, fmt.Errorf("find repeated keys: %w", err)
-	}
-	if repeatedKeys.RowsAffected() == 0 {
-		return 0, nil
-	}
-
-	conflict := &csvfile.RowError{Column: "registryNo"}
-	var firstLine int
-	err = r.tx.QueryRow(ctx, `
-		SELECT later.line, later.registry_no, earliest.line
-		FROM repeated_keys
-		JOIN staged_inspections earliest USING (id, line)
-		JOIN staged_inspections later USING (id)
-		WHERE (`+r.joinFileColumns("earliest.")+`) IS DISTINCT FROM (`+r.joinFileColumns("later.")+`)
-		ORDER BY later.line LIMIT 1`).Scan(&conflict.Line, &conflict.Value, &firstLine)
-	if err == nil {
-		conflict.Reason = fmt.Sprintf("line %d has the same registryNo and taxId with other values", firstLine)
-		return 0, conflict
-	}
-	if !errors.Is(err, pgx.ErrNoRows) {
-		return 0, fmt.Errorf("compare repeated rows: %w", err)
-	}
-
-	deleted, err := r.tx.Exec(ctx, `
-		DELETE FROM staged_inspections staged USING repeated_keys
-		WHERE staged.id = repeated_keys.id AND staged.line > repeated_keys.line`)
-	if err != nil {
-		return 0, fmt.Errorf("delete repeated rows: %w", err)
-	}
-	return deleted.RowsAffected(), nil
 }
 
 // joinFileColumns lists the updatable table columns that the file has, each after qualifier.

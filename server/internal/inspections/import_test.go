@@ -103,6 +103,23 @@ func TestImportInspections_BadValue_LocatesItAndImportsNothing(t *testing.T) {
 	}
 }
 
+func TestImportInspections_RegistryNumbersRoundedTo15Digits_AreRefused(t *testing.T) {
+	t.Parallel()
+	file := formatFile(cells{"registryNo": "10260041000317000000"}, cells{"registryNo": "10260041000318100000"})
+
+	_, err := importFile(t, apitest.StartServer(t), file)
+
+	require.ErrorContains(t, err, `line 2, column registryNo, value "10260041000317000000": every registryNo ends in 00000`)
+}
+
+func TestImportInspections_OneRegistryNumberEndsInZeros_IsImported(t *testing.T) {
+	t.Parallel()
+	server, row := apitest.StartServer(t), cells{"registryNo": "10260041000317000000"}
+
+	require.Equal(t, csvfile.Summary{RowCount: 1, AddedCount: 1}, importRows(t, server, row))
+	require.Equal(t, csvfile.Summary{RowCount: 2, AddedCount: 1}, importRows(t, server, row, cells{}))
+}
+
 func TestImportInspections_NoNameAndNoTaxID_IsRefused(t *testing.T) {
 	t.Parallel()
 	_, err := importFile(t, apitest.StartServer(t), formatFile(cells{"taxId": "", "subjectName": ""}))

@@ -67,10 +67,10 @@ func parseOfficeRow(row *csvfile.Row, storedByCode map[string]officeRecord) impo
 
 func parseOffice(row *csvfile.Row, office Office) Office {
 	office.Code = row.GetText("code")
-	office.Name = row.GetText("name")
+	office.Name = text.CollapseSpaces(row.GetText("name"))
 	office.Level = csvfile.ParseChoice(row, "level", openapi.OfficeLevelFederal, openapi.OfficeLevelRegional, openapi.OfficeLevelDistrict)
 	office.Region = text.CollapseSpaces(row.GetText("region"))
-	office.Address = row.GetText("address")
+	office.Address = text.CollapseSpaces(row.GetText("address"))
 	office.Lat = row.ParseDecimal("lat")
 	office.Lng = row.ParseDecimal("lng")
 	office.TimeZone = row.GetText("timeZone")

@@ -81,6 +81,16 @@ func TestImportOffices_SameFileTwice_ChangesNothing(t *testing.T) {
 	require.Equal(t, csvfile.Summary{RowCount: 2}, mustImport(t, pool, file))
 }
 
+func TestImportOffices_LineBreakAndNoBreakSpace_ReadAsSpaces(t *testing.T) {
+	t.Parallel()
+	pool := openPool(t)
+	mustImport(t, pool, formatFile(cells{}))
+
+	summary := mustImport(t, pool, formatFile(cells{"name": "\"Прокуратура\nЗаречья\"", "address": "ул.\u00A0Тестовая,  1"}))
+
+	require.Equal(t, csvfile.Summary{RowCount: 1}, summary)
+}
+
 func TestImportOffices_ParentAfterChild_LinksThem(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)

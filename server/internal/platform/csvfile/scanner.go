@@ -7,8 +7,7 @@ import (
 	"fmt"
 	"io"
 	"strings"
-
-	"otklik/server/internal/platform/text"
+	"unicode/utf8"
 )
 
 // maxRecordBytes bounds the memory that a quote with no end can take.
@@ -49,9 +48,12 @@ func (s *lineScanner) readLine() (string, error) {
 		return "", io.EOF
 	}
 	line := s.scanner.Text()
-	if !text.IsStorable(line) {
+	if !utf8.ValidString(line) {
 		return "", fmt.Errorf("line %d is not UTF-8 text; save the file as UTF-8 CSV, "+
 			"or name its encoding, as in --encoding windows-1251", s.lineNumber)
+	}
+	if strings.Contains(line, "\x00") {
+		return "", fmt.Errorf("line %d has a NUL character; remove it, or pass --encoding utf-16 for a UTF-16 file", s.lineNumber)
 	}
 	return line, nil
 }
