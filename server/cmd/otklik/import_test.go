@@ -12,7 +12,8 @@ import (
 	"otklik/server/internal/platform/database/databasetest"
 )
 
-const officeFile = "code;name;level;region;address;lat;lng;timeZone\nF1;Прокуратура;federal;Москва;ул. Тестовая, 1;55,7;37,6;Europe/Moscow\n"
+const officeFile = "code;name;level;region;address;lat;lng;timeZone\n" +
+	"F1;Прокуратура;federal;Москва;ул. Тестовая, 1;55,7;37,6;Europe/Moscow\n"
 
 // runImport runs "otklik import <subcommand> FILE <options>" on an empty database and returns its output.
 func runImport(t *testing.T, subcommand, content string, options ...string) (string, error) {

@@ -8,6 +8,7 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/optional"
 	"otklik/server/internal/platform/paging"
 )
 
@@ -25,8 +26,10 @@ func NewHandler(service *Service) *InspectionsHandler {
 }
 
 // SearchInspections implements GET /inspections.
-func (h *InspectionsHandler) SearchInspections(ctx context.Context, request openapi.SearchInspectionsRequestObject) (openapi.SearchInspectionsResponseObject, error) {
-	page, err := h.searchPage(ctx, request.Params, Filters{Year: getOrZero(request.Params.Year)})
+func (h *InspectionsHandler) SearchInspections(
+	ctx context.Context, request openapi.SearchInspectionsRequestObject,
+) (openapi.SearchInspectionsResponseObject, error) {
+	page, err := h.searchPage(ctx, request.Params, Filters{Year: optional.GetOrZero(request.Params.Year)})
 	if err != nil {
 		return nil, err
 	}
@@ -34,8 +37,10 @@ func (h *InspectionsHandler) SearchInspections(ctx context.Context, request open
 }
 
 // SearchInspectionPlan implements GET /inspections/plan.
-func (h *InspectionsHandler) SearchInspectionPlan(ctx context.Context, request openapi.SearchInspectionPlanRequestObject) (openapi.SearchInspectionPlanResponseObject, error) {
-	planYear := cmp.Or(getOrZero(request.Params.Year), h.service.clock.Now().In(moscowTime).Year())
+func (h *InspectionsHandler) SearchInspectionPlan(
+	ctx context.Context, request openapi.SearchInspectionPlanRequestObject,
+) (openapi.SearchInspectionPlanResponseObject, error) {
+	planYear := cmp.Or(optional.GetOrZero(request.Params.Year), h.service.clock.Now().In(moscowTime).Year())
 	page, err := h.searchPage(ctx, openapi.SearchInspectionsParams(request.Params), Filters{PlanYear: planYear})
 	if err != nil {
 		return nil, err
@@ -44,7 +49,9 @@ func (h *InspectionsHandler) SearchInspectionPlan(ctx context.Context, request o
 }
 
 // GetInspection implements GET /inspections/{id}.
-func (h *InspectionsHandler) GetInspection(ctx context.Context, request openapi.GetInspectionRequestObject) (openapi.GetInspectionResponseObject, error) {
+func (h *InspectionsHandler) GetInspection(
+	ctx context.Context, request openapi.GetInspectionRequestObject,
+) (openapi.GetInspectionResponseObject, error) {
 	inspection, err := h.service.GetInspection(ctx, request.ID)
 	if err != nil {
 		return nil, err
@@ -53,7 +60,9 @@ func (h *InspectionsHandler) GetInspection(ctx context.Context, request openapi.
 }
 
 // GetRegisterCoverage implements GET /inspections/coverage.
-func (h *InspectionsHandler) GetRegisterCoverage(ctx context.Context, _ openapi.GetRegisterCoverageRequestObject) (openapi.GetRegisterCoverageResponseObject, error) {
+func (h *InspectionsHandler) GetRegisterCoverage(
+	ctx context.Context, _ openapi.GetRegisterCoverageRequestObject,
+) (openapi.GetRegisterCoverageResponseObject, error) {
 	coverage, err := h.service.GetCoverage(ctx)
 	if err != nil {
 		return nil, err
@@ -64,12 +73,14 @@ func (h *InspectionsHandler) GetRegisterCoverage(ctx context.Context, _ openapi.
 }
 
 // searchPage adds the parameters that both searches share to filters, which holds the year.
-func (h *InspectionsHandler) searchPage(ctx context.Context, params openapi.SearchInspectionsParams, filters Filters) (openapi.InspectionPage, error) {
-	filters.Region = getOrZero(params.Region)
-	filters.Kind = getOrZero(params.Kind)
-	filters.SubjectType = getOrZero(params.SubjectType)
+func (h *InspectionsHandler) searchPage(
+	ctx context.Context, params openapi.SearchInspectionsParams, filters Filters,
+) (openapi.InspectionPage, error) {
+	filters.Region = optional.GetOrZero(params.Region)
+	filters.Kind = optional.GetOrZero(params.Kind)
+	filters.SubjectType = optional.GetOrZero(params.SubjectType)
 	page := paging.NewPage(params.Page, params.Size)
-	found, err := h.service.SearchInspections(ctx, getOrZero(params.Query), filters, page)
+	found, err := h.service.SearchInspections(ctx, optional.GetOrZero(params.Query), filters, page)
 	if err != nil {
 		return openapi.InspectionPage{}, err
 	}
@@ -87,19 +98,10 @@ func convertInspection(inspection Inspection) openapi.Inspection {
 		SubjectName: inspection.SubjectName, Region: inspection.Region, Kind: inspection.Kind,
 		SupervisingBody: inspection.SupervisingBody, StartDate: types.Date{Time: inspection.StartDate},
 		LegalBasis: inspection.LegalBasis, Status: inspection.Status, PlanYear: inspection.PlanYear,
-	}
-	if inspection.SubjectType != "" {
-		converted.SubjectType = &inspection.SubjectType
+		SubjectType: optional.OmitZero(inspection.SubjectType),
 	}
 	if inspection.EndDate != nil {
 		converted.EndDate = &types.Date{Time: *inspection.EndDate}
 	}
 	return converted
-}
-
-func getOrZero[T any](pointer *T) (value T) {
-	if pointer != nil {
-		value = *pointer
-	}
-	return value
 }

@@ -8,7 +8,9 @@ import (
 )
 
 // ListSubscriptions implements GET /me/subscriptions.
-func (h *InspectionsHandler) ListSubscriptions(ctx context.Context, _ openapi.ListSubscriptionsRequestObject) (openapi.ListSubscriptionsResponseObject, error) {
+func (h *InspectionsHandler) ListSubscriptions(
+	ctx context.Context, _ openapi.ListSubscriptionsRequestObject,
+) (openapi.ListSubscriptionsResponseObject, error) {
 	subscriptions, err := h.service.ListSubscriptions(ctx, accounts.GetUserID(ctx))
 	if err != nil {
 		return nil, err
@@ -17,7 +19,9 @@ func (h *InspectionsHandler) ListSubscriptions(ctx context.Context, _ openapi.Li
 }
 
 // CreateSubscription implements PUT /me/subscriptions/{taxId}.
-func (h *InspectionsHandler) CreateSubscription(ctx context.Context, request openapi.CreateSubscriptionRequestObject) (openapi.CreateSubscriptionResponseObject, error) {
+func (h *InspectionsHandler) CreateSubscription(
+	ctx context.Context, request openapi.CreateSubscriptionRequestObject,
+) (openapi.CreateSubscriptionResponseObject, error) {
 	if err := h.service.CreateSubscription(ctx, accounts.GetUserID(ctx), request.TaxID); err != nil {
 		return nil, err
 	}
@@ -25,7 +29,9 @@ func (h *InspectionsHandler) CreateSubscription(ctx context.Context, request ope
 }
 
 // DeleteSubscription implements DELETE /me/subscriptions/{taxId}.
-func (h *InspectionsHandler) DeleteSubscription(ctx context.Context, request openapi.DeleteSubscriptionRequestObject) (openapi.DeleteSubscriptionResponseObject, error) {
+func (h *InspectionsHandler) DeleteSubscription(
+	ctx context.Context, request openapi.DeleteSubscriptionRequestObject,
+) (openapi.DeleteSubscriptionResponseObject, error) {
 	if err := h.service.DeleteSubscription(ctx, accounts.GetUserID(ctx), request.TaxID); err != nil {
 		return nil, err
 	}

@@ -83,7 +83,8 @@ func TestImportInspections_ConflictingRows_NamesBothLines(t *testing.T) {
 	t.Parallel()
 	_, err := importFile(t, apitest.StartServer(t), formatFile(cells{}, cells{"registryNo": formatRegistryNo(1), "status": "Отменено"}))
 
-	require.EqualError(t, err, `line 3, column registryNo, value "00000000000000000001": line 2 has the same registryNo and taxId with other values`)
+	require.EqualError(t, err,
+		`line 3, column registryNo, value "00000000000000000001": line 2 has the same registryNo and taxId with other values`)
 }
 
 func TestImportInspections_BadValue_LocatesItAndImportsNothing(t *testing.T) {
@@ -130,9 +131,10 @@ func TestImportInspections_NoNameAndNoTaxID_IsRefused(t *testing.T) {
 func TestImportInspections_WhileRunning_SearchAnswersFromPreviousRegister(t *testing.T) {
 	t.Parallel()
 	server := startServerWithRows(t, cells{})
+	reader := openFile(t, formatFile(cells{}, cells{}))
 	countByStep := map[string]int{}
 
-	_, err := server.Services.Inspections.ImportInspections(t.Context(), openFile(t, formatFile(cells{}, cells{})), func(progress inspections.Progress) {
+	_, err := server.Services.Inspections.ImportInspections(t.Context(), reader, func(progress inspections.Progress) {
 		countByStep[progress.Step] = len(listAllPages(t, server, formatSearchPath("заря")))
 	})
 

@@ -74,6 +74,6 @@ func joinSortedWords(words []string) string {
 
 func hashText(value string) uint64 {
 	hash := fnv.New64a()
-	hash.Write([]byte(value))
+	_, _ = hash.Write([]byte(value)) // A hash never returns an error.
 	return hash.Sum64()
 }

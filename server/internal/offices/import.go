@@ -132,7 +132,9 @@ func newParentError(row importedOffice, reason string) error {
 	return &csvfile.RowError{Line: row.line, Column: "parentCode", Value: row.parentCode, Reason: reason}
 }
 
-func writeChangedOffices(ctx context.Context, tx pgx.Tx, rows []importedOffice, storedByCode map[string]officeRecord) (csvfile.Summary, error) {
+func writeChangedOffices(
+	ctx context.Context, tx pgx.Tx, rows []importedOffice, storedByCode map[string]officeRecord,
+) (csvfile.Summary, error) {
 	summary := csvfile.Summary{RowCount: int64(len(rows))}
 	batch := &pgx.Batch{}
 	for _, row := range rows {

@@ -65,9 +65,9 @@ func getOffice(t *testing.T, pool *pgxpool.Pool, code string) offices.Office {
 	return office
 }
 
-func getSchedule(t *testing.T, pool *pgxpool.Pool, code string) []offices.ScheduleDay {
+func getSchedule(t *testing.T, pool *pgxpool.Pool) []offices.ScheduleDay {
 	t.Helper()
-	schedule, err := offices.GetSchedule(t.Context(), pool, getOffice(t, pool, code).ID)
+	schedule, err := offices.GetSchedule(t.Context(), pool, getOffice(t, pool, defaultCells["code"]).ID)
 	require.NoError(t, err)
 	return schedule
 }
@@ -104,13 +104,13 @@ func TestImportOffices_MissingOptionalColumns_KeepStoredValues(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
 	mustImport(t, pool, formatFile(cells{"parentCode": "R1", "kind": "governmentBody"}, cells{"code": "R1"}))
-	expected, expectedSchedule := getOffice(t, pool, "D1"), getSchedule(t, pool, "D1")
+	expected, expectedSchedule := getOffice(t, pool, "D1"), getSchedule(t, pool)
 	expected.Name = "Новое название"
 
 	mustImport(t, pool, formatColumns(offices.ImportColumns.Required, cells{"name": expected.Name}))
 
 	require.Equal(t, expected, getOffice(t, pool, "D1"))
-	require.Equal(t, expectedSchedule, getSchedule(t, pool, "D1"))
+	require.Equal(t, expectedSchedule, getSchedule(t, pool))
 }
 
 func TestImportOffices_OnlyBookingEndColumn_KeepsWeekdaysAndStart(t *testing.T) {
@@ -121,7 +121,7 @@ func TestImportOffices_OnlyBookingEndColumn_KeepsWeekdaysAndStart(t *testing.T) 
 	mustImport(t, pool, formatColumns(slices.Concat(offices.ImportColumns.Required, []string{"bookingEnd"}), cells{"bookingEnd": "12:00"}))
 
 	start, end := 9*time.Hour+30*time.Minute, 12*time.Hour
-	require.Equal(t, []offices.ScheduleDay{{Weekday: 1, Start: start, End: end}, {Weekday: 3, Start: start, End: end}}, getSchedule(t, pool, "D1"))
+	require.Equal(t, []offices.ScheduleDay{{Weekday: 1, Start: start, End: end}, {Weekday: 3, Start: start, End: end}}, getSchedule(t, pool))
 }
 
 func TestImportOffices_EmptyWeekdays_RemovesSchedule(t *testing.T) {
@@ -131,7 +131,7 @@ func TestImportOffices_EmptyWeekdays_RemovesSchedule(t *testing.T) {
 
 	mustImport(t, pool, formatFile(cells{"bookingWeekdays": ""}))
 
-	require.Empty(t, getSchedule(t, pool, "D1"))
+	require.Empty(t, getSchedule(t, pool))
 }
 
 func TestImportOffices_ClosedOffice_StaysClosed(t *testing.T) {

@@ -56,10 +56,11 @@ func ParseRows[T any](reader *Reader, parseRow func(*Row) T) iter.Seq2[T, error]
 		var errs []error
 		for len(errs) < maxReportedRows {
 			row, err := reader.readRow()
+			if errors.Is(err, io.EOF) {
+				break
+			}
 			if err != nil {
-				if !errors.Is(err, io.EOF) {
-					errs = append(errs, err)
-				}
+				errs = append(errs, err)
 				break
 			}
 			var value T

@@ -75,7 +75,10 @@ func splitRecord(line, delimiter string, readLine func() (string, error)) ([]str
 			}
 			var padding string
 			if padding, rest, hasMore = strings.Cut(line, delimiter); strings.TrimSpace(padding) != "" {
-				return fields, &RowError{Value: `"` + field + `"` + padding, Reason: `text follows the closing quote; write a quote inside a quoted value as ""`}
+				return fields, &RowError{
+					Value:  `"` + field + `"` + padding,
+					Reason: `text follows the closing quote; write a quote inside a quoted value as ""`,
+				}
 			}
 		}
 		fields = append(fields, strings.TrimSpace(field))
