@@ -57,6 +57,19 @@ test('dragging a tab reorders the tab bar', async ({ page, app }) => {
   await expect(page.getByRole('tab')).toContainText(['Settings', 'Appeals', 'More']);
 });
 
+test('removing the Settings tab leaves the person in the editor', async ({ page, app }) => {
+  await app.setSettings({ tabs: ['Appeals', 'Settings'] });
+  await app.open('/settings');
+  await app.getButton(/^Tab bar/).click();
+
+  await app.getButton('Add Quiz').click();
+  await app.getButton('Remove Settings').click();
+
+  await expect(app.getButton('Add Settings')).toBeVisible();
+  await app.getButton('Back').click();
+  await expect(page.getByRole('tab')).toContainText(['Appeals', 'Quiz', 'More']);
+});
+
 test('a deep link selects the tab of a section in the tab bar', async ({ app }) => {
   await app.setSettings({ tabs: ['Appeals', 'Settings'] });
 

@@ -21,13 +21,22 @@ export function createServerClient(token?: string): ApiClient {
   return createApiClient({ apiUrl: getRunEnvironment().serverUrl, token });
 }
 
+async function createSession(email: string): Promise<Session> {
+  const client = createServerClient();
+  await requestSignInCode({ client, body: { email } });
+  const body = { email, code: await readSignInCode(email), language: 'en' as const };
+  return (await verifySignInCode({ client, body })).data;
+}
+
+function toAccount(session: Session): Account {
+  return { ...session, client: createServerClient(session.token) };
+}
+
 /** Tests that name one address share its session, because a new code replaces the last. */
 export async function signInThroughApi(email = createEmailAddress()): Promise<Account> {
-  const session = await runOnce(`session ${email}`, async () => {
-    const client = createServerClient();
-    await requestSignInCode({ client, body: { email } });
-    const body = { email, code: await readSignInCode(email), language: 'en' as const };
-    return (await verifySignInCode({ client, body })).data;
-  });
-  return { ...session, client: createServerClient(session.token) };
+  return toAccount(await runOnce(`session ${email}`, () => createSession(email)));
+}
+
+export async function signInOnAnotherPhone({ user }: Account): Promise<Account> {
+  return toAccount(await createSession(user.email));
 }
