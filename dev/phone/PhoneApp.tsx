@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { DevSettings } from 'react-native';
+import { DevSettings, LogBox } from 'react-native';
 
 import { App } from '@/app/App';
 import { runBackgroundTask } from '@/app/runBackgroundTask';
@@ -20,6 +20,8 @@ const services = createDeviceServices(apiUrl, push);
 services.backgroundWork.defineTask(() => runBackgroundTask(services, apiUrl));
 showActivityToasts(device);
 DevSettings.addMenuItem('Send a test push message', () => push.emitMessage(TEST_PUSH_MESSAGE));
+// react-native-circular-progress-indicator causes this deprecation warning on each timer tick.
+LogBox.ignoreLogs(['`createAnimatedPropAdapter` is no longer necessary']);
 
 export function PhoneApp(): ReactElement {
   return <App services={services} apiUrl={apiUrl} />;

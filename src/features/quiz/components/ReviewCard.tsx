@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuizQuestion, QuizReviewItem } from '@/src/api/generated/sdk';
-import { AppText, Card, Chip, DetailRow, Divider, Row } from '@/src/components/ui';
+import { AppText, Card, Chip, Column, Divider, Row } from '@/src/components/ui';
 
 const OUTCOME_APPEARANCES = {
   correct: { tone: 'success', icon: 'check' },
@@ -37,12 +37,17 @@ export function ReviewCard({
       </Row>
       <AppText variant="subheading">{question.text}</AppText>
       {selectedIndex !== null && !review.isCorrect && (
-        <DetailRow label={t('review.ownAnswer')} value={question.options[selectedIndex] ?? ''} />
+        <Column accessible gap="xxs">
+          <AppText variant="caption">{t('review.ownAnswer')}</AppText>
+          <AppText color="danger">{question.options[selectedIndex]}</AppText>
+        </Column>
       )}
-      <DetailRow
-        label={t('review.correctAnswer')}
-        value={question.options[review.correctIndex] ?? ''}
-      />
+      <Column accessible gap="xxs">
+        <AppText variant="caption">{t('review.correctAnswer')}</AppText>
+        <AppText variant="bodyStrong" color="success">
+          {question.options[review.correctIndex]}
+        </AppText>
+      </Column>
       <Divider />
       <AppText selectable>{review.explanation}</AppText>
     </Card>

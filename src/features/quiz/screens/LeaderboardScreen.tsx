@@ -23,11 +23,15 @@ export function LeaderboardScreen(): ReactElement {
         <Column gap="xl">
           <StaleDataBanner query={query} />
           {query.data && <OwnRankSection entry={query.data.me} />}
-          <Column gap="xxs">
-            <SectionTitle title={t('leaderboard.topPlayers')} />
-            <AppText variant="caption">{t('leaderboard.explanation')}</AppText>
-          </Column>
+          <SectionTitle title={t('leaderboard.topPlayers')} />
         </Column>
+      }
+      ListFooterComponent={
+        query.data?.items.length ? (
+          <AppText variant="caption" align="center">
+            {t('leaderboard.explanation')}
+          </AppText>
+        ) : null
       }
       ListEmptyComponent={
         <QueryContent query={query} skeleton={<SkeletonCards />}>

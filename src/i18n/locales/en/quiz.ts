@@ -73,7 +73,7 @@ export const quiz = {
     ownRank: 'Your rank: {{rank}}',
     guestHint: 'Sign in to keep your scores and get a rank.',
     unrankedHint: 'Finish any set to appear here as “{{displayName}}”.',
-    emptyTitle: 'Nobody has played yet',
+    emptyTitle: 'Nobody is ranked yet',
     emptyHint: 'Finish a set and take first place.',
   },
   displayName: {
