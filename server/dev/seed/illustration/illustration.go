@@ -16,14 +16,15 @@ import (
 
 // Format is a picture's size in pixels, and where its scene stands in it.
 type Format struct {
-	width, height, groundY float64
-	thumbnailZoom          float64
+	width, height, groundY    float64
+	sceneScale, thumbnailZoom float64
 }
 
-// Landscape suits a news photo. Portrait suits a story slide, and leaves room for its caption.
+// Landscape suits a news photo. Portrait suits a story slide, and leaves room for its caption
+// and for the sides that a tall phone crops.
 var (
-	Landscape = Format{width: 960, height: 540, groundY: 430, thumbnailZoom: 0.75}
-	Portrait  = Format{width: 648, height: 1152, groundY: 760, thumbnailZoom: 0.375}
+	Landscape = Format{width: 960, height: 540, groundY: 430, sceneScale: 1, thumbnailZoom: 0.75}
+	Portrait  = Format{width: 648, height: 1152, groundY: 740, sceneScale: 0.84, thumbnailZoom: 0.375}
 )
 
 var scenes = map[string]func(canvas){
@@ -74,8 +75,8 @@ func renderJPEG(drawScene func(canvas), variant int, format Format, zoom float64
 		random:     rand.New(rand.NewPCG(uint64(max(variant, 0)), 0)),
 		originX:    format.width * zoom / 2,
 		originY:    format.groundY * zoom,
-		scaleX:     zoom,
-		scaleY:     zoom,
+		scaleX:     format.sceneScale * zoom,
+		scaleY:     format.sceneScale * zoom,
 	}
 	if variant%2 == 1 {
 		root = root.moveTo(0, 0, -1)
