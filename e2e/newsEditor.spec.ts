@@ -1,11 +1,11 @@
-import { join } from 'node:path';
+import { basename } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { expect, openStaffPage, test } from './support';
+import { VIDEO_PATH } from './support/content';
 
-const VIDEO_FILE_NAME = 'how-to-appeal.mp4';
-const VIDEO_PATH = join(__dirname, '../server/dev/seed/content', VIDEO_FILE_NAME);
+const VIDEO_FILE_NAME = basename(VIDEO_PATH);
 const VIDEO_WIDTH = 640;
 
 async function previewVideo(page: Page) {

@@ -14,7 +14,7 @@ export const SEED_NEWS_TITLE = 'Как подать обращение за пя
 export const SEED_DOCUMENT_TITLE = 'Если задерживают зарплату';
 export const SEED_SAMPLE_TITLE = 'Жалоба на невыплату заработной платы';
 
-export const PHOTO_PATH = join(__dirname, '../../assets/icon.png');
+const PHOTO_PATH = join(__dirname, '../../assets/icon.png');
 export const VIDEO_PATH = join(__dirname, '../../server/dev/seed/content/how-to-appeal.mp4');
 
 function findByTitle<Item extends { title: string }>(items: Item[], title: string): Item {

@@ -11,7 +11,7 @@ export const useStyles = createThemedStyles((palette) => ({
     margin: spacing.section,
     padding: spacing.section,
     borderRadius: radii.dialog,
-    backgroundColor: palette.mediaScrim,
+    backgroundColor: palette.mediaBackground,
   },
   closeButton: { position: 'absolute', top: spacing.md, right: spacing.md },
 }));
