@@ -12,9 +12,9 @@ export const SECTIONS: readonly SectionDefinition[] = [
   { name: 'News', icon: 'newspaper', path: 'news', component: NewsFeedScreen },
   { name: 'Appeals', icon: 'forum', path: 'appeals', component: AppealsHubScreen },
   { name: 'Register', icon: 'fact-check', path: 'register', component: RegisterSearchScreen },
-  { name: 'Quiz', icon: 'quiz', path: 'quiz', component: QuizSetsScreen },
   { name: 'Library', icon: 'menu-book', path: 'library', component: LibraryScreen },
   { name: 'Samples', icon: 'description', path: 'samples', component: SamplesScreen },
   { name: 'Favorites', icon: 'star', path: 'favorites', component: FavoritesScreen },
+  { name: 'Quiz', icon: 'quiz', path: 'quiz', component: QuizSetsScreen },
   { name: 'Settings', icon: 'settings', path: 'settings', component: SettingsScreen },
 ];
