@@ -40,6 +40,17 @@ test('Acceptance check 6: a starred news item opens from Favorites offline', asy
   await expectLoadedImage(page.getByRole('img', { name: 'Photo 3 of 4' }).last());
 });
 
+test("a favorite's photo is saved to the gallery offline", async ({ page, app, device, t }) => {
+  await app.open(`/news/${(await getSeedNewsItem()).id}`);
+  await saveFavorite(page, t);
+  await device.setOffline(true);
+
+  await app.getButton('Photo 1 of 4').click();
+  await app.getButton('Download to the gallery').click();
+
+  await expect(page.getByText('1 file saved to the gallery')).toBeVisible();
+});
+
 test('a starred sample opens offline after Clear cache', async ({ page, app, device, t }) => {
   await app.open(`/documents/${(await findDocument(SEED_SAMPLE_TITLE)).id}`);
   await saveFavorite(page, t);
@@ -73,8 +84,7 @@ test('Undo restores a swiped-away favorite with its files, offline', async ({
 
   await swipeElement(row, -160, 0);
   await expect(app.getHeading('Nothing here yet')).toBeVisible();
-  // The whole toast takes the press, and its text none.
-  await page.getByText('Undo').click({ force: true });
+  await page.getByLabel('Removed from Favorites. Undo').click();
 
   await expect(row).toContainText('Saved offline');
 });

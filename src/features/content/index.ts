@@ -12,6 +12,7 @@ export { useOpenContent } from './hooks/useOpenContent';
 export {
   getCachePath,
   getDocumentFile,
+  getImageFile,
   getSavedPath,
   listOfflineFiles,
   SAVED_FILES_DIRECTORY,

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { type ApiClient, resolveUrl } from '@/src/api';
 import type { MediaItem } from '@/src/api/generated/sdk';
-import type { TransferOptions } from '@/src/features/content';
+import { getImageFile, getSavedPath, type TransferOptions } from '@/src/features/content';
 import type { FilePath, Services } from '@/src/services';
 
 interface GalleryDependencies extends Pick<Services, 'fileStorage' | 'mediaLibrary'> {
@@ -28,12 +28,18 @@ export async function saveToGallery(
   onProgress(0);
   try {
     for (const [index, media] of mediaItems.entries()) {
-      const { path } = await fileStorage.downloadFile({
-        url: resolveUrl(apiClient, media.url),
-        path: `${directoryPath}/otklik-${media.id}.${getExtension(media)}`,
-        signal,
-        onProgress: (fraction) => onProgress((index + fraction) / mediaItems.length),
-      });
+      const path: FilePath = `${directoryPath}/otklik-${media.id}.${getExtension(media)}`;
+      const favoriteFile = await fileStorage.getFileInfo(getSavedPath(getImageFile(media.url)));
+      if (favoriteFile) {
+        await fileStorage.copyFile(favoriteFile.path, path);
+      } else {
+        await fileStorage.downloadFile({
+          url: resolveUrl(apiClient, media.url),
+          path,
+          signal,
+          onProgress: (fraction) => onProgress((index + fraction) / mediaItems.length),
+        });
+      }
       paths.push(path);
     }
     for (const path of paths) {
