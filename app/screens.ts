@@ -1,9 +1,11 @@
 import { accountScreens } from '@/src/features/account';
 import { appealsScreens } from '@/src/features/appeals';
+import { appointmentsScreens } from '@/src/features/appointments';
 import { authScreens } from '@/src/features/auth';
 import { documentsScreens } from '@/src/features/documents';
 import { inspectionsScreens } from '@/src/features/inspections';
 import { newsScreens } from '@/src/features/news';
+import { officesScreens } from '@/src/features/offices';
 import { quizScreens } from '@/src/features/quiz';
 import { settingsScreens } from '@/src/features/settings';
 import { storiesScreens } from '@/src/features/stories';
@@ -32,9 +34,11 @@ export const SCREENS: readonly ScreenDefinition[] = [
   tabsScreen,
   ...sectionScreens,
   ...appealsScreens,
+  ...appointmentsScreens,
   ...authScreens,
   ...documentsScreens,
   ...inspectionsScreens,
+  ...officesScreens,
   ...quizScreens,
   ...newsScreens,
   ...settingsScreens,

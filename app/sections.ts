@@ -3,6 +3,7 @@ import { LibraryScreen, SamplesScreen } from '@/src/features/documents';
 import { FavoritesScreen } from '@/src/features/favorites';
 import { RegisterSearchScreen } from '@/src/features/inspections';
 import { NewsFeedScreen } from '@/src/features/news';
+import { ContactsScreen } from '@/src/features/offices';
 import { QuizSetsScreen } from '@/src/features/quiz';
 import { SettingsScreen } from '@/src/features/settings';
 import type { SectionDefinition } from '@/src/types/sections';
@@ -11,6 +12,7 @@ import type { SectionDefinition } from '@/src/types/sections';
 export const SECTIONS: readonly SectionDefinition[] = [
   { name: 'News', icon: 'newspaper', path: 'news', component: NewsFeedScreen },
   { name: 'Appeals', icon: 'forum', path: 'appeals', component: AppealsHubScreen },
+  { name: 'Contacts', icon: 'place', path: 'contacts', component: ContactsScreen },
   { name: 'Register', icon: 'fact-check', path: 'register', component: RegisterSearchScreen },
   { name: 'Library', icon: 'menu-book', path: 'library', component: LibraryScreen },
   { name: 'Samples', icon: 'description', path: 'samples', component: SamplesScreen },

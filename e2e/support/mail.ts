@@ -6,6 +6,8 @@ interface MailMessage {
   to: string;
   subject: string;
   text: string;
+  /** `content` is in base64. */
+  attachments: { fileName: string; content: string }[];
 }
 
 /** Returns the messages that the dev server has sent to `address`, newest first. */

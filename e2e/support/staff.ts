@@ -4,7 +4,8 @@ import { getRunEnvironment } from '../environment/runEnvironment';
 import { readSignInCode } from './mail';
 import { runOnce } from './runOnce';
 
-type StaffRole = 'admin' | 'editor' | 'officer';
+/** The local part of a seed member's address. `sopkin` is the officer in Kamchatka. */
+type StaffLogin = 'admin' | 'editor' | 'officer' | 'sopkin';
 
 async function submitField(page: Page, name: string, value: string): Promise<void> {
   const field = page.locator(`input[name="${name}"]:visible`);
@@ -20,9 +21,9 @@ async function signInThroughPages(page: Page, email: string): Promise<Cookie[]> 
   return page.context().cookies();
 }
 
-/** Opens a back office page as the seed data's member with `role`. Tests share that session. */
-export async function openStaffPage(page: Page, role: StaffRole, path: string): Promise<void> {
-  const email = `${role}@otklik.example`;
+/** Opens a back office page as a member of the seed data. Tests share that session. */
+export async function openStaffPage(page: Page, login: StaffLogin, path: string): Promise<void> {
+  const email = `${login}@otklik.example`;
   const cookies = await runOnce(`staff session ${email}`, () => signInThroughPages(page, email));
   await page.context().addCookies(cookies);
   await page.goto(getRunEnvironment().serverUrl + path);

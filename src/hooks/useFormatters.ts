@@ -1,12 +1,19 @@
 import type { ConfigType } from 'dayjs';
 
-import { formatByteSize, formatDate, formatDateTime, formatTime } from '@/src/i18n';
+import {
+  formatByteSize,
+  formatDate,
+  formatDateTime,
+  formatSlotStart,
+  formatTime,
+} from '@/src/i18n';
 
 import { useLanguage } from './useLanguage';
 
 interface Formatters {
   formatDate: (value: ConfigType) => string;
   formatDateTime: (value: ConfigType) => string;
+  formatSlotStart: (slotStart: string) => string;
   formatTime: (value: ConfigType) => string;
   formatByteSize: (sizeBytes: number) => string;
 }
@@ -17,6 +24,7 @@ export function useFormatters(): Formatters {
   return {
     formatDate: (value) => formatDate(value, language),
     formatDateTime: (value) => formatDateTime(value, language),
+    formatSlotStart: (slotStart) => formatSlotStart(slotStart, language),
     formatTime,
     formatByteSize: (sizeBytes) => formatByteSize(sizeBytes, language),
   };

@@ -22,6 +22,11 @@ export function formatDateTime(value: ConfigType, language: Language): string {
   return `${formatDate(value, language)}, ${formatTime(value)}`;
 }
 
+/** Shows an appointment in the office's time, which is the one that the server writes it in. */
+export function formatSlotStart(slotStart: string, language: Language): string {
+  return `${formatDate(slotStart.slice(0, 10), language)}, ${slotStart.slice(11, 16)}`;
+}
+
 /** Rounds up to one decimal, so that a size just over a limit never reads as equal to it. */
 export function formatByteSize(sizeBytes: number, language: Language): string {
   let size = sizeBytes;

@@ -31,6 +31,7 @@ export function installAppealsApi(appeals: Appeal[] = []) {
       data: { consentVersion: 7, consentText: { en: 'Terms of consent', ru: 'Условия' } },
     }),
     'GET /appeals': () => ({ data: { items: [...appeals], page: 1, hasMore: false } }),
+    'GET /appointments': () => ({ data: { items: [], page: 1, hasMore: false } }),
     'POST /appeals': ({ body }) => {
       appeals.unshift(createTestAppeal(body as AppealRequest));
       return { status: 201, data: appeals[0] };

@@ -5,10 +5,10 @@ import { Banner } from '@/src/components/ui';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
 import { isAnyAppealBeingSent, uploadProgressChanged } from '../outbox/uploadProgress';
-import type { AppealRow } from '../rules/appealRows';
+import type { MyAppealsRow } from '../rules/appealRows';
 
 /** Renders nothing unless one of `rows` is in the outbox and cannot reach the server. */
-export function WaitingBanner({ rows }: { rows: AppealRow[] }): ReactElement | null {
+export function WaitingBanner({ rows }: { rows: MyAppealsRow[] }): ReactElement | null {
   const { t } = useTranslation('appeals');
   const isOnline = useIsOnline();
   const isRetrying = useSyncExternalStore(uploadProgressChanged.subscribe, isAnyAppealBeingSent);

@@ -1,15 +1,19 @@
+import { useAppointments } from '@/src/features/appointments';
 import type { AppealFilter } from '@/src/types/routes/appeals';
 
-import { type AppealRow, listAppealRows } from '../rules/appealRows';
+import { type MyAppealsRow, listAppealRows } from '../rules/appealRows';
 import { type AppealList, useAppealList } from './useAppealList';
 import { useLocalAppeals } from './useLocalAppeals';
 
 interface AppealRows {
-  rows: AppealRow[];
+  rows: MyAppealsRow[];
   /** The query that the filed rows come from; null for a filter that needs none. */
   query: AppealList['query'] | null;
   isLoading: boolean;
   hasStorageFailed: boolean;
+  /** Set if the appeals or the appointments failed to load and have no cached copy. */
+  loadError: Error | undefined;
+  refetchRows: () => Promise<unknown>;
 }
 
 export function useAppealRows(filter: AppealFilter): AppealRows {
@@ -18,13 +22,19 @@ export function useAppealRows(filter: AppealFilter): AppealRows {
   const filteredList = useAppealList(filter === 'open' || filter === 'closed' ? filter : undefined);
   // Until the server has filtered, and offline, the cached full list is filtered here.
   const list = filteredList.query.data ? filteredList : fullList;
-  const rows = listAppealRows(filter, localAppeals, list.appeals);
+  const appointmentsQuery = useAppointments();
+  const rows = listAppealRows(filter, localAppeals, list.appeals, appointmentsQuery.data);
   const needsServer = filter !== 'unsent';
+  const queries = needsServer ? [list.query, appointmentsQuery] : [];
 
   return {
     rows,
     query: needsServer ? list.query : null,
-    isLoading: loadStatus === 'loading' || (needsServer && filteredList.query.isPending),
+    isLoading:
+      loadStatus === 'loading' ||
+      (needsServer && (filteredList.query.isPending || appointmentsQuery.isPending)),
     hasStorageFailed: loadStatus === 'failed',
+    loadError: queries.find((query) => query.isLoadingError)?.error,
+    refetchRows: () => Promise.all(queries.map((query) => query.refetch())),
   };
 }

@@ -13,7 +13,7 @@ import { HubHero } from '../components/hub/HubHero';
 import { SummaryCard } from '../components/hub/SummaryCard';
 
 export function AppealsHubScreen(): ReactElement {
-  const { t } = useTranslation('appeals');
+  const { t } = useTranslation(['appeals', 'appointments']);
   const { user } = useSession();
   const navigate = useGuardedNavigate();
 
@@ -31,6 +31,12 @@ export function AppealsHubScreen(): ReactElement {
           {...APPEAL_TYPE_APPEARANCES[type]}
         />
       ))}
+      <ActionCard
+        icon="event"
+        title={t('appointments:book.title')}
+        description={t('appointments:book.description')}
+        onPress={() => navigate('BookAppointment')}
+      />
     </ScrollScreen>
   );
 }

@@ -1,15 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Office, OfficeKind } from '@/src/api/generated/sdk';
-import { type IconName, ListRow, type Option, OptionList } from '@/src/components/ui';
+import type { Office } from '@/src/api/generated/sdk';
+import { ListRow, type Option, OptionList } from '@/src/components/ui';
 
 import { listRegions, searchOffices, sortOfficesByLevel } from '../rules/officeSearch';
-
-const KIND_ICONS: Record<OfficeKind, IconName> = {
-  prosecutor: 'balance',
-  governmentBody: 'account-balance',
-};
+import { KIND_ICONS } from './officeIcons';
 
 interface OfficePickerProps {
   offices: readonly Office[];

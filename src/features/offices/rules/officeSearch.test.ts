@@ -1,6 +1,11 @@
 import { createTestOffice } from '@/testing/testOffices';
 
-import { listRegions, searchOffices, sortOfficesByLevel } from './officeSearch';
+import {
+  listRegions,
+  searchOffices,
+  sortOfficesByLevel,
+  sortOfficesByRegion,
+} from './officeSearch';
 
 const district = createTestOffice({ name: 'Прокуратура Берёзовского района' });
 const regional = createTestOffice({
@@ -40,4 +45,16 @@ test('listRegions lists each region once, in alphabetical order', () => {
 
 test('sortOfficesByLevel puts a regional office before a district one', () => {
   expect(sortOfficesByLevel(offices)).toEqual([regional, district]);
+});
+
+test('sortOfficesByRegion orders by region, and then by level', () => {
+  const mountainDistrict = createTestOffice({ region: 'Горный край' });
+  const federal = createTestOffice({ level: 'federal' });
+
+  expect(sortOfficesByRegion([district, mountainDistrict, federal, regional])).toEqual([
+    regional,
+    mountainDistrict,
+    federal,
+    district,
+  ]);
 });

@@ -43,3 +43,11 @@ export function listRegions(offices: readonly Office[]): string[] {
 export function sortOfficesByLevel(offices: readonly Office[]): Office[] {
   return [...offices].sort((left, right) => LEVEL_RANKS[left.level] - LEVEL_RANKS[right.level]);
 }
+
+/** Sorts by region, and within a region puts the highest level first. */
+export function sortOfficesByRegion(offices: readonly Office[]): Office[] {
+  // Each collator call crosses into native code on Hermes, so only the regions are collated.
+  const regionRanks = new Map(listRegions(offices).map((region, index) => [region, index]));
+  const getRank = ({ region }: Office): number => regionRanks.get(region) ?? 0;
+  return sortOfficesByLevel(offices).sort((left, right) => getRank(left) - getRank(right));
+}

@@ -58,6 +58,7 @@ export const appeals = {
     open: 'Go to My Appeals',
     filterLabel: 'Which appeals to show',
     resumeDraft: 'Continue',
+    incomplete: 'Part of this list could not be loaded.',
     showMore: 'Show more',
     storageFailed: 'Drafts and unsent appeals could not be read. Restart the app.',
     fileCount_one: '{{count}} file',

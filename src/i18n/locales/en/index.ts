@@ -1,6 +1,7 @@
 export { account } from './account';
 export { appealForm } from './appealForm';
 export { appeals } from './appeals';
+export { appointments } from './appointments';
 export { attachments } from './attachments';
 export { auth } from './auth';
 export { common } from './common';

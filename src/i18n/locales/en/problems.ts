@@ -1,10 +1,14 @@
 /** Keyed by the `code` of the server's problem responses. */
 export const problems = {
   account_deleted: 'This account has been deleted.',
+  already_booked: 'You already have an upcoming appointment at this office.',
   appeal_closed: 'This appeal is closed, so it can no longer be changed.',
   appeal_quota_exceeded: 'You have reached the daily limit on appeals. Send this one tomorrow.',
   attachment_limit_reached: 'No more files can be added to this appeal.',
   attachment_missing: 'A file did not reach the server. Send the appeal again.',
+  booking_unavailable: 'This office no longer takes bookings. Choose another.',
+  cancellation_too_late:
+    'An appointment can be cancelled no later than 24 hours before it starts. If you cannot come, please let the office know.',
   code_already_sent: 'A code has just been sent. Wait a minute before asking for another.',
   code_expired: 'This code is no longer valid. Ask for a new one.',
   code_incorrect: 'Incorrect code. Check the latest e-mail and try again.',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/ui';
+import { AppointmentCard, groupAppointments, useAppointments } from '@/src/features/appointments';
 import { useGuardedNavigate } from '@/src/hooks/useGuardedNavigate';
 import type { AppealFilter } from '@/src/types/routes/appeals';
 
@@ -11,16 +12,18 @@ import { listAppealRows } from '../../rules/appealRows';
 import { WaitingBanner } from '../WaitingBanner';
 import { SummaryCard } from './SummaryCard';
 
-/** The signed-in person's counts, and what in their outbox needs attention. */
+/** The signed-in person's counts, what in their outbox needs attention, and their next visit. */
 export function AccountSummary(): ReactElement {
   const { t } = useTranslation('appeals');
   const navigate = useGuardedNavigate();
   const { localAppeals, loadStatus } = useLocalAppeals();
   const { appeals, query } = useAppealList();
+  const appointments = useAppointments().data;
+  const [nextAppointment] = groupAppointments(appointments).upcoming;
   const unsentRows = listAppealRows('unsent', localAppeals, appeals);
 
   function formatCount(filter: AppealFilter): string | undefined {
-    const rowCount = listAppealRows(filter, localAppeals, appeals).length;
+    const rowCount = listAppealRows(filter, localAppeals, appeals, appointments).length;
     if (filter === 'unsent') return loadStatus === 'loaded' ? `${rowCount}` : undefined;
     // The API gives no total, so with more pages to load the count is a lower bound.
     return query.data && `${rowCount}${query.hasNextPage ? '+' : ''}`;
@@ -40,6 +43,7 @@ export function AccountSummary(): ReactElement {
           }}
         />
       )}
+      {nextAppointment && <AppointmentCard appointment={nextAppointment} />}
     </>
   );
 }

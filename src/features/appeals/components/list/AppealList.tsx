@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/src/components/layout';
 import { QueryErrorState, StaleDataBanner } from '@/src/components/query';
 import { Banner, Button, Column, EmptyState, SkeletonCards } from '@/src/components/ui';
+import { AppointmentCard } from '@/src/features/appointments';
 import { useOpenSection } from '@/src/hooks/useOpenSection';
 import type { AppealFilter } from '@/src/types/routes/appeals';
 
 import { useAppealRows } from '../../hooks/useAppealRows';
-import type { AppealRow } from '../../rules/appealRows';
+import type { MyAppealsRow } from '../../rules/appealRows';
 import { WaitingBanner } from '../WaitingBanner';
 import { AppealCard } from './AppealCard';
 import { LocalAppealCard } from './LocalAppealCard';
@@ -19,14 +20,16 @@ interface AppealListProps {
   header: ReactNode;
 }
 
-function renderRow({ item: row }: { item: AppealRow }): ReactElement {
+function renderRow({ item: row }: { item: MyAppealsRow }): ReactElement {
+  if ('slotStart' in row) return <AppointmentCard appointment={row} />;
   return 'registrationNo' in row ? <AppealCard appeal={row} /> : <LocalAppealCard appeal={row} />;
 }
 
 export function AppealList({ filter, header }: AppealListProps): ReactElement {
-  const { t } = useTranslation('appeals');
+  const { t } = useTranslation(['appeals', 'common']);
   const openSection = useOpenSection();
-  const { rows, query, isLoading, hasStorageFailed } = useAppealRows(filter);
+  const { rows, query, isLoading, hasStorageFailed, loadError, refetchRows } =
+    useAppealRows(filter);
 
   function loadNextPage(): void {
     if (query?.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -34,8 +37,7 @@ export function AppealList({ filter, header }: AppealListProps): ReactElement {
 
   function renderEmptyState(): ReactElement {
     if (isLoading) return <SkeletonCards />;
-    if (query?.error && !query.data)
-      return <QueryErrorState error={query.error} onRetry={query.refetch} />;
+    if (loadError) return <QueryErrorState error={loadError} onRetry={refetchRows} />;
     return (
       <EmptyState
         icon="inbox"
@@ -51,14 +53,23 @@ export function AppealList({ filter, header }: AppealListProps): ReactElement {
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={renderRow}
-      onRefresh={async () => query?.refetch()}
+      onRefresh={refetchRows}
       onEndReached={query?.isFetchNextPageError ? undefined : loadNextPage}
       ListHeaderComponent={
         <Column gap="xl">
           {header}
           <WaitingBanner rows={rows} />
           {hasStorageFailed && <Banner tone="danger" message={t('list.storageFailed')} />}
-          {query && <StaleDataBanner query={query} />}
+          {loadError && rows.length > 0 ? (
+            <Banner
+              tone="neutral"
+              icon="sync-problem"
+              message={t('list.incomplete')}
+              action={{ label: t('common:retry'), onPress: refetchRows }}
+            />
+          ) : (
+            query && <StaleDataBanner query={query} />
+          )}
         </Column>
       }
       ListEmptyComponent={renderEmptyState()}

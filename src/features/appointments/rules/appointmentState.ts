@@ -1,0 +1,43 @@
+import dayjs from 'dayjs';
+
+import type { Appointment, AppointmentStatus } from '@/src/api/generated/sdk';
+
+/** A visitor who is late or still waiting needs the booking at hand. */
+const HOURS_UPCOMING_AFTER_START = 3;
+
+/** `past` is a booking that the office has marked neither attended nor missed. */
+export type AppointmentState = AppointmentStatus | 'past';
+
+interface AppointmentGroups {
+  /** Nearest first. */
+  upcoming: Appointment[];
+  finished: Appointment[];
+}
+
+export function getAppointmentState({ status, slotStart }: Appointment): AppointmentState {
+  const hasPassed = dayjs().diff(slotStart, 'hour') >= HOURS_UPCOMING_AFTER_START;
+  return status === 'booked' && hasPassed ? 'past' : status;
+}
+
+export function groupAppointments(appointments: readonly Appointment[] = []): AppointmentGroups {
+  const upcoming = appointments
+    .filter((appointment) => getAppointmentState(appointment) === 'booked')
+    .sort((left, right) => dayjs(left.slotStart).diff(right.slotStart));
+  return {
+    upcoming,
+    finished: appointments.filter((appointment) => !upcoming.includes(appointment)),
+  };
+}
+
+/** Returns the booking that keeps the person from making another at `officeId`. */
+export function findFutureBooking(
+  appointments: readonly Appointment[] | undefined,
+  officeId: string,
+): Appointment | undefined {
+  return appointments?.find(
+    (appointment) =>
+      appointment.officeId === officeId &&
+      appointment.status === 'booked' &&
+      dayjs().isBefore(appointment.slotStart),
+  );
+}

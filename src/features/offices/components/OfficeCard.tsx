@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Office } from '@/src/api/generated/sdk';
+import { AppText, Card, Chip, Column, Icon, IconCircle, IconText, Row } from '@/src/components/ui';
+import { useLanguage } from '@/src/hooks/useLanguage';
+import type { Coordinates } from '@/src/services';
+
+import { formatKilometres, getDistanceKm, getOfficeCoordinates } from '../rules/distance';
+import { KIND_ICONS } from './officeIcons';
+
+interface OfficeCardProps {
+  office: Office;
+  /** If set, the card shows the distance from it. */
+  position: Coordinates | null;
+  onOpen: (officeId: string) => void;
+}
+
+export function OfficeCard({ office, position, onOpen }: OfficeCardProps): ReactElement {
+  const { t } = useTranslation('offices');
+  const language = useLanguage();
+  const kilometres =
+    position && formatKilometres(getDistanceKm(position, getOfficeCoordinates(office)), language);
+
+  return (
+    <Card onPress={() => onOpen(office.id)}>
+      <Row gap="xl">
+        <IconCircle icon={KIND_ICONS[office.kind]} />
+        <Column gap="xxs" isFlexible>
+          <AppText variant="subheading">{office.name}</AppText>
+          <AppText variant="caption">{office.region}</AppText>
+        </Column>
+      </Row>
+      <Row isSpread>
+        <IconText icon="place" text={office.address} />
+        {kilometres ? (
+          <Chip tone="accent" icon="near-me" label={t('nearMe.distance', { kilometres })} />
+        ) : (
+          <Icon name="chevron-right" color="accent" />
+        )}
+      </Row>
+    </Card>
+  );
+}

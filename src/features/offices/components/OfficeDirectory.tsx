@@ -1,0 +1,64 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Office } from '@/src/api/generated/sdk';
+import { Column, Pill, PillRow, SearchField, SelectPill } from '@/src/components/ui';
+import { useServices } from '@/src/hooks/useServices';
+
+import { useNearMe } from '../hooks/useNearMe';
+import { listRegions } from '../rules/officeSearch';
+import { useStyles } from '../styles/OfficeDirectory.styles';
+import { NearMePill } from './NearMePill';
+import { OfficeResults } from './OfficeResults';
+
+/** The search field and the filters, above the list or the map. */
+export function OfficeDirectory({ directory }: { directory: readonly Office[] }): ReactElement {
+  const { t } = useTranslation('offices');
+  const styles = useStyles();
+  const hasMap = useServices().MapView !== null;
+  const nearMe = useNearMe();
+  const [query, setQuery] = useState('');
+  const [region, setRegion] = useState<string>();
+  const [isMapShown, setIsMapShown] = useState(false);
+  // The field shows a keystroke first, and the next one interrupts the rendering of its results.
+  const deferredQuery = useDeferredValue(query);
+  const regionOptions = listRegions(directory).map((name) => ({ value: name, label: name }));
+
+  function resetFilters(): void {
+    setQuery('');
+    setRegion(undefined);
+  }
+
+  return (
+    <View style={styles.screen}>
+      <Column gap="xs" style={styles.toolbar}>
+        <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        <PillRow>
+          <SelectPill
+            label={t('region')}
+            options={[{ value: undefined, label: t('allRegions') }, ...regionOptions]}
+            value={region}
+            onChange={setRegion}
+          />
+          {nearMe.isAvailable && <NearMePill nearMe={nearMe} />}
+          {hasMap && (
+            <Pill
+              icon={isMapShown ? 'list' : 'map'}
+              label={t(isMapShown ? 'map.hide' : 'map.show')}
+              onPress={() => setIsMapShown(!isMapShown)}
+            />
+          )}
+        </PillRow>
+      </Column>
+      <OfficeResults
+        directory={directory}
+        query={deferredQuery}
+        region={region}
+        position={nearMe.position}
+        isMapShown={isMapShown}
+        onResetFilters={resetFilters}
+      />
+    </View>
+  );
+}
