@@ -1,18 +1,30 @@
 import { createApiClient, readStoredSession } from '@/src/api';
 import { processOutbox } from '@/src/features/appeals';
+import { showNewNotifications } from '@/src/features/notifications';
+import { i18n, resolveLanguage } from '@/src/i18n';
 import type { Services } from '@/src/services';
+import { readSettings } from '@/src/storage/settings';
 
 /** The periodic task. The OS may run it with no component mounted. */
-export async function runBackgroundTask(services: Services, apiUrl: string): Promise<void> {
-  const session = await readStoredSession(services.secureStorage);
+export async function runBackgroundTask(
+  { secureStorage, fileStorage, push }: Services,
+  apiUrl: string,
+): Promise<void> {
+  const session = await readStoredSession(secureStorage);
   if (!session) {
     return;
   }
-  await processOutbox({
-    apiClient: createApiClient({ apiUrl, token: session.token }),
-    fileStorage: services.fileStorage,
-    accountId: session.user.id,
+  const accountId = session.user.id;
+  const apiClient = createApiClient({ apiUrl, token: session.token });
+  const settings = await readSettings();
+  const language = resolveLanguage(settings.language);
+  // Android's notification channel is named in the current language.
+  await i18n.changeLanguage(language);
+
+  // A long upload must not delay the notifications, nor their failure end the task before it.
+  await Promise.allSettled([
     // The next run may be hours away, so no entry waits for its deadline.
-    ignoreDeadlines: true,
-  });
+    processOutbox({ apiClient, fileStorage, accountId, ignoreDeadlines: true }),
+    settings.notifications && showNewNotifications({ apiClient, push, accountId, language }),
+  ]);
 }

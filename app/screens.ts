@@ -5,10 +5,12 @@ import { authScreens } from '@/src/features/auth';
 import { documentsScreens } from '@/src/features/documents';
 import { inspectionsScreens } from '@/src/features/inspections';
 import { newsScreens } from '@/src/features/news';
+import { notificationsScreens } from '@/src/features/notifications';
 import { officesScreens } from '@/src/features/offices';
 import { quizScreens } from '@/src/features/quiz';
 import { settingsScreens } from '@/src/features/settings';
 import { storiesScreens } from '@/src/features/stories';
+import { trackingScreens } from '@/src/features/tracking';
 import type { ScreenDefinition } from '@/src/types/routes';
 
 import { SECTIONS } from './sections';
@@ -35,6 +37,8 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...sectionScreens,
   ...appealsScreens,
   ...appointmentsScreens,
+  ...trackingScreens,
+  ...notificationsScreens,
   ...authScreens,
   ...documentsScreens,
   ...inspectionsScreens,

@@ -74,4 +74,12 @@ export class AppealDriver {
     await app.getButton(t('appealForm:submit.label')).click();
     await app.getButton(t('appeals:list.open')).waitFor();
   }
+
+  /** Goes from the confirmation through My Appeals to the account's only appeal. */
+  async openSubmittedAppeal(): Promise<void> {
+    const { page, app, t } = this.context;
+    await app.getButton(t('appeals:list.open')).click();
+    await app.getButton(/\d{4}-\d{7}/).click();
+    await page.getByRole('listitem').waitFor();
+  }
 }

@@ -7,7 +7,7 @@ export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export interface FakePushService extends PushService {
   isRegistered(): boolean;
-  /** Delivers a remote message to the open app. */
+  /** Delivers a remote message to the open app, and shows it as the OS would. */
   emitMessage(message: PushMessage): void;
   pressNotification(message: PushMessage): void;
 }
@@ -19,7 +19,10 @@ export function createFakePushService(device: DeviceState): FakePushService {
 
   return {
     isRegistered: () => isRegistered,
-    emitMessage: messages.emit,
+    emitMessage(message) {
+      device.recordActivity('shownNotifications', message);
+      messages.emit(message);
+    },
     pressNotification: presses.emit,
     onMessage: messages.subscribe,
     onNotificationPress: presses.subscribe,

@@ -1,2 +1,3 @@
+export { useSubscriptions } from './hooks/useSubscriptions';
 export { inspectionsScreens } from './screens/inspectionsScreens';
 export { RegisterSearchScreen } from './screens/RegisterSearchScreen';

@@ -7,6 +7,7 @@ export interface AppealPrefill {
   text?: string;
   companyName?: string;
   taxId?: string;
+  linkOrLocation?: string;
   inspectionRegistryNo?: string;
   escalatesAppealId?: string;
 }
@@ -18,4 +19,5 @@ export type AppealsRoutes = {
   AppealConfirmation: { appealId: string };
   MyAppeals: { filter?: AppealFilter } | undefined;
   AppealDetail: { appealId: string };
+  AppealAddition: { appealId: string };
 };

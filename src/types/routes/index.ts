@@ -17,6 +17,7 @@ import type { AuthRoutes } from './auth';
 import type { ContentRoutes } from './content';
 import type { OfficesRoutes } from './offices';
 import type { QuizRoutes } from './quiz';
+import type { NotificationsRoutes } from './notifications';
 import type { SettingsRoutes } from './settings';
 
 export type TabParamList = Record<TabName, undefined>;
@@ -34,6 +35,7 @@ export type RootStackParamList =
   & AuthRoutes
   & ContentRoutes
   & InspectionsRoutes
+  & NotificationsRoutes
   & OfficesRoutes
   & QuizRoutes
   & SettingsRoutes

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { createPrivateKey } from '@/src/api';
 import { Banner } from '@/src/components/ui';
 import { countUnsentAppeals } from '@/src/features/appeals';
+import { countAdditionDrafts } from '@/src/features/tracking';
 import { useAccountId } from '@/src/hooks/useAccountId';
 
 /** Counts the drafts and unsent appeals above `consequence`. Renders nothing if there are none. */
@@ -13,7 +14,10 @@ export function UnsentWarning({ consequence }: { consequence: string }): ReactEl
   const accountId = useAccountId();
   const { data: counts } = useQuery({
     queryKey: createPrivateKey(accountId, 'unsentCounts'),
-    queryFn: () => countUnsentAppeals(accountId),
+    queryFn: async () => {
+      const { draftCount, outboxCount } = await countUnsentAppeals(accountId);
+      return { draftCount: draftCount + (await countAdditionDrafts(accountId)), outboxCount };
+    },
     persister: undefined,
   });
 

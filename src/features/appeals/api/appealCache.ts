@@ -1,15 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Appeal } from '@/src/api/generated/sdk';
+import { joinPages } from '@/src/utils/joinPages';
 
 import { createAppealKey, createAppealListKey, createAppealListsKey } from './appealQueries';
 import type { AppealPages } from './appealQueries';
-
-/** Lists each appeal once: one filed during scrolling pushes a row onto the next page. */
-export function flattenAppealPages(data: AppealPages | undefined): Appeal[] {
-  const appeals = data?.pages.flatMap((page) => page.items) ?? [];
-  return [...new Map(appeals.map((appeal) => [appeal.id, appeal])).values()];
-}
 
 function prependAppeal(data: AppealPages, appeal: Appeal): AppealPages {
   const pages = data.pages.map((page, index) =>
@@ -40,7 +35,7 @@ export function findListedAppeal(
   return queryClient
     .getQueriesData<AppealPages>({ queryKey: createAppealListsKey(accountId) })
     .flatMap(([queryKey, data]) => {
-      const appeal = flattenAppealPages(data).find(({ id }) => id === appealId);
+      const appeal = joinPages(data?.pages ?? []).find(({ id }) => id === appealId);
       const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
       return appeal ? { appeal, updatedAtMs } : [];
     })

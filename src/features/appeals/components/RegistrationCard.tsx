@@ -2,20 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Appeal } from '@/src/api/generated/sdk';
-import { AppText, Button, Card, Column, DetailRow, Divider, useToast } from '@/src/components/ui';
-import { useServices } from '@/src/hooks/useServices';
+import { AppText, Button, Card, Column, DetailRow, Divider } from '@/src/components/ui';
+import { useCopyText } from '@/src/hooks/useCopyText';
 
 import { DueDateText } from './DueDateText';
 
 export function RegistrationCard({ appeal }: { appeal: Appeal }): ReactElement {
-  const { t } = useTranslation(['appeals', 'appealForm', 'common']);
-  const { sharing } = useServices();
-  const showToast = useToast();
-
-  async function copyNumber(): Promise<void> {
-    await sharing.copyText(appeal.registrationNo);
-    showToast(t('common:copied'));
-  }
+  const { t } = useTranslation(['appeals', 'appealForm']);
+  const copyText = useCopyText();
 
   return (
     <Card>
@@ -30,7 +24,7 @@ export function RegistrationCard({ appeal }: { appeal: Appeal }): ReactElement {
           variant="text"
           icon="content-copy"
           label={t('confirmation.copyNumber')}
-          onPress={copyNumber}
+          onPress={() => copyText(appeal.registrationNo)}
         />
       </Column>
       <Divider />

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/src/components/ui';
+import type { AppealStatus } from '@/src/api/generated/sdk';
+import { Chip, type IconName } from '@/src/components/ui';
 import type { Tone } from '@/src/constants/theme';
 
 import type { AppealRow } from '../rules/appealRows';
@@ -17,6 +18,16 @@ export const STATUS_TONES: Record<AppealRow['status'], Tone> = {
   redirected: 'warning',
   rejected: 'danger',
   withdrawn: 'neutral',
+};
+
+export const STATUS_ICONS: Record<AppealStatus, IconName> = {
+  submitted: 'send',
+  registered: 'assignment',
+  inReview: 'manage-search',
+  answered: 'task-alt',
+  redirected: 'redo',
+  rejected: 'block',
+  withdrawn: 'close',
 };
 
 export function StatusChip({ status }: { status: AppealRow['status'] }): ReactElement {

@@ -3,8 +3,8 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import type { Appeal, AppealState } from '@/src/api/generated/sdk';
 import { useAccountId } from '@/src/hooks/useAccountId';
 import { useApiClient } from '@/src/hooks/useApiClient';
+import { joinPages } from '@/src/utils/joinPages';
 
-import { flattenAppealPages } from '../api/appealCache';
 import { type AppealPages, getAppealListQueryOptions } from '../api/appealQueries';
 
 export interface AppealList {
@@ -15,5 +15,5 @@ export interface AppealList {
 /** Returns the loaded pages of the account's filed appeals, newest first. */
 export function useAppealList(state?: AppealState): AppealList {
   const query = useInfiniteQuery(getAppealListQueryOptions(useApiClient(), useAccountId(), state));
-  return { appeals: flattenAppealPages(query.data), query };
+  return { appeals: joinPages(query.data?.pages ?? []), query };
 }

@@ -21,7 +21,7 @@ export function createInitialValues(
     topic: prefill.topic ?? DEFAULT_TOPICS[type],
     companyName: prefill.companyName ?? '',
     taxId: prefill.taxId ?? '',
-    linkOrLocation: '',
+    linkOrLocation: prefill.linkOrLocation ?? '',
     text: prefill.text ?? '',
     attachments: [],
     surname: '',

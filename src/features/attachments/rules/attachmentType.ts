@@ -44,6 +44,10 @@ export function detectAttachmentType(bytes: Uint8Array): AttachmentType | undefi
   return ATTACHMENT_TYPES.find((type) => type.isMatch(bytes));
 }
 
+export function getExtension(mime: string): string {
+  return ATTACHMENT_TYPES.find((type) => type.mime === mime)?.extension ?? 'bin';
+}
+
 export function isImageType(mime: string): boolean {
   return mime.startsWith('image/');
 }

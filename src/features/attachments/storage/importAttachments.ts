@@ -1,14 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 
-import { FileStorageError, sanitizeFileName } from '@/src/services';
+import { FileStorageError } from '@/src/services';
 import type { FilePath, FileStorage, PickedFile } from '@/src/services';
 
-import {
-  MAX_ATTACHMENT_BYTES,
-  normalizeAttachmentName,
-  removeExtension,
-} from '../rules/attachmentLimits';
+import { MAX_ATTACHMENT_BYTES, normalizeAttachmentName } from '../rules/attachmentLimits';
 import { detectAttachmentType } from '../rules/attachmentType';
+import { getAttachmentPath } from './attachmentPath';
 import type { LocalAttachment } from './localAttachment';
 
 type RejectionReason = 'tooMany' | 'tooLarge' | 'unsupportedType' | 'diskFull' | 'unreadable';
@@ -44,10 +41,8 @@ async function importAttachment(
     const type = detectAttachmentType(await fileStorage.readBytes(temporaryPath));
     if (!type) return 'unsupportedType';
 
-    // Document viewers choose the format by the extension, so it must agree with the content.
     const fileName = normalizeAttachmentName(file.fileName);
-    const storedName = sanitizeFileName(`${removeExtension(fileName)}.${type.extension}`);
-    const path: FilePath = `${directoryPath}/${id}/${storedName}`;
+    const path = getAttachmentPath(directoryPath, { id, fileName, mime: type.mime });
     const { sizeBytes } = await fileStorage.copyFile(temporaryPath, path);
     return { id, fileName, mime: type.mime, sizeBytes, path };
   } finally {

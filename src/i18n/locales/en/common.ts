@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   back: 'Back',
   retry: 'Try again',
+  showMore: 'Show more',
   undo: 'Undo',
   clear: 'Clear',
   search: 'Search',

@@ -20,6 +20,7 @@ export const problems = {
   local_file_missing:
     'An attachment is no longer on the phone. Edit the appeal and attach it again.',
   mail_unavailable: 'The code could not be sent. Check the address, or try again in a few minutes.',
+  message_limit_reached: 'No more messages can be added to this appeal.',
   not_found: 'This item was not found. It may have been removed.',
   office_unavailable: 'This office is not available. Choose another.',
   quiz_set_changed: 'The questions were updated while you were playing.',

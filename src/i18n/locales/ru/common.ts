@@ -4,6 +4,7 @@ export const common = {
   close: 'Закрыть',
   back: 'Назад',
   retry: 'Повторить',
+  showMore: 'Показать ещё',
   undo: 'Вернуть',
   clear: 'Очистить',
   search: 'Поиск',

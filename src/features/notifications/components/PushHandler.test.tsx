@@ -1,0 +1,112 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { runBackgroundTask } from '@/app/runBackgroundTask';
+import type { Notification } from '@/src/api/generated/sdk';
+import { SettingsScreen } from '@/src/features/settings';
+import { trackingScreens } from '@/src/features/tracking';
+import type { ScreenDefinition } from '@/src/types/routes';
+import { installFakeApi, renderScreens, TEST_API_URL, TEST_USER } from '@/testing';
+import { createFakeServices } from '@/testing/fakes';
+import { FAKE_PUSH_TOKEN } from '@/testing/fakes/fakePushService';
+import { createNotificationHandlers, createTestNotification } from '@/testing/testNotifications';
+
+import { createPushMessage } from '../rules/pushMessage';
+import { notificationsScreens } from '../screens/notificationsScreens';
+import { PushHandler } from './PushHandler';
+
+const SCREENS: ScreenDefinition[] = [
+  ...notificationsScreens,
+  ...trackingScreens,
+  { name: 'Settings', component: SettingsScreen, titleKey: 'common:appName' },
+];
+const APPEAL_ID = '5f0c8a1e-7b3d-4c29-8e61-2a9d4b7c3f10';
+
+async function renderHandler({
+  notifications = [] as Notification[],
+  subscriptions = [] as object[],
+  services = createFakeServices(),
+} = {}) {
+  const server = { pushToken: undefined as unknown };
+  installFakeApi({
+    ...createNotificationHandlers(notifications),
+    'GET /me/subscriptions': () => ({ data: { items: subscriptions } }),
+    'PUT /me/push-token': ({ body }) => {
+      Object.assign(server, body);
+      return {};
+    },
+    'DELETE /me/push-token': () => {
+      server.pushToken = undefined;
+      return {};
+    },
+  });
+  const options = { user: TEST_USER, services, workers: <PushHandler /> };
+  const context = await renderScreens(SCREENS, { name: 'Notifications' }, options);
+  await screen.findByText(/^(No notifications yet|Mark all as read|No connection)$/);
+  await waitFor(() => expect(context.queryClient.isFetching()).toBe(0));
+  return { ...context, server, services };
+}
+
+async function renderRegisteredHandler() {
+  const context = await renderHandler({ notifications: [createTestNotification()] });
+  await waitFor(() => expect(context.server.pushToken).toBeDefined());
+  return context;
+}
+
+test('a person with nothing to be notified of gets no prompt', async () => {
+  const { services } = await renderHandler();
+
+  expect(services.device.settings.notificationPermission).toBe('undetermined');
+});
+
+test('a first notification prompts, and the token is stored on the account', async () => {
+  const { server } = await renderRegisteredHandler();
+
+  expect(server.pushToken).toBe(FAKE_PUSH_TOKEN);
+});
+
+test('a subscription prompts', async () => {
+  const { services } = await renderHandler({ subscriptions: [{ taxId: '0077001007' }] });
+
+  await waitFor(() => expect(services.device.settings.notificationPermission).toBe('granted'));
+});
+
+test('turning notifications off unregisters the phone and removes the token', async () => {
+  const { navigation, server, services } = await renderRegisteredHandler();
+  act(() => navigation.navigate('Settings'));
+
+  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+
+  await waitFor(() => expect(server.pushToken).toBeUndefined());
+  expect(services.push.isRegistered()).toBe(false);
+});
+
+test('sign-out unregisters the phone', async () => {
+  const { services, sessionStore } = await renderRegisteredHandler();
+
+  await act(() => sessionStore.actions.endSession('signedOut'));
+
+  await waitFor(() => expect(services.push.isRegistered()).toBe(false));
+});
+
+test('the tap that launched the app opens its appeal', async () => {
+  const services = createFakeServices();
+  services.push.onNotificationPress = (listener) => {
+    listener(createPushMessage(createTestNotification({ appealId: APPEAL_ID }), 'en'));
+    return () => undefined;
+  };
+
+  const { navigation } = await renderHandler({ services });
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'AppealDetail',
+    params: { appealId: APPEAL_ID },
+  });
+});
+
+test('the background task skips a notification that reached the open app', async () => {
+  const { services } = await renderRegisteredHandler();
+
+  await act(() => runBackgroundTask(services, TEST_API_URL));
+
+  expect(services.device.activity.shownNotifications).toEqual([]);
+});

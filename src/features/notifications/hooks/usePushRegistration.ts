@@ -1,0 +1,51 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { deletePushToken, setPushToken } from '@/src/api/generated/sdk';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useServices } from '@/src/hooks/useServices';
+import { useSession } from '@/src/hooks/useSession';
+import { useSettings } from '@/src/hooks/useSettings';
+
+import { useNotificationPermission } from './useNotificationPermission';
+
+/** Mutations of one scope run in order, so the last change of the setting wins. */
+const MUTATION_SCOPE = { id: 'pushRegistration' };
+
+/** Keeps the device registered while someone is signed in with notifications on. Never prompts. */
+export function usePushRegistration(): void {
+  const { push } = useServices();
+  const { user, apiClient: client } = useSession();
+  const isEnabled = useSettings().settings.notifications && user !== null;
+  const isGranted = useNotificationPermission().status === 'granted';
+  const isOnline = useIsOnline();
+  const wasEnabledRef = useRef(isEnabled);
+
+  const { mutate: registerDevice } = useMutation({
+    scope: MUTATION_SCOPE,
+    mutationFn: async () => {
+      const registration = await push.register();
+      if (registration.status === 'granted' && registration.token) {
+        await setPushToken({ client, body: { pushToken: registration.token } });
+      }
+    },
+  });
+  const { mutate: unregisterDevice } = useMutation({
+    scope: MUTATION_SCOPE,
+    mutationFn: async () => {
+      await push.unregister();
+      // Sign-out removes the token itself, while it still has the session's credentials.
+      if (user) await deletePushToken({ client });
+    },
+  });
+
+  // `isOnline` repeats a registration that was made offline.
+  useEffect(() => {
+    if (isEnabled && isGranted) registerDevice();
+  }, [isEnabled, isGranted, isOnline, registerDevice]);
+
+  useEffect(() => {
+    if (wasEnabledRef.current && !isEnabled) unregisterDevice();
+    wasEnabledRef.current = isEnabled;
+  }, [isEnabled, unregisterDevice]);
+}

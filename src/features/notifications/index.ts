@@ -1,0 +1,6 @@
+export { showNewNotifications } from './background/showNewNotifications';
+export { LiveUpdates } from './components/LiveUpdates';
+export { NotificationBell } from './components/NotificationBell';
+export { PushHandler } from './components/PushHandler';
+export { useMarkAppealRead } from './hooks/useMarkAppealRead';
+export { notificationsScreens } from './screens/notificationsScreens';

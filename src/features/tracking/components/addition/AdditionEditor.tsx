@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Appeal } from '@/src/api/generated/sdk';
+import { FormScreen } from '@/src/components/layout';
+import { AppText, Column } from '@/src/components/ui';
+import { SaveFailureNotice } from '@/src/features/appeals';
+import { useErrorMessage } from '@/src/hooks/useErrorMessage';
+import { FileStorageError } from '@/src/services';
+
+import { useAdditionDraft } from '../../hooks/useAdditionDraft';
+import { useIsSendingAddition, useSendAddition } from '../../hooks/useSendAddition';
+import { isDraftEmpty } from '../../rules/additionDraft';
+import { AdditionForm } from './AdditionForm';
+import { AdditionProgress } from './AdditionProgress';
+import { DeleteAdditionButton } from './DeleteAdditionButton';
+import { QueryPlaceholder } from './QueryPlaceholder';
+
+export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
+  const { t } = useTranslation(['tracking', 'appeals']);
+  const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
+  const draftState = useAdditionDraft(appeal);
+  const { draftQuery, hasSaveFailed, saveDraft, deleteDraft } = draftState;
+  const { mutation, progress } = useSendAddition(appeal, draftState);
+  const isSending = useIsSendingAddition(appeal.id);
+  const draft = draftQuery.data;
+
+  function describeFailure(error: Error): string {
+    return error instanceof FileStorageError && error.code === 'fileMissing'
+      ? t('addition.fileMissing', { fileName: progress?.fileName })
+      : getErrorMessage(error);
+  }
+
+  if (!draft) return <QueryPlaceholder error={draftQuery.error} onRetry={draftQuery.refetch} />;
+
+  return (
+    <>
+      <SaveFailureNotice hasSaveFailed={hasSaveFailed} onRetry={() => saveDraft(draft)} />
+      <FormScreen>
+        <Column gap="xxs">
+          <AppText variant="subheading">
+            {t('appeals:number', { registrationNo: appeal.registrationNo })}
+          </AppText>
+          <AppText variant="caption">{appeal.recipientOfficeName}</AppText>
+        </Column>
+        {isSending ? (
+          <AdditionProgress progress={progress} />
+        ) : (
+          <AdditionForm
+            // After each attempt the form starts again from what is still unsent.
+            key={`${mutation.submittedAt}-${mutation.status}`}
+            appeal={appeal}
+            initialDraft={draft}
+            failureMessage={mutation.error ? describeFailure(mutation.error) : undefined}
+            onChange={saveDraft}
+            onSubmit={(submittedDraft) =>
+              mutation.mutate(submittedDraft, { onSuccess: () => navigation.goBack() })
+            }
+          />
+        )}
+        {!isSending && !isDraftEmpty(draft) && (
+          <DeleteAdditionButton onConfirm={() => deleteDraft().finally(navigation.goBack)} />
+        )}
+      </FormScreen>
+    </>
+  );
+}

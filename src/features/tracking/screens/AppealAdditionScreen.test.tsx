@@ -1,0 +1,150 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Appeal } from '@/src/api/generated/sdk';
+import { createProblem, type FakeRequest, TEST_USER } from '@/testing';
+import {
+  createTestEvent,
+  installTrackingApi,
+  renderAppealDetail,
+} from '@/testing/appeals/renderTrackingScreens';
+import { createTestAppeal } from '@/testing/appeals/testAppeals';
+import type { FakeServices } from '@/testing/fakes';
+
+import { countAdditionDrafts } from '../storage/additionDraftStore';
+
+const MESSAGE_ROUTE = 'POST /appeals/:id/messages';
+const UPLOAD_ROUTE = 'POST /appeals/:id/attachments';
+const MESSAGE_TEXT = 'Часть долга выплатили.';
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function getFormField({ body }: FakeRequest, name: string) {
+  return (body as FormData).getAll(name)[0];
+}
+
+function acceptUpload(request: FakeRequest) {
+  return { status: 201, data: { id: getFormField(request, 'id') } };
+}
+
+async function openForm(overrides: Partial<Appeal> = {}) {
+  const appeal = createTestAppeal(overrides);
+  const api = installTrackingApi(appeal);
+  const context = await renderAppealDetail(appeal);
+  await pressButton('Add a message or document');
+  await screen.findByLabelText('Message');
+  const listRequests = (suffix: string) =>
+    api.requests.filter(({ route }) => route.endsWith(suffix));
+  return { appeal, handlers: api.handlers, listRequests, ...context };
+}
+
+async function typeMessage(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await screen.findByRole('button', { name: 'Delete draft' });
+}
+
+async function attachFiles({ pickers }: FakeServices, fileNames: string[]) {
+  pickers.setNextSelection(
+    fileNames.map((fileName) => ({ fileName, mimeType: 'application/pdf', content: '%PDF-1.7' })),
+  );
+  await pressButton('Attach from Files');
+  await screen.findByText(fileNames[0]!);
+  await screen.findByRole('button', { name: 'Send', disabled: false });
+}
+
+test('a sent addition leaves no draft and no local file', async () => {
+  const { handlers, services } = await openForm();
+  handlers[MESSAGE_ROUTE] = () => ({ status: 201, data: createTestEvent() });
+  handlers[UPLOAD_ROUTE] = acceptUpload;
+  await typeMessage(MESSAGE_TEXT);
+  await attachFiles(services, ['Справка.pdf']);
+
+  await pressButton('Send');
+
+  await screen.findByText('Added to the appeal');
+  expect(await countAdditionDrafts(TEST_USER.id)).toBe(0);
+  expect(await services.fileStorage.listFiles('durable/accounts')).toEqual([]);
+});
+
+test('a message that failed is sent with the same id after a restart', async () => {
+  const { appeal, listRequests } = await openForm();
+  await typeMessage(MESSAGE_TEXT);
+  await pressButton('Send');
+  await screen.findByText(/was not sent/);
+  screen.unmount();
+  await renderAppealDetail(appeal);
+
+  await pressButton('Show the addition');
+  await pressButton('Send');
+
+  await screen.findByText(/was not sent/);
+  const [firstRequest, secondRequest] = listRequests('/messages');
+  expect(firstRequest?.body).toMatchObject({ text: MESSAGE_TEXT });
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+test('a retry sends only the files that did not arrive', async () => {
+  const { handlers, listRequests, services } = await openForm();
+  handlers[UPLOAD_ROUTE] = (request) =>
+    getFormField(request, 'fileName') === 'a.pdf'
+      ? acceptUpload(request)
+      : createProblem(500, 'internal_error');
+  await attachFiles(services, ['a.pdf', 'b.pdf']);
+  await pressButton('Send');
+  await screen.findByText(/was not sent/);
+  handlers[UPLOAD_ROUTE] = acceptUpload;
+
+  await pressButton('Send');
+
+  await screen.findByText('Added to the appeal');
+  const fileNames = listRequests('/attachments').map((request) =>
+    getFormField(request, 'fileName'),
+  );
+  expect(fileNames).toEqual(['a.pdf', 'b.pdf', 'b.pdf']);
+});
+
+test('the text stays when an officer closes the appeal first', async () => {
+  const { appeal, handlers } = await openForm();
+  await typeMessage(MESSAGE_TEXT);
+  appeal.status = 'answered';
+  handlers[MESSAGE_ROUTE] = () => createProblem(409, 'appeal_closed');
+
+  await pressButton('Send');
+
+  await screen.findByText(/copy the text into a new appeal/);
+  expect(screen.getByDisplayValue(MESSAGE_TEXT)).toBeOnTheScreen();
+});
+
+test('a message over the limit cannot be sent', async () => {
+  await openForm();
+
+  await typeMessage('😀'.repeat(4001));
+
+  expect(screen.getByText(/^Remove 1 character/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a file beyond the remaining count is not added', async () => {
+  const { services } = await openForm({ remainingAttachmentCount: 1 });
+
+  await attachFiles(services, ['a.pdf', 'b.pdf']);
+
+  expect(await screen.findByText(/“b.pdf” was not added/)).toBeOnTheScreen();
+});
+
+test('a full appeal that is not registered says when more files can be added', async () => {
+  await openForm({ remainingAttachmentCount: 0 });
+
+  expect(screen.getByText(/once the appeal is registered/)).toBeOnTheScreen();
+});
+
+test('a failed save of the draft is shown', async () => {
+  await openForm();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+
+  await typeMessage(MESSAGE_TEXT);
+
+  expect(await screen.findByText('The draft is not saved')).toBeOnTheScreen();
+});

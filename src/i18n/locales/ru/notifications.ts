@@ -1,0 +1,37 @@
+export const notifications = {
+  title: 'Уведомления',
+  bellLabel_one: 'Уведомления, {{count}} новое',
+  bellLabel_few: 'Уведомления, {{count}} новых',
+  bellLabel_many: 'Уведомления, {{count}} новых',
+  bellLabel_other: 'Уведомления, {{count}} новых',
+  unread: 'Новое',
+  unreadCount_one: '{{count}} новое',
+  unreadCount_few: '{{count}} новых',
+  unreadCount_many: '{{count}} новых',
+  unreadCount_other: '{{count}} новых',
+  markAllRead: 'Прочитать все',
+  permissionDenied:
+    'Телефон блокирует уведомления «Отклика». Разрешите их, чтобы узнать об ответе, когда приложение закрыто.',
+  empty: {
+    title: 'Уведомлений пока нет',
+    hint: 'Здесь появятся новости о ваших обращениях, записях на приём и подписках на проверки.',
+  },
+  appealStatuses: {
+    submitted: 'Обращение подано',
+    registered: 'Обращение зарегистрировано',
+    inReview: 'Обращение на рассмотрении',
+    answered: 'На обращение дан ответ',
+    redirected: 'Обращение перенаправлено',
+    rejected: 'Обращение отклонено',
+    withdrawn: 'Обращение отозвано',
+  },
+  kinds: {
+    appealExtended: { title: 'Срок ответа продлён', body: '№ {{registrationNo}}' },
+    appealReplyRetracted: { title: 'Ответ на обращение отозван', body: '№ {{registrationNo}}' },
+    appointmentBooked: { title: 'Вы записаны на приём', body: 'На {{time}} по местному времени' },
+    appointmentReminder: { title: 'Напоминание о приёме', body: '{{time}} по местному времени' },
+    appointmentCancelled: { title: 'Запись на приём отменена', body: 'Она была на {{time}}' },
+    inspectionsChanged: { title: 'Изменения в реестре проверок', body: 'ИНН {{taxId}}' },
+    unknown: { title: 'Новое уведомление', body: 'Обновите приложение, чтобы прочитать его' },
+  },
+};
