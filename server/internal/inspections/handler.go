@@ -3,17 +3,14 @@ package inspections
 import (
 	"cmp"
 	"context"
-	"time"
 
 	"github.com/oapi-codegen/runtime/types"
 
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/optional"
 	"otklik/server/internal/platform/paging"
 )
-
-// moscowTime decides which year's plan is the current one.
-var moscowTime = time.FixedZone("MSK", 3*60*60)
 
 // InspectionsHandler implements the register's API operations.
 type InspectionsHandler struct {
@@ -40,7 +37,7 @@ func (h *InspectionsHandler) SearchInspections(
 func (h *InspectionsHandler) SearchInspectionPlan(
 	ctx context.Context, request openapi.SearchInspectionPlanRequestObject,
 ) (openapi.SearchInspectionPlanResponseObject, error) {
-	planYear := cmp.Or(optional.GetOrZero(request.Params.Year), h.service.clock.Now().In(moscowTime).Year())
+	planYear := cmp.Or(optional.GetOrZero(request.Params.Year), h.service.clock.Now().In(clock.Moscow).Year())
 	page, err := h.searchPage(ctx, openapi.SearchInspectionsParams(request.Params), Filters{PlanYear: planYear})
 	if err != nil {
 		return nil, err

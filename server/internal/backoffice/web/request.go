@@ -11,6 +11,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
+	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/problem"
 	"otklik/server/internal/staff"
 )
@@ -28,14 +29,12 @@ type Request struct {
 	section *Section
 }
 
-var moscowLocation = time.FixedZone("MSK", 3*60*60)
-
 func newRequest(c *gin.Context, section *Section) *Request {
 	translator := section.site.translators[selectLanguage(c)]
 	return &Request{
 		Translator: translator,
 		Gin:        c,
-		Location:   moscowLocation,
+		Location:   clock.Moscow,
 		Form:       translator.NewForm(),
 		section:    section,
 	}

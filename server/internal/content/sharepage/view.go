@@ -3,16 +3,14 @@ package sharepage
 import (
 	"fmt"
 	"strings"
-	"time"
 
 	"otklik/server/internal/content"
+	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/text"
 )
 
 // maxDescriptionLength is about what a messenger shows under a link.
 const maxDescriptionLength = 200
-
-var moscowLocation = time.FixedZone("MSK", 3*60*60)
 
 var genitiveMonthNames = [...]string{
 	"января", "февраля", "марта", "апреля", "мая", "июня",
@@ -39,7 +37,7 @@ func newArticleView(item content.NewsItem, service *content.Service) articleView
 	if cover.Kind == content.MediaVideo {
 		imageID = *cover.ThumbnailID
 	}
-	year, month, day := item.PublishedAt.In(moscowLocation).Date()
+	year, month, day := item.PublishedAt.In(clock.Moscow).Date()
 	return articleView{
 		NewsItem:    item,
 		URL:         service.GetAbsoluteURL(content.GetSharePath(item.ID)),

@@ -3,6 +3,9 @@ package clock
 
 import "time"
 
+// Moscow is the time zone of dates that belong to no office.
+var Moscow = time.FixedZone("MSK", 3*60*60)
+
 // Clock is a source of the current time.
 type Clock interface {
 	// Now returns the time in UTC, truncated to PostgreSQL's microsecond precision.
