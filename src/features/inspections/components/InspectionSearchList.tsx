@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { zInspectionQuery } from '@/src/api/generated/schemas/zod.gen';
 import { ListScreen } from '@/src/components/layout';
 import { StaleDataBanner } from '@/src/components/query';
 import { Button, Column, ErrorText, IconText, SearchField } from '@/src/components/ui';
@@ -51,6 +52,7 @@ export function InspectionSearchList({
             <SearchField
               label={t('search.label')}
               placeholder={t('search.placeholder')}
+              maxLength={zInspectionQuery.maxLength ?? undefined}
               value={search.text}
               onChangeText={search.typeText}
               onSubmitEditing={() => search.submitSearch(search.text)}

@@ -1,4 +1,5 @@
 import type { Inspection } from '@/src/api/generated/sdk';
+import type { FakeResponse } from '@/testing';
 
 export const TAX_ID = '0000000018';
 
@@ -24,6 +25,6 @@ export function createInspection(subjectName = 'ООО «Заря»'): Inspectio
   };
 }
 
-export function createPageResponse(names: string[], page = 1, hasMore = false) {
+export function createPageResponse(names: string[], page = 1, hasMore = false): FakeResponse {
   return { data: { items: names.map(createInspection), page, hasMore } };
 }

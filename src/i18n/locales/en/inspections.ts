@@ -42,7 +42,7 @@ export const inspections = {
     },
     registerNotLoaded: {
       title: 'The register has not been loaded',
-      hint: 'There is nothing to search yet, so this says nothing about inspections. Try again later.',
+      hint: 'There may be inspections, but the service has no data on them yet. Try again later.',
     },
     yearNotLoaded: {
       title: '{{year}} has not been loaded',
