@@ -18,7 +18,8 @@ const disclaimer = "Вымышленный документ для демонс�
 
 // BuildPDF returns an A4 document.
 func BuildPDF(title string, paragraphs []string) ([]byte, error) {
-	document := fpdf.New("P", "mm", "A4", "")
+	// A5 is legible at the width of a phone.
+	document := fpdf.New("P", "mm", "A5", "")
 	for style, fileName := range map[string]string{"": "GolosText_400Regular.ttf", "B": "GolosText_600SemiBold.ttf"} {
 		font, err := fonts.Files.ReadFile(fileName)
 		if err != nil {
@@ -32,7 +33,7 @@ func BuildPDF(title string, paragraphs []string) ([]byte, error) {
 		document.Ln(3)
 	}
 	document.SetTitle(title, true)
-	document.SetMargins(22, 24, 22)
+	document.SetMargins(14, 16, 14)
 	document.SetFooterFunc(func() {
 		document.SetY(-16)
 		document.SetTextColor(0x64, 0x74, 0x8B)
