@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Row, Spinner } from '@/src/components/ui';
 import { useImageLoad, ViewerFailure } from '@/src/features/content';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsForeground } from '@/src/hooks/useIsForeground';
 import { useIsScreenReaderEnabled } from '@/src/hooks/useIsScreenReaderEnabled';
 
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useSlideTimer } from '../hooks/useSlideTimer';
 import type { PlaylistEntry } from '../rules/playlist';
 import { useStyles } from '../styles/SlidePlayer.styles';
@@ -34,11 +35,12 @@ export function SlidePlayer({
   const { t } = useTranslation(['stories', 'content', 'common']);
   const styles = useStyles();
   const { uri, imageKey, status, setStatus, retryLoad } = useImageLoad(slide.imageUrl);
-  const isScreenActive = useIsScreenActive();
+  const isForeground = useIsForeground();
+  const isVisible = useIsFocused() && isForeground;
   const isAutomatic = !useIsScreenReaderEnabled();
   const [isHeld, setIsHeld] = useState(false);
   const [isPaused, setIsPaused] = useState(false);
-  const isRunning = isAutomatic && isScreenActive && status === 'loaded' && !isHeld && !isPaused;
+  const isRunning = isAutomatic && isVisible && status === 'loaded' && !isHeld && !isPaused;
   useSlideTimer(imageKey, isRunning, onNext);
   useAnnouncement(slideIndex === 0 ? `${story.title}. ${slide.caption}` : slide.caption);
 

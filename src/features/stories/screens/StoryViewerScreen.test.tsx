@@ -1,6 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { AppState } from 'react-native';
 
 import { installFakeApi, renderScreens } from '@/testing';
 
@@ -14,7 +14,7 @@ function createStory(id: string) {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
-  focusManager.setFocused(true);
+  AppState.currentState = 'active';
 });
 
 async function renderViewer() {
@@ -99,9 +99,9 @@ test('no slide advances under a screen reader', async () => {
 });
 
 test('no slide advances in the background', async () => {
+  AppState.currentState = 'background';
   await renderViewer();
   loadImage();
-  act(() => focusManager.setFocused(false));
 
   await advanceTime(60_000);
 
