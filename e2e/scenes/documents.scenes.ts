@@ -30,9 +30,8 @@ defineScenes('documents', {
     await saveFavorite(page, t);
   },
 
-  viewer: async ({ page, app, t }) => {
+  document: async ({ app, t }) => {
     await app.open(`/documents/${(await findDocument(SEED_DOCUMENT_TITLE)).id}`);
-    await app.getButton(t('documents:detail.open')).click();
-    await page.getByRole('dialog').waitFor();
+    await app.getButton(t('documents:detail.open')).waitFor();
   },
 });
