@@ -1,5 +1,4 @@
-import type { Inspection } from '@/src/api/generated/sdk';
-import type { FakeResponse } from '@/testing';
+import type { Inspection, InspectionPage } from '@/src/api/generated/sdk';
 
 export const TAX_ID = '0000000018';
 
@@ -25,6 +24,10 @@ export function createInspection(subjectName = 'ООО «Заря»'): Inspectio
   };
 }
 
-export function createPageResponse(names: string[], page = 1, hasMore = false): FakeResponse {
+export function createPageResponse(
+  names: string[],
+  page = 1,
+  hasMore = false,
+): { data: InspectionPage } {
   return { data: { items: names.map(createInspection), page, hasMore } };
 }
