@@ -1,3 +1,4 @@
+import { signOutEverywhere } from '@/src/api/generated/sdk';
 import { createZip } from '@/testing/createZip';
 
 import { expect } from './support';
@@ -119,6 +120,23 @@ test('a draft and its file survive a restart', async ({ app, appeals, account })
 
   await expect(app.getHeading('Appeal submitted')).toBeVisible();
   await expectSingleAppeal(account, files);
+});
+
+test('a form whose session expires comes back filled in after signing in', async ({
+  app,
+  device,
+  appeals,
+  account,
+}) => {
+  await appeals.openForm();
+  await device.setOffline(true);
+  await app.getField('Appeal text').fill(APPEAL_FIELDS.text);
+  await signOutEverywhere({ client: account.client });
+
+  await device.setOffline(false);
+  await appeals.completeSignIn(account.user.email);
+
+  await expect(app.getField('Appeal text')).toHaveValue(APPEAL_FIELDS.text);
 });
 
 test('the form is filled in offline from what was cached at sign-in', async ({

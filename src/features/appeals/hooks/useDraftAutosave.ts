@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useAccountId } from '@/src/hooks/useAccountId';
+import type { ScreenProps } from '@/src/types/routes';
 
 import type { AppealValues, DraftContent } from '../storage/localAppeal';
 import { saveDraft } from '../storage/transitions';
@@ -17,11 +19,16 @@ export function useDraftAutosave(
   { getValues, subscribe }: UseFormReturn<AppealValues>,
 ): DraftAutosave {
   const accountId = useAccountId();
+  const navigation = useNavigation<ScreenProps<'AppealForm'>['navigation']>();
+  const [isStored, setIsStored] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   function saveValues(): void {
     saveDraft(accountId, { id, type, values: getValues() }).then(
-      () => setHasSaveFailed(false),
+      () => {
+        setIsStored(true);
+        setHasSaveFailed(false);
+      },
       () => setHasSaveFailed(true),
     );
   }
@@ -36,6 +43,11 @@ export function useDraftAutosave(
       }),
     [subscribe],
   );
+
+  // The route is reopened after an expired session or a crash, and must then resume this draft.
+  useEffect(() => {
+    if (isStored) navigation.setParams({ draftId: id });
+  }, [id, isStored, navigation]);
 
   return { hasSaveFailed, saveValues };
 }
