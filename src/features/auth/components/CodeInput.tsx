@@ -41,7 +41,7 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
       <TextInput
         aria-label={label}
         value={code}
-        onChangeText={(text) => onChange(normalizeCode(text))}
+        onChangeText={(text) => onChange(normalizeCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
