@@ -7,6 +7,8 @@ test.each([
   ['ivan@Пример.РФ', 'ivan@пример.рф'],
   ['ivan@xn--e1afmkfd.xn--p1ai', 'ivan@xn--e1afmkfd.xn--p1ai'],
   ['ivan+appeals@example.org', 'ivan+appeals@example.org'],
+  ['Иван@пример.рф', 'иван@пример.рф'],
+  ['\u202Aivan@example.org\u200B ', 'ivan@example.org'],
 ])('emailSchema accepts "%s" as %s', (typed, expected) => {
   expect(emailSchema.parse(typed)).toBe(expected);
 });
@@ -20,6 +22,9 @@ test.each([
   'ivan..petrov@example.org',
   'ivan@example..org',
   'ivan@-example.org',
+  'ivan@example.r',
+  'ivan@192.0.2.10',
+  `${'a'.repeat(65)}@example.org`,
 ])('isValidEmail rejects "%s"', (typed) => {
   expect(isValidEmail(typed)).toBe(false);
 });
