@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '@/src/services';
+import { createEmitter } from '@/src/utils/emitter';
 
 import { type ApiClient, createApiClient } from '../apiClient';
 import type { ProblemError } from '../errors';
@@ -51,7 +52,7 @@ export function createSessionStore({
   queryClient,
   initialSession,
 }: SessionStoreOptions): SessionStore {
-  const listeners = new Set<() => void>();
+  const stateChanged = createEmitter();
   let currentToken = initialSession?.token;
   let state = createState(initialSession);
 
@@ -72,7 +73,7 @@ export function createSessionStore({
 
   function setState(nextState: SessionState): void {
     state = nextState;
-    listeners.forEach((listener) => listener());
+    stateChanged.emit();
   }
 
   async function startSession(session: Session): Promise<void> {
@@ -107,10 +108,7 @@ export function createSessionStore({
 
   return {
     getState: () => state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: stateChanged.subscribe,
     actions: { startSession, endSession, updateUser },
   };
 }
