@@ -13,6 +13,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const FILE = { path: 'cache/reply.pdf', mimeType: 'application/pdf', title: 'Reply' } as const;
 
+afterEach(() => jest.clearAllMocks());
 beforeEach(() => deviceFileStorage.writeText(FILE.path, '%PDF'));
 
 test('only iOS shows a document inside the app', () => {
@@ -55,6 +56,15 @@ if (deviceDocumentViewer.kind === 'inline') {
       type: 'application/pdf',
       flags: 1,
     });
+  });
+
+  test('openDocument opens no share sheet over a viewer that is starting', async () => {
+    const error = Object.assign(new Error('started'), { code: 'E_ACTIVITY_ALREADY_STARTED' });
+    jest.mocked(startActivityAsync).mockRejectedValueOnce(error);
+
+    await openDocument(FILE);
+
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 
   test('openDocument opens the share sheet when no app views the type', async () => {

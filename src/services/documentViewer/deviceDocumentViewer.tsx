@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { getExistingFile, resolveUri } from '../fileStorage/deviceFiles';
+import { hasErrorCode } from '../hasErrorCode';
 import { deviceSharing } from '../sharing/deviceSharing';
 import type { DocumentFile, DocumentViewer, DocumentViewProps } from './DocumentViewer';
 
@@ -34,7 +35,11 @@ async function openDocument(file: DocumentFile): Promise<void> {
       type: file.mimeType,
       flags: FLAG_GRANT_READ_URI_PERMISSION,
     });
-  } catch {
+  } catch (error) {
+    // A second tap arrives while the first viewer is still starting.
+    if (hasErrorCode(error, 'E_ACTIVITY_ALREADY_STARTED')) {
+      return;
+    }
     // No installed app views this type.
     await deviceSharing.shareFile(file);
   }

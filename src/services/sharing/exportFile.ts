@@ -2,15 +2,16 @@ import { Directory } from 'expo-file-system';
 
 import type { DocumentFile } from '../documentViewer/DocumentViewer';
 import { getExistingFile, runFileOperation } from '../fileStorage/deviceFiles';
+import { hasErrorCode } from '../hasErrorCode';
 
 /** The picker reports a cancellation as an error; these are the codes on iOS and on Android. */
-const CANCELLATION_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (error instanceof Error && 'code' in error && CANCELLATION_CODES.includes(error.code)) {
+    if (hasErrorCode(error, ...CANCELLATION_CODES)) {
       return null;
     }
     throw error;
