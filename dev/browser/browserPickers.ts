@@ -54,6 +54,7 @@ async function pickPhotos(maxCount: number): Promise<PickResult> {
 export function createBrowserPickers(device: DeviceState): Pickers {
   return {
     pickPhotos,
+    releaseFiles: (files) => files.forEach(({ uri }) => URL.revokeObjectURL(uri)),
     pickFiles: async (mimeTypes) => toPickResult(await chooseFiles(mimeTypes.join(','), true)),
     takePhoto: async () =>
       device.requestPermission('cameraPermission') ? pickPhotos(1) : { status: 'denied' },

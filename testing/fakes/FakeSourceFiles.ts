@@ -11,6 +11,10 @@ export class FakeSourceFiles {
     this.contentByUrl.set(url, content);
   }
 
+  deleteContent(url: string): void {
+    this.contentByUrl.delete(url);
+  }
+
   readonly readSource: SourceReader = async ({ url, onProgress }) => {
     const content = this.contentByUrl.get(url);
     if (content === undefined) {

@@ -37,6 +37,7 @@ export function createFakePickers(device: DeviceState, sourceFiles: FakeSourceFi
       });
       return selection;
     },
+    releaseFiles: (files) => files.forEach(({ uri }) => sourceFiles.deleteContent(uri)),
     pickFiles: async () => takeSelection(Infinity),
     pickPhotos: async (maxCount) => takeSelection(maxCount),
     takePhoto: async () =>

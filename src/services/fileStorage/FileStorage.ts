@@ -30,7 +30,7 @@ export interface FileStorage {
   readText(path: FilePath): Promise<string | null>;
   readBytes(path: FilePath): Promise<Uint8Array>;
   writeText(path: FilePath, text: string): Promise<void>;
-  /** Moves the file at `sourceUri`, the `uri` of a `PickedFile`, to `path`. */
+  /** Copies the file at `sourceUri`, the `uri` of a `PickedFile`, to `path`. */
   importFile(sourceUri: string, path: FilePath): Promise<FileInfo>;
   copyFile(sourcePath: FilePath, path: FilePath): Promise<FileInfo>;
   /** Never stores an error response or an HTML page. Times out when no data arrives. */

@@ -3,7 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { downloadFile } from './deviceDownload';
 import {
   deleteIfPresent,
-  deletePickerCopy,
   describeFile,
   getExistingFile,
   replaceFile,
@@ -23,14 +22,12 @@ function listDirectory(directoryPath: FilePath, directory: Directory): FileInfo[
   });
 }
 
-async function importFile(sourceUri: string, path: FilePath): Promise<FileInfo> {
+function importFile(sourceUri: string, path: FilePath): Promise<FileInfo> {
   const sourceFile = new File(sourceUri);
   if (!sourceFile.exists) {
     throw new FileStorageError('fileMissing', `import ${path}: source file does not exist`);
   }
-  const fileInfo = await replaceFile(path, (file) => sourceFile.copy(file));
-  deletePickerCopy(sourceUri);
-  return fileInfo;
+  return replaceFile(path, (file) => sourceFile.copy(file));
 }
 
 export const deviceFileStorage: FileStorage = {

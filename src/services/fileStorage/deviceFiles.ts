@@ -76,13 +76,6 @@ export function deletePartialFiles(): void {
   deleteIfPresent(new Directory(Paths.cache, PARTIAL_DIRECTORY_NAME));
 }
 
-/** Deletes a picker's copy of a private file. A `uri` outside the app's cache is left alone. */
-export function deletePickerCopy(uri: string): void {
-  if (uri.startsWith(Paths.cache.uri)) {
-    deleteIfPresent(new File(uri));
-  }
-}
-
 export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();

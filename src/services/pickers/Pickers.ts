@@ -1,4 +1,4 @@
-/** A temporary file: pass `uri` to `FileStorage.importFile` at once. */
+/** A temporary file: pass `uri` to `FileStorage.importFile` at once, then release it. */
 export interface PickedFile {
   uri: string;
   fileName: string;
@@ -18,4 +18,6 @@ export interface Pickers {
   /** Older Android pickers ignore `maxCount`, so the caller still checks the count. */
   pickPhotos(maxCount: number): Promise<PickResult>;
   takePhoto(): Promise<PickResult>;
+  /** Deletes the temporary copies, which neither sign-out nor Clear cache reaches. */
+  releaseFiles(files: readonly PickedFile[]): void;
 }

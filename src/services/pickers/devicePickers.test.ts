@@ -112,3 +112,32 @@ test('takePhoto does not open the camera when the permission is denied', async (
   expect(await devicePickers.takePhoto()).toEqual({ status: 'denied' });
   expect(imagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
+
+test('takePhoto names the photo after its time', async () => {
+  mockPhoto();
+  imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await devicePickers.takePhoto()).toMatchObject({
+    files: [{ fileName: expect.stringMatching(/^photo-\d{4}-\d\d-\d\d-\d{6}\.jpg$/) }],
+  });
+});
+
+test("takePhoto reports a denial of Android 9's storage permission", async () => {
+  const error = Object.assign(new Error('rejected'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  imagePicker.launchCameraAsync.mockRejectedValueOnce(error);
+
+  expect(await devicePickers.takePhoto()).toEqual({ status: 'denied' });
+});
+
+test.each([
+  ['deletes a copy in the cache', Paths.cache, false],
+  ['keeps a file outside the cache', Paths.document, true],
+])('releaseFiles %s', (_title, directory, expectedExists) => {
+  const file = new File(directory, 'scan.pdf');
+  file.write('%PDF');
+
+  devicePickers.releaseFiles([{ uri: file.uri, fileName: '', mimeType: '', sizeBytes: 4 }]);
+
+  expect(file.exists).toBe(expectedExists);
+});

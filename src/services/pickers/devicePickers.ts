@@ -1,5 +1,6 @@
+import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   type ImagePickerAsset,
@@ -9,7 +10,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { deletePickerCopy } from '../fileStorage/deviceFiles';
+import { deleteIfPresent } from '../fileStorage/deviceFiles';
+import { hasErrorCode } from '../hasErrorCode';
 import {
   getPhotoFileName,
   limitPhotoSize,
@@ -28,8 +30,20 @@ function describePickedFile(uri: string, fileName?: string, mimeType?: string): 
   };
 }
 
+/** A `uri` outside the app's cache is the user's own file, and is left alone. */
+function releaseFiles(files: readonly { uri: string }[]): void {
+  for (const { uri } of files) {
+    if (uri.startsWith(Paths.cache.uri)) {
+      deleteIfPresent(new File(uri));
+    }
+  }
+}
+
 /** Re-encodes every photo: a `.jpeg` may hold HEIC, and only re-encoding drops the location. */
-async function encodePhoto(asset: ImagePickerAsset): Promise<PickedFile> {
+async function encodePhoto(
+  asset: ImagePickerAsset,
+  fileName = asset.fileName,
+): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(asset.uri);
   try {
     // The picker's width and height may be 0 or precede rotation; the decoded image is upright.
@@ -40,26 +54,33 @@ async function encodePhoto(asset: ImagePickerAsset): Promise<PickedFile> {
     const { uri } = await resized
       .saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })
       .finally(() => resized.release());
-    return describePickedFile(uri, getPhotoFileName(asset.fileName), PHOTO_MIME_TYPE);
+    return describePickedFile(uri, getPhotoFileName(fileName), PHOTO_MIME_TYPE);
   } finally {
     context.release();
-    deletePickerCopy(asset.uri);
   }
 }
 
-async function encodePhotos(result: ImagePickerResult): Promise<PickResult> {
+async function encodePhotos(result: ImagePickerResult, fileName?: string): Promise<PickResult> {
   if (result.canceled) {
     return { status: 'cancelled' };
   }
   const files: PickedFile[] = [];
-  // One at a time: a decoded 48-megapixel photo takes about 200 MB.
-  for (const asset of result.assets) {
-    files.push(await encodePhoto(asset));
+  try {
+    // One at a time: a decoded 48-megapixel photo takes about 200 MB.
+    for (const asset of result.assets) {
+      files.push(await encodePhoto(asset, fileName));
+    }
+    return { status: 'picked', files };
+  } catch (error) {
+    releaseFiles(files);
+    throw error;
+  } finally {
+    releaseFiles(result.assets);
   }
-  return { status: 'picked', files };
 }
 
 export const devicePickers: Pickers = {
+  releaseFiles,
   async pickFiles(mimeTypes) {
     const result = await getDocumentAsync({ type: [...mimeTypes], multiple: true });
     if (result.canceled) {
@@ -85,6 +106,16 @@ export const devicePickers: Pickers = {
     if (!(await requestCameraPermissionsAsync()).granted) {
       return { status: 'denied' };
     }
-    return encodePhotos(await launchCameraAsync({ mediaTypes: ['images'] }));
+    try {
+      const result = await launchCameraAsync({ mediaTypes: ['images'] });
+      // Android names a new photo with a UUID, and iOS gives it no name.
+      return await encodePhotos(result, dayjs().format('[photo]-YYYY-MM-DD-HHmmss'));
+    } catch (error) {
+      // Before Android 10, the camera also asks for the storage permission.
+      if (hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS')) {
+        return { status: 'denied' };
+      }
+      throw error;
+    }
   },
 };

@@ -36,7 +36,7 @@ export function AttachmentPicker(options: AttachmentPickerOptions): ReactElement
   const { externalLinks } = useServices();
   const { formatByteSize } = useFormatters();
   const getErrorMessage = useErrorMessage();
-  const { pickAttachments, activeSource, deniedSource, rejections, error } =
+  const { pickAttachments, activeSource, isCameraDenied, rejections, error } =
     useAttachmentPicker(options);
 
   const rejectionMessages = rejections.map(({ reason, fileName, sizeBytes }) =>
@@ -68,10 +68,10 @@ export function AttachmentPicker(options: AttachmentPickerOptions): ReactElement
         </View>
       )}
       <ErrorText message={error ? getErrorMessage(error) : rejectionMessages.join('\n')} />
-      {deniedSource && (
+      {isCameraDenied && (
         <Banner
           tone="warning"
-          message={t(deniedSource === 'camera' ? 'cameraDenied' : 'photosDenied')}
+          message={t('cameraDenied')}
           action={{
             label: t('common:openSettings'),
             onPress: () => void externalLinks.openSettings(),

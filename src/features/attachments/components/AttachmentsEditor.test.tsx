@@ -38,6 +38,17 @@ test('refuses a file one byte over the limit, with both sizes', async () => {
   ).toBeOnTheScreen();
 });
 
+test("releases the picker's copy of a refused file", async () => {
+  const { pickers } = (await renderWithProviders(<StatefulEditor />)).services;
+  const releaseFiles = jest.spyOn(pickers, 'releaseFiles');
+  const pickedFiles = pickers.setNextSelection([{ ...PDF, sizeBytes: 10_485_761 }]);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Attach from Files' }));
+  await screen.findByRole('alert');
+
+  expect(releaseFiles).toHaveBeenCalledWith(pickedFiles);
+});
+
 test('refuses an HTML file named .pdf, with the allowed types', async () => {
   await pickFiles([{ ...PDF, content: '<html>' }]);
 

@@ -23,7 +23,8 @@ interface AttachmentPickerState {
   pickAttachments: (source: AttachmentSource) => void;
   /** The source whose files are being picked or copied. */
   activeSource: AttachmentSource | undefined;
-  deniedSource: AttachmentSource | undefined;
+  /** The other sources need no permission. */
+  isCameraDenied: boolean;
   rejections: AttachmentRejection[];
   error: Error | null;
 }
@@ -55,6 +56,7 @@ export function useAttachmentPicker({
       const result = await openPicker(pickers, source, maxCount);
       const files = result.status === 'picked' ? result.files : [];
       const imported = await importAttachments(files, { fileStorage, directoryPath, maxCount });
+      pickers.releaseFiles(files);
       return { ...imported, isDenied: result.status === 'denied' };
     },
     onSuccess: ({ attachments }) => {
@@ -65,7 +67,7 @@ export function useAttachmentPicker({
   return {
     pickAttachments: mutation.mutate,
     activeSource: mutation.isPending ? mutation.variables : undefined,
-    deniedSource: mutation.data?.isDenied ? mutation.variables : undefined,
+    isCameraDenied: mutation.data?.isDenied ?? false,
     rejections: mutation.data?.rejections ?? [],
     error: mutation.error,
   };

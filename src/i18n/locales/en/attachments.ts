@@ -8,7 +8,6 @@ export const attachments = {
   saved: 'The file is saved',
   previewFailed: 'This file could not be opened',
   cameraDenied: 'To take a photo, allow Otklik to use the camera in the phone’s settings.',
-  photosDenied: 'To attach a photo, allow Otklik to see your photos in the phone’s settings.',
   sources: {
     files: { title: 'Files', label: 'Attach from Files' },
     photos: { title: 'Photos', label: 'Attach from Photos' },

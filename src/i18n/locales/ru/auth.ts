@@ -11,7 +11,7 @@ export const auth = {
   code: {
     title: 'Подтверждение',
     heading: 'Проверьте почту',
-    description: 'Мы отправили код из 6 цифр на адрес',
+    description: 'Мы отправили код из 6\u00A0цифр на\u00A0адрес',
     label: 'Код из письма',
     incomplete: 'Введите все 6 цифр.',
     submit: 'Подтвердить',
