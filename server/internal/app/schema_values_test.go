@@ -72,8 +72,6 @@ func listInvalidValues(schema *openapi3.Schema) []any {
 		return listInvalidObjects(schema)
 	case schema.Type.Is(openapi3.TypeArray):
 		return listInvalidArrays(schema)
-	case schema.Nullable:
-		return append(listInvalidScalars(schema), []any{})
 	default:
 		return append(listInvalidScalars(schema), []any{}, nil)
 	}
@@ -88,6 +86,10 @@ func listInvalidObjects(schema *openapi3.Schema) []any {
 	}
 	for name, property := range schema.Properties {
 		for _, value := range listInvalidValues(property.Value) {
+			if value == nil && !slices.Contains(schema.Required, name) {
+				// A null optional field counts as absent.
+				continue
+			}
 			object := buildValidObject(schema)
 			object[name] = value
 			values = append(values, object)

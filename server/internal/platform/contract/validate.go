@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"io"
+	"maps"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -85,6 +86,10 @@ func decodeJSON(content []byte, schema *openapi3.Schema) (any, error) {
 	// encoding/json would silently replace invalid UTF-8.
 	if !utf8.Valid(content) || json.Unmarshal(content, &value) != nil {
 		return nil, problem.ErrMalformedRequest.WithDetail("body must be one JSON value in UTF-8")
+	}
+	// Many JSON libraries write an absent optional field as null.
+	if object, isObject := value.(map[string]any); isObject {
+		maps.DeleteFunc(object, func(_ string, member any) bool { return member == nil })
 	}
 	fields := listSchemaErrors(schema.VisitJSON(value, openapi3.VisitAsRequest(), openapi3.MultiErrors()))
 	if len(fields) == 0 && bytes.Contains(content, []byte(`\u0000`)) {

@@ -49,6 +49,14 @@ func TestDecodeJSON_EscapedBackslashBeforeU0000_IsAccepted(t *testing.T) {
 	require.NoError(t, err)
 }
 
+func TestDecodeJSON_NullOptionalField_CountsAsAbsent(t *testing.T) {
+	t.Parallel()
+	value, err := decodeJSON([]byte(`{"email": "a@example.org", "language": null}`), getSchema(t, "SignInCodeRequest"))
+
+	require.NoError(t, err)
+	require.Equal(t, map[string]any{"email": "a@example.org"}, value)
+}
+
 func FuzzDecodeJSON_AnyBody_IsRefusedOrStorable(f *testing.F) {
 	schema := getSchema(f, "UserUpdate")
 	for _, content := range []string{`{"displayName": "Имя"}`, `{"displayName": "a\u0000"}`, `{"x": ["\u0000"]}`, "\xff"} {
