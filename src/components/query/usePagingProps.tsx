@@ -2,7 +2,8 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/src/components/ui';
+import { Button, Column, ErrorText } from '@/src/components/ui';
+import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 
 interface PagingProps {
   onEndReached?: () => void;
@@ -12,6 +13,7 @@ interface PagingProps {
 /** Returns the list props that load the next page: on scroll, or after a failure by a button. */
 export function usePagingProps(query: UseInfiniteQueryResult | null | undefined): PagingProps {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   if (!query?.hasNextPage) return {};
 
   const loadNextPage = (): void => {
@@ -20,12 +22,15 @@ export function usePagingProps(query: UseInfiniteQueryResult | null | undefined)
   return {
     onEndReached: query.isFetchNextPageError ? undefined : loadNextPage,
     ListFooterComponent: (
-      <Button
-        variant="text"
-        label={t('showMore')}
-        isLoading={query.isFetchingNextPage}
-        onPress={loadNextPage}
-      />
+      <Column>
+        {query.isFetchNextPageError && <ErrorText message={getErrorMessage(query.error)} />}
+        <Button
+          variant="text"
+          label={t('showMore')}
+          isLoading={query.isFetchingNextPage}
+          onPress={loadNextPage}
+        />
+      </Column>
     ),
   };
 }

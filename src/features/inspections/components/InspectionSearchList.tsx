@@ -4,9 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { zInspectionQuery } from '@/src/api/generated/schemas/zod.gen';
 import { ListScreen } from '@/src/components/layout';
-import { StaleDataBanner } from '@/src/components/query';
-import { Button, Column, ErrorText, IconText, SearchField } from '@/src/components/ui';
-import { useErrorMessage } from '@/src/hooks/useErrorMessage';
+import { StaleDataBanner, usePagingProps } from '@/src/components/query';
+import { Column, IconText, SearchField } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { joinPages } from '@/src/utils/joinPages';
 
@@ -29,14 +28,10 @@ export function InspectionSearchList({
 }: InspectionSearchListProps): ReactElement {
   const { t } = useTranslation('inspections');
   const { formatDateTime } = useFormatters();
-  const getErrorMessage = useErrorMessage();
   const { results, coverage, openInspection } = search;
   const taxId = parseTaxId(search.criteria.query);
   const updatedAt = coverage.data?.updatedAt;
-
-  function loadNextPage(): void {
-    if (results.hasNextPage && !results.isFetching) void results.fetchNextPage();
-  }
+  const pagingProps = usePagingProps(results);
 
   return (
     <ListScreen
@@ -44,7 +39,6 @@ export function InspectionSearchList({
       keyExtractor={(inspection) => inspection.id}
       renderItem={({ item }) => <InspectionCard inspection={item} onOpen={openInspection} />}
       onRefresh={() => Promise.all([results.refetch(), coverage.refetch()])}
-      onEndReached={results.isFetchNextPageError ? undefined : loadNextPage}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         <Column gap="xl">
@@ -71,19 +65,7 @@ export function InspectionSearchList({
         </Column>
       }
       ListEmptyComponent={<SearchPlaceholder search={search} />}
-      ListFooterComponent={
-        results.hasNextPage ? (
-          <Column>
-            {results.isFetchNextPageError && <ErrorText message={getErrorMessage(results.error)} />}
-            <Button
-              variant="text"
-              label={t('search.showMore')}
-              isLoading={results.isFetchingNextPage}
-              onPress={loadNextPage}
-            />
-          </Column>
-        ) : null
-      }
+      {...pagingProps}
     />
   );
 }

@@ -5,18 +5,9 @@ import type { FlatList } from 'react-native';
 
 import type { NewsItem } from '@/src/api/generated/sdk';
 import { ListScreen } from '@/src/components/layout';
-import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import {
-  AppText,
-  Button,
-  Column,
-  EmptyState,
-  ErrorText,
-  Row,
-  SelectPill,
-} from '@/src/components/ui';
+import { QueryContent, StaleDataBanner, usePagingProps } from '@/src/components/query';
+import { AppText, Column, EmptyState, Row, SelectPill } from '@/src/components/ui';
 import { StoryStrip } from '@/src/features/stories';
-import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 import { joinPages } from '@/src/utils/joinPages';
 
 import { NewsCard } from '../components/NewsCard';
@@ -27,15 +18,11 @@ const FEATURED_CARD_INTERVAL = 5;
 
 export function NewsFeedScreen(): ReactElement {
   const { t } = useTranslation('news');
-  const getErrorMessage = useErrorMessage();
   const [region, setRegion] = useState<string>();
   const { feed, regions, refreshFeed } = useNewsFeed(region);
   const listRef = useRef<FlatList<NewsItem>>(null);
   useScrollToTop(listRef);
-
-  function loadNextPage(): void {
-    if (feed.hasNextPage && !feed.isFetching) void feed.fetchNextPage();
-  }
+  const pagingProps = usePagingProps(feed);
 
   return (
     <ListScreen
@@ -50,7 +37,6 @@ export function NewsFeedScreen(): ReactElement {
         />
       )}
       onRefresh={refreshFeed}
-      onEndReached={feed.isFetchNextPageError ? undefined : loadNextPage}
       ListHeaderComponent={
         <Column gap="md">
           <StoryStrip />
@@ -83,19 +69,7 @@ export function NewsFeedScreen(): ReactElement {
           )}
         </QueryContent>
       }
-      ListFooterComponent={
-        feed.hasNextPage ? (
-          <Column>
-            {feed.isFetchNextPageError && <ErrorText message={getErrorMessage(feed.error)} />}
-            <Button
-              variant="text"
-              label={t('feed.showMore')}
-              isLoading={feed.isFetching}
-              onPress={loadNextPage}
-            />
-          </Column>
-        ) : null
-      }
+      {...pagingProps}
     />
   );
 }

@@ -59,7 +59,6 @@ export const appeals = {
     filterLabel: 'Which appeals to show',
     resumeDraft: 'Continue',
     incomplete: 'Part of this list could not be loaded.',
-    showMore: 'Show more',
     storageFailed: 'Drafts and unsent appeals could not be read. Restart the app.',
     fileCount_one: '{{count}} file',
     fileCount_other: '{{count}} files',

@@ -14,7 +14,6 @@ export const inspections = {
     placeholder: 'Name, tax ID or number',
     latest: 'Latest in the register',
     updatedAt: 'Register updated {{time}}',
-    showMore: 'Show more',
     resultsTitle: 'Inspections',
   },
   filters: {

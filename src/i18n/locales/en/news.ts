@@ -4,7 +4,6 @@ export const news = {
     title: 'Latest',
     region: 'Region',
     allRegions: 'All regions',
-    showMore: 'Show more',
     empty: 'No news yet',
     emptyHint: 'Come back later, or pull down to refresh.',
     emptyRegionHint: 'Choose another region, or all regions.',

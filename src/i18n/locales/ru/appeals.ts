@@ -59,7 +59,6 @@ export const appeals = {
     filterLabel: 'Какие обращения показать',
     resumeDraft: 'Продолжить',
     incomplete: 'Часть списка не удалось загрузить.',
-    showMore: 'Показать ещё',
     storageFailed:
       'Не удалось прочитать черновики и неотправленные обращения. Перезапустите приложение.',
     fileCount_one: '{{count}} файл',

@@ -14,7 +14,6 @@ export const inspections = {
     placeholder: 'Название, ИНН или номер',
     latest: 'Последние записи',
     updatedAt: 'Реестр обновлён {{time}}',
-    showMore: 'Показать ещё',
     resultsTitle: 'Проверки',
   },
   filters: {

@@ -4,7 +4,6 @@ export const news = {
     title: 'Лента',
     region: 'Регион',
     allRegions: 'Все регионы',
-    showMore: 'Показать ещё',
     empty: 'Новостей пока нет',
     emptyHint: 'Загляните позже или потяните вниз, чтобы обновить.',
     emptyRegionHint: 'Выберите другой регион или все регионы.',

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/src/components/layout';
-import { QueryErrorState, StaleDataBanner } from '@/src/components/query';
-import { Banner, Button, Column, EmptyState, SkeletonCards } from '@/src/components/ui';
+import { QueryErrorState, StaleDataBanner, usePagingProps } from '@/src/components/query';
+import { Banner, Column, EmptyState, SkeletonCards } from '@/src/components/ui';
 import { AppointmentCard } from '@/src/features/appointments';
 import { useOpenSection } from '@/src/hooks/useOpenSection';
 import type { AppealFilter } from '@/src/types/routes/appeals';
@@ -30,10 +30,7 @@ export function AppealList({ filter, header }: AppealListProps): ReactElement {
   const openSection = useOpenSection();
   const { rows, query, isLoading, hasStorageFailed, loadError, refetchRows } =
     useAppealRows(filter);
-
-  function loadNextPage(): void {
-    if (query?.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
+  const pagingProps = usePagingProps(query);
 
   function renderEmptyState(): ReactElement {
     if (isLoading) return <SkeletonCards />;
@@ -54,7 +51,6 @@ export function AppealList({ filter, header }: AppealListProps): ReactElement {
       keyExtractor={(row) => row.id}
       renderItem={renderRow}
       onRefresh={refetchRows}
-      onEndReached={query?.isFetchNextPageError ? undefined : loadNextPage}
       ListHeaderComponent={
         <Column gap="xl">
           {header}
@@ -73,16 +69,7 @@ export function AppealList({ filter, header }: AppealListProps): ReactElement {
         </Column>
       }
       ListEmptyComponent={renderEmptyState()}
-      ListFooterComponent={
-        query?.hasNextPage ? (
-          <Button
-            variant="text"
-            label={t('list.showMore')}
-            isLoading={query.isFetchingNextPage}
-            onPress={loadNextPage}
-          />
-        ) : null
-      }
+      {...pagingProps}
     />
   );
 }
