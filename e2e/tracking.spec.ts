@@ -66,7 +66,7 @@ test('a message and a document are added once, also after a lost response', asyn
   await app.getField('Message').fill('Часть долга выплатили.');
   await appeals.attachFiles([file]);
   await app.getButton('Send').click();
-  await page.getByText('was not sent').waitFor();
+  await page.getByText('did not finish').waitFor();
 
   await app.getButton('Send').click();
 

@@ -72,14 +72,14 @@ test('a message that failed is sent with the same id after a restart', async () 
   const { appeal, listRequests } = await openForm();
   await typeMessage(MESSAGE_TEXT);
   await pressButton('Send');
-  await screen.findByText(/was not sent/);
+  await screen.findByText(/did not finish/);
   screen.unmount();
   await renderAppealDetail(appeal);
 
   await pressButton('Show the addition');
   await pressButton('Send');
 
-  await screen.findByText(/was not sent/);
+  await screen.findByText(/did not finish/);
   const [firstRequest, secondRequest] = listRequests('/messages');
   expect(firstRequest?.body).toMatchObject({ text: MESSAGE_TEXT });
   expect(secondRequest).toEqual(firstRequest);
@@ -93,7 +93,7 @@ test('a retry sends only the files that did not arrive', async () => {
       : createProblem(500, 'internal_error');
   await attachFiles(services, ['a.pdf', 'b.pdf']);
   await pressButton('Send');
-  await screen.findByText(/was not sent/);
+  await screen.findByText(/did not finish/);
   handlers[UPLOAD_ROUTE] = acceptUpload;
 
   await pressButton('Send');

@@ -20,6 +20,7 @@ export function AdditionProgress({ progress }: { progress: UploadProgress | null
           <AppText variant="caption">{progress.fileName}</AppText>
         </>
       )}
+      <AppText>{t('addition.sendingHint')}</AppText>
     </Card>
   );
 }

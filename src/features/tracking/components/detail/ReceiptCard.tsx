@@ -3,22 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { getPrivateCacheDirectory } from '@/src/api';
 import type { Appeal, DownloadReceiptData } from '@/src/api/generated/sdk';
-import { AppText, Button, Card, Column, ErrorText, IconCircle, Row } from '@/src/components/ui';
+import { ErrorText, ListRow, RowGroup, Spinner } from '@/src/components/ui';
 import { FilePreviewSheet, usePrivateFile } from '@/src/features/attachments';
 import { useApiClient } from '@/src/hooks/useApiClient';
 import { useLanguage } from '@/src/hooks/useLanguage';
 
-import { useStyles } from '../../styles/ReceiptCard.styles';
-
 const ACTIONS = [
-  { action: 'open', icon: 'visibility' },
+  { action: 'open', icon: 'receipt-long' },
   { action: 'save', icon: 'file-download' },
   { action: 'share', icon: 'share' },
 ] as const;
 
 export function ReceiptCard({ appeal }: { appeal: Appeal }): ReactElement {
   const { t } = useTranslation('tracking');
-  const styles = useStyles();
   const language = useLanguage();
   const { id, userId, registrationNo } = appeal;
   const url = useApiClient().buildUrl<DownloadReceiptData>({
@@ -36,33 +33,22 @@ export function ReceiptCard({ appeal }: { appeal: Appeal }): ReactElement {
   });
 
   return (
-    <Card>
-      <Row gap="xl">
-        <IconCircle icon="receipt-long" />
-        <Column gap="xxs" isFlexible>
-          <AppText role="heading" variant="subheading">
-            {t('receipt.title')}
-          </AppText>
-          <AppText variant="caption">{t('receipt.description')}</AppText>
-        </Column>
-      </Row>
-      <Row isWrapping>
+    <>
+      <RowGroup title={t('receipt.title')}>
         {ACTIONS.map(({ action, icon }) => (
-          <Button
+          <ListRow
             key={action}
-            isCompact
-            variant="secondary"
             icon={icon}
-            label={t(`receipt.${action}.title`)}
-            accessibilityLabel={t(`receipt.${action}.label`)}
-            isLoading={pendingAction === action}
+            title={t(`receipt.${action}`)}
+            description={action === 'open' ? t('receipt.description') : undefined}
+            aria-busy={pendingAction === action}
+            trailing={pendingAction === action ? <Spinner /> : null}
             onPress={() => runAction(action)}
-            style={styles.button}
           />
         ))}
-      </Row>
+      </RowGroup>
       <ErrorText message={errorMessage} />
       <FilePreviewSheet {...previewProps} />
-    </Card>
+    </>
   );
 }

@@ -1,5 +1,0 @@
-import { createThemedStyles } from '@/src/hooks/createThemedStyles';
-
-export const useStyles = createThemedStyles(() => ({
-  button: { flexGrow: 1 },
-}));
