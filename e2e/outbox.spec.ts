@@ -125,7 +125,6 @@ test('a second account on the phone sees and sends nothing of the first', async 
   await expectSingleAppeal(secondAccount, []);
 
   await signOutEverywhere({ client: secondAccount.client });
-  await app.open('/appeals');
   const firstAccount = await appeals.completeSignIn(account.user.email);
   await app.getButton('My Appeals').click();
   await expect(app.getButton(/Submitted/)).toBeVisible();
