@@ -40,6 +40,10 @@ async function openForm(overrides: Partial<Appeal> = {}) {
   return { appeal, handlers: api.handlers, listRequests, ...context };
 }
 
+function waitUntilFormCloses() {
+  return screen.findByText('What happens next');
+}
+
 async function typeMessage(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   await screen.findByRole('button', { name: 'Delete draft' });
@@ -63,7 +67,7 @@ test('a sent addition leaves no draft and no local file', async () => {
 
   await pressButton('Send');
 
-  await screen.findByText('Added to the appeal');
+  await waitUntilFormCloses();
   expect(await countAdditionDrafts(TEST_USER.id)).toBe(0);
   expect(await services.fileStorage.listFiles('durable/accounts')).toEqual([]);
 });
@@ -98,7 +102,7 @@ test('a retry sends only the files that did not arrive', async () => {
 
   await pressButton('Send');
 
-  await screen.findByText('Added to the appeal');
+  await waitUntilFormCloses();
   const fileNames = listRequests('/attachments').map((request) =>
     getFormField(request, 'fileName'),
   );
