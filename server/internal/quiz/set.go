@@ -16,13 +16,13 @@ const (
 	MaxOptionCount = 4
 )
 
-// A question and its options must be readable within questionDurationSec.
+// Limits in code points. A question and its options must be readable within questionDurationSec.
 const (
-	maxTitleLength       = 100
-	maxDescriptionLength = 300
-	maxQuestionLength    = 300
-	maxOptionLength      = 120
-	maxExplanationLength = 1000
+	MaxTitleLength       = 100
+	MaxDescriptionLength = 300
+	MaxQuestionLength    = 300
+	MaxOptionLength      = 120
+	MaxExplanationLength = 1000
 )
 
 // Set is a list of questions. Those of an unpublished set can be incomplete.
@@ -72,8 +72,8 @@ func (s *Set) deriveQuestionID(index int) uuid.UUID {
 
 func (s *Set) validateFields() error {
 	var validator text.Validator
-	validator.CheckText("title", s.Title, 1, maxTitleLength)
-	validator.CheckText("description", s.Description, 0, maxDescriptionLength)
+	validator.CheckText("title", s.Title, 1, MaxTitleLength)
+	validator.CheckText("description", s.Description, 0, MaxDescriptionLength)
 	for index, question := range s.Questions {
 		question.validateFields(&validator, GetQuestionFields(index), s.IsPublished)
 	}
@@ -89,10 +89,10 @@ func (q Question) validateFields(validator *text.Validator, fields QuestionField
 	if isPublished {
 		minLength = 1
 	}
-	validator.CheckText(fields.Text, q.Text, minLength, maxQuestionLength)
-	validator.CheckText(fields.Explanation, q.Explanation, minLength, maxExplanationLength)
+	validator.CheckText(fields.Text, q.Text, minLength, MaxQuestionLength)
+	validator.CheckText(fields.Explanation, q.Explanation, minLength, MaxExplanationLength)
 	for index, option := range q.Options {
-		validator.CheckText(fields.Options[index], option, minLength, maxOptionLength)
+		validator.CheckText(fields.Options[index], option, minLength, MaxOptionLength)
 	}
 	if isPublished && (q.CorrectIndex < 0 || q.CorrectIndex >= len(q.Options)) {
 		validator.AddError(fields.CorrectIndex, "option_required")

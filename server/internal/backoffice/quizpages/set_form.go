@@ -55,8 +55,8 @@ func readSet(form *web.Form, id uuid.UUID) *quiz.Set {
 	set := &quiz.Set{
 		ID:          id,
 		Version:     form.RequireInt("version", 0, math.MaxInt32),
-		Title:       form.Get("title"),
-		Description: form.Get("description"),
+		Title:       form.GetText("title", quiz.MaxTitleLength),
+		Description: form.GetText("description", quiz.MaxDescriptionLength),
 		IsPublished: form.Get("intent") == "publish",
 	}
 	for index := range set.Questions {
@@ -70,7 +70,7 @@ func readQuestion(form *web.Form, fields quiz.QuestionFields) quiz.Question {
 	var options []string
 	optionCount := quiz.MinOptionCount
 	for index, name := range fields.Options {
-		options = append(options, form.Get(name))
+		options = append(options, form.GetText(name, quiz.MaxOptionLength))
 		if options[index] != "" {
 			optionCount = max(optionCount, index+1)
 		}
@@ -80,6 +80,9 @@ func readQuestion(form *web.Form, fields quiz.QuestionFields) quiz.Question {
 		correctIndex = -1
 	}
 	return quiz.Question{
-		Text: form.Get(fields.Text), Options: options[:optionCount], CorrectIndex: correctIndex, Explanation: form.Get(fields.Explanation),
+		Text:         form.GetText(fields.Text, quiz.MaxQuestionLength),
+		Options:      options[:optionCount],
+		CorrectIndex: correctIndex,
+		Explanation:  form.GetText(fields.Explanation, quiz.MaxExplanationLength),
 	}
 }

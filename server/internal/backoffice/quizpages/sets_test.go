@@ -2,6 +2,7 @@ package quizpages_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -68,6 +69,15 @@ func TestSaveSet_IncompleteQuestion_IsRefusedWithItsText(t *testing.T) {
 		require.NotEmpty(t, page.GetFieldError(name), name)
 		require.Equal(t, fields["question-9-text"], page.GetFieldValue("question-9-text"))
 	}
+}
+
+func TestSaveSet_LongOption_SaysHowMuchToRemove(t *testing.T) {
+	t.Parallel()
+
+	page := openSet(t, apitest.StartServer(t), "new").
+		SubmitForm(t, "Save draft", webtest.Fields{"title": "Жильё", "question-0-option-0": strings.Repeat("я", 123)})
+
+	require.Equal(t, "Remove 3 characters: the limit is 120.", page.GetFieldError("question-0-option-0"))
 }
 
 func TestSaveSet_Unpublished_LeavesTheApp(t *testing.T) {
