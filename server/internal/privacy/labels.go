@@ -41,10 +41,10 @@ var labelsByLanguage = map[openapi.Language]*exportLabels{
 		quizResultFormat: "%s. Баллы: %d, время: %d с",
 		subscriptions:    "Подписки на проверки по ИНН",
 		eventKinds: map[openapi.AppealEventKind]string{
-			openapi.AppealEventKindMessageAdded:    "Добавлено сообщение",
-			openapi.AppealEventKindAttachmentAdded: "Добавлен файл",
-			openapi.AppealEventKindExtended:        "Срок ответа продлён",
-			openapi.AppealEventKindReplyRetracted:  "Ответ отозван",
+			openapi.AppealEventKindMessageAdded:    "добавлено сообщение",
+			openapi.AppealEventKindAttachmentAdded: "добавлен файл",
+			openapi.AppealEventKindExtended:        "срок ответа продлён",
+			openapi.AppealEventKindReplyRetracted:  "ответ отозван",
 		},
 		appointmentStatuses: map[openapi.AppointmentStatus]string{
 			openapi.AppointmentStatusBooked:    "Запись подтверждена",
@@ -71,10 +71,10 @@ var labelsByLanguage = map[openapi.Language]*exportLabels{
 		quizResultFormat: "%s. Points: %d, time: %d s",
 		subscriptions:    "Inspection subscriptions by tax ID",
 		eventKinds: map[openapi.AppealEventKind]string{
-			openapi.AppealEventKindMessageAdded:    "Message added",
-			openapi.AppealEventKindAttachmentAdded: "File added",
-			openapi.AppealEventKindExtended:        "Deadline extended",
-			openapi.AppealEventKindReplyRetracted:  "Reply retracted",
+			openapi.AppealEventKindMessageAdded:    "message added",
+			openapi.AppealEventKindAttachmentAdded: "file added",
+			openapi.AppealEventKindExtended:        "deadline extended",
+			openapi.AppealEventKindReplyRetracted:  "reply retracted",
 		},
 		appointmentStatuses: map[openapi.AppointmentStatus]string{
 			openapi.AppointmentStatusBooked:    "Booked",
