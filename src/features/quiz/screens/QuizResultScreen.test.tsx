@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem, installFakeApi, renderScreens } from '@/testing';
 
@@ -8,10 +8,10 @@ import { quizScreens } from './quizScreens';
 const SUBMIT_ROUTE = 'POST /quiz/results';
 
 function renderResult() {
-  return renderScreens(quizScreens, {
-    name: 'QuizResult',
-    params: { set: QUIZ_SET, answers: ANSWERS },
-  });
+  const params = { set: QUIZ_SET, answers: ANSWERS };
+  const rendering = renderScreens(quizScreens, { name: 'QuizResult', params });
+  // `usePreventRemove` sets state in a microtask, which only `waitFor` allows outside `act`.
+  return waitFor(() => rendering);
 }
 
 test('the review marks a question whose time ran out', async () => {
@@ -45,7 +45,7 @@ test('answers to an edited set lead to a new attempt', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Play again' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
 
-  expect(screen.getByText('Question 1 of 10')).toBeVisible();
+  expect(await screen.findByText('Question 1 of 10')).toBeVisible();
 });
 
 test('answers to an unpublished set get an explanation', async () => {

@@ -1,9 +1,9 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Dialog } from '@/src/components/ui';
+import { LeaveDialog } from '@/src/components/navigation';
+import { Banner } from '@/src/components/ui';
 
 import { useStyles } from '../../styles/SaveFailureNotice.styles';
 
@@ -19,17 +19,6 @@ export function SaveFailureNotice({
 }: SaveFailureNoticeProps): ReactElement | null {
   const { t } = useTranslation(['appealForm', 'common']);
   const styles = useStyles();
-  const navigation = useNavigation();
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(hasSaveFailed, ({ data: { action } }) => {
-    // Submit replaces the screen only after it has stored the values itself.
-    if (action.type === 'REPLACE') {
-      navigation.dispatch(action);
-    } else {
-      setLeaveAction(action);
-    }
-  });
 
   if (!hasSaveFailed) return null;
 
@@ -41,16 +30,10 @@ export function SaveFailureNotice({
         message={t('saveFailure.message')}
         action={{ label: t('common:retry'), onPress: onRetry }}
       />
-      <Dialog
-        isVisible={leaveAction !== null}
+      <LeaveDialog
         title={t('saveFailure.leaveTitle')}
         message={t('saveFailure.leaveMessage')}
-        tone="danger"
-        action={{
-          label: t('saveFailure.leave'),
-          onPress: () => leaveAction && navigation.dispatch(leaveAction),
-        }}
-        onClose={() => setLeaveAction(null)}
+        leaveLabel={t('saveFailure.leave')}
       />
     </View>
   );
