@@ -41,7 +41,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
         {visitorName ? <DetailRow label={t('fields.visitorName')} value={visitorName} /> : null}
         <DetailRow label={t('fields.reason')} value={reason} />
       </Card>
-      <OfficeContacts office={office} />
+      <OfficeContacts phones={office.phones} email={office.email} />
       {isUpcoming && <CancellationSection appointment={appointment} />}
     </>
   );

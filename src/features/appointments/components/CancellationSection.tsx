@@ -42,7 +42,7 @@ export function CancellationSection({ appointment }: { appointment: Appointment 
           title={t('cancellation.tooLate')}
           message={t('problems:cancellation_too_late')}
         >
-          <OfficeContacts office={appointment.office} />
+          <OfficeContacts phones={appointment.office.phones} />
         </Dialog>
       ) : (
         <Dialog

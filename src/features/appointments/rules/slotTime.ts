@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 
 import type { Language } from '@/src/i18n';
 
+const CANCELLATION_NOTICE_HOURS = 24;
+
 // The server writes a slot with the office's UTC offset, so its text already holds the office's
 // date and time. No time zone database is needed, and Hermes has no reliable one.
 
@@ -26,4 +28,9 @@ export function getHoursAheadOfPhone(
 ): number {
   const wallClockAsUtc = dayjs(`${getSlotDate(slotStart)}T${getSlotTime(slotStart)}:00Z`);
   return (wallClockAsUtc.diff(slotStart, 'minute') - phoneOffsetMinutes) / 60;
+}
+
+/** Uses the phone's clock, so it serves only to warn before booking. */
+export function isTooNearToCancel(slotStart: string): boolean {
+  return dayjs(slotStart).diff(dayjs(), 'hour') < CANCELLATION_NOTICE_HOURS;
 }

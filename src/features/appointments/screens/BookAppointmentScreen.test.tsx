@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import type { Appointment, AppointmentRequest } from '@/src/api/generated/sdk';
 import { createProblem, installFakeApi, renderScreens, TEST_USER } from '@/testing';
@@ -49,8 +50,8 @@ async function typeText(label: string, text: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-async function fillForm(reason = 'Задержка зарплаты') {
-  await pressControl('radio', '10:00');
+async function fillForm(reason = 'Задержка зарплаты', time = '10:00') {
+  await pressControl('radio', time);
   await typeText('Visitor’s full name', ' Рябинина   Анна ');
   await typeText('Reason for the visit', reason);
 }
@@ -138,6 +139,15 @@ test('a reason that is too long is kept, with a count of what to remove', async 
   await fillForm(`${'я'.repeat(1002)}🙂`);
 
   expect(screen.getByText('Remove 3 characters')).toBeOnTheScreen();
+});
+
+test('a slot 12 hours away warns that it cannot be cancelled', async () => {
+  const slotStart = dayjs().add(12, 'hour').startOf('minute');
+  await renderForm({ slotStarts: [slotStart.format()] });
+
+  await fillForm('Задержка зарплаты', slotStart.format('HH:mm'));
+
+  expect(screen.getByText(/cannot be cancelled/)).toBeOnTheScreen();
 });
 
 test('the name comes from an earlier booking', async () => {

@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Office } from '@/src/api/generated/sdk';
 import { ListRow, RowGroup } from '@/src/components/ui';
 
 import { useContactActions } from '../hooks/useContactActions';
 
+interface OfficeContactsProps {
+  phones: readonly string[];
+  email?: string;
+}
+
 /** A button for each phone, as it is written, and for the e-mail address. */
-export function OfficeContacts({ office }: { office: Office }): ReactElement | null {
+export function OfficeContacts({ phones, email = '' }: OfficeContactsProps): ReactElement | null {
   const { t } = useTranslation('offices');
   const { callPhone, composeEmail } = useContactActions();
-  const { phones, email } = office;
 
   if (phones.length === 0 && email === '') {
     return null;

@@ -24,7 +24,7 @@ export function OfficeDetails({ office }: { office: Office }): ReactElement {
         {office.hours !== '' && <DetailRow label={t('detail.hours')} value={office.hours} />}
         <RouteButton office={office} />
       </Card>
-      <OfficeContacts office={office} />
+      <OfficeContacts phones={office.phones} email={office.email} />
       <RowGroup>
         <ListRow
           icon="edit"

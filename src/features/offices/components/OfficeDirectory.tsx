@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Office } from '@/src/api/generated/sdk';
-import { Column, Pill, PillRow, SearchField, SelectPill } from '@/src/components/ui';
+import { Column, IconButton, PillRow, Row, SearchField, SelectPill } from '@/src/components/ui';
 import { useServices } from '@/src/hooks/useServices';
 
 import { useNearMe } from '../hooks/useNearMe';
@@ -33,7 +33,19 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
   return (
     <View style={styles.screen}>
       <Column gap="xs" style={styles.toolbar}>
-        <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+        <Row gap="xs">
+          <Column isFlexible>
+            <SearchField label={t('search')} value={query} onChangeText={setQuery} />
+          </Column>
+          {hasMap && (
+            <IconButton
+              color="accent"
+              icon={isMapShown ? 'list' : 'map'}
+              label={t(isMapShown ? 'map.hide' : 'map.show')}
+              onPress={() => setIsMapShown(!isMapShown)}
+            />
+          )}
+        </Row>
         <PillRow>
           <SelectPill
             label={t('region')}
@@ -42,13 +54,6 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
             onChange={setRegion}
           />
           {nearMe.isAvailable && <NearMePill nearMe={nearMe} />}
-          {hasMap && (
-            <Pill
-              icon={isMapShown ? 'list' : 'map'}
-              label={t(isMapShown ? 'map.hide' : 'map.show')}
-              onPress={() => setIsMapShown(!isMapShown)}
-            />
-          )}
         </PillRow>
       </Column>
       <OfficeResults

@@ -7,6 +7,7 @@ import { StaleDataBanner } from '@/src/components/query';
 import type { Coordinates } from '@/src/services';
 
 import { useOffices } from '../hooks/useOffices';
+import { useStyles } from '../styles/OfficeDirectory.styles';
 import { OfficeCard } from './OfficeCard';
 
 export interface OfficeListProps {
@@ -16,6 +17,7 @@ export interface OfficeListProps {
 }
 
 export function OfficeList({ offices, position, onOpen }: OfficeListProps): ReactElement {
+  const styles = useStyles();
   const officesQuery = useOffices();
   const listRef = useRef<FlatList<Office>>(null);
 
@@ -30,6 +32,7 @@ export function OfficeList({ offices, position, onOpen }: OfficeListProps): Reac
       keyExtractor={(office) => office.id}
       renderItem={({ item }) => <OfficeCard office={item} position={position} onOpen={onOpen} />}
       onRefresh={officesQuery.refetch}
+      contentContainerStyle={styles.list}
       ListHeaderComponent={<StaleDataBanner query={officesQuery} />}
     />
   );

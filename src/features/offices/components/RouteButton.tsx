@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Office } from '@/src/api/generated/sdk';
 import { AppText, Banner, Button, ListRow, RowGroup, Sheet, useToast } from '@/src/components/ui';
+import { useCopyText } from '@/src/hooks/useCopyText';
 import { useServices } from '@/src/hooks/useServices';
 import type { MapAppId } from '@/src/services';
 
@@ -11,7 +12,8 @@ import { getOfficeCoordinates } from '../rules/distance';
 /** Offers the installed map apps, and to copy the address. */
 export function RouteButton({ office }: { office: Office }): ReactElement {
   const { t } = useTranslation('offices');
-  const { externalLinks, sharing } = useServices();
+  const { externalLinks } = useServices();
+  const copyText = useCopyText();
   const showToast = useToast();
   const [mapAppIds, setMapAppIds] = useState<MapAppId[]>([]);
   const [isOpen, setIsOpen] = useState(false);
@@ -31,8 +33,7 @@ export function RouteButton({ office }: { office: Office }): ReactElement {
 
   async function copyAddress(): Promise<void> {
     setIsOpen(false);
-    await sharing.copyText(office.address);
-    showToast(t('route.copied'));
+    await copyText(office.address, t('route.copied'));
   }
 
   return (

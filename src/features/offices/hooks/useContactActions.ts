@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/src/components/ui';
+import { useCopyText } from '@/src/hooks/useCopyText';
 import { useServices } from '@/src/hooks/useServices';
 
 import { getDialNumber } from '../rules/dialNumber';
@@ -13,20 +13,18 @@ interface ContactActions {
 /** If no installed app can call or write, the contact is copied instead. */
 export function useContactActions(): ContactActions {
   const { t } = useTranslation('offices');
-  const { externalLinks, sharing } = useServices();
-  const showToast = useToast();
+  const { externalLinks } = useServices();
+  const copyText = useCopyText();
 
   return {
     async callPhone(printedPhone) {
       if (!(await externalLinks.callPhone(getDialNumber(printedPhone)))) {
-        await sharing.copyText(printedPhone);
-        showToast(t('detail.phoneCopied'));
+        await copyText(printedPhone, t('detail.phoneCopied'));
       }
     },
     async composeEmail(address) {
       if (!(await externalLinks.composeEmail(address))) {
-        await sharing.copyText(address);
-        showToast(t('detail.emailCopied'));
+        await copyText(address, t('detail.emailCopied'));
       }
     },
   };

@@ -10,4 +10,5 @@ export const useStyles = createThemedStyles((palette) => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.cardBorder,
   },
+  list: { paddingTop: spacing.sm },
 }));

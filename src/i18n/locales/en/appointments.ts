@@ -34,6 +34,7 @@ export const appointments = {
     excess_other: 'Remove {{count}} characters',
     missing: 'To book, complete',
     cancellationRule: 'You can cancel up to 24 hours before.',
+    noCancellation: 'It is less than 24 hours away, so it cannot be cancelled in the app.',
     submit: 'Confirm booking',
   },
   unavailable: {

@@ -16,8 +16,8 @@ export const appointments = {
     reason: 'Цель визита',
   },
   timeZone: {
-    ahead: 'Местное время приёмной: +{{hours}}\u00A0ч к вашему',
-    behind: 'Местное время приёмной: −{{hours}}\u00A0ч от вашего',
+    ahead: 'Время местное: +{{hours}}\u00A0ч к вашему',
+    behind: 'Время местное: −{{hours}}\u00A0ч от вашего',
   },
   form: {
     timeSection: 'Когда прийти',
@@ -36,6 +36,7 @@ export const appointments = {
     excess_other: 'Уберите {{count}} символа',
     missing: 'Чтобы записаться, заполните',
     cancellationRule: 'Отменить запись можно не позднее чем за 24 часа.',
+    noCancellation: 'До приёма меньше суток: отменить запись в приложении не получится.',
     submit: 'Подтвердить запись',
   },
   unavailable: {

@@ -10,6 +10,7 @@ import { useFormatters } from '@/src/hooks/useFormatters';
 import type { BookingMutation } from '../../hooks/useBookAppointment';
 import { type BookingValues, listInvalidFields } from '../../rules/bookingSchema';
 import { isSlotRefusal } from '../../rules/slotRefusal';
+import { isTooNearToCancel } from '../../rules/slotTime';
 
 interface ConfirmSectionProps {
   booking: BookingMutation;
@@ -38,7 +39,9 @@ export function ConfirmSection({ booking, onSubmit }: ConfirmSectionProps): Reac
           tone="accent"
           icon="event"
           title={formatSlotStart(slotStart)}
-          message={t('form.cancellationRule')}
+          message={t(
+            isTooNearToCancel(slotStart) ? 'form.noCancellation' : 'form.cancellationRule',
+          )}
         />
       )}
       {booking.error && !isSlotRefusal(booking.error) && (
