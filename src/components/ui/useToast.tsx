@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Text, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Text, View } from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import { sizes, spacing } from '@/src/constants/theme';
@@ -9,7 +9,7 @@ import { useStyles } from './styles/Toast.styles';
 const MESSAGE_DURATION_MS = 3500;
 const ACTION_DURATION_MS = 8000;
 // A negative position is measured from the bottom. This one clears the tab bar.
-const POSITION = -(sizes.tabBar + spacing.page + spacing.xl);
+const BOTTOM_POSITION = -(sizes.tabBar + spacing.page + spacing.xl);
 
 type ShowToast = (message: string, action?: Action) => void;
 
@@ -35,7 +35,8 @@ function showToast(styles: ReturnType<typeof useStyles>, message: string, action
     </View>,
     {
       duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
-      position: POSITION,
+      // The library does not avoid a keyboard that is already open.
+      position: Keyboard.isVisible() ? Toast.positions.TOP : BOTTOM_POSITION,
       opacity: 1,
       shadow: false,
       containerStyle: styles.toast,
