@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Appeal } from '@/src/api/generated/sdk';
 import { createProblem, type FakeRequest, TEST_USER } from '@/testing';
@@ -18,7 +18,8 @@ const UPLOAD_ROUTE = 'POST /appeals/:id/attachments';
 const MESSAGE_TEXT = 'Часть долга выплатили.';
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 function getFormField({ body }: FakeRequest, name: string) {
