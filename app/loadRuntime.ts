@@ -1,15 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import {
-  createQueryClient,
-  createSessionStore,
-  readStoredSession,
-  type SessionStore,
-} from '@/src/api';
+import { createSessionStore, readStoredSession, type SessionStore } from '@/src/api';
 import { i18n, resolveLanguage } from '@/src/i18n';
 import type { Services } from '@/src/services';
 import { deletePreviousInstallation } from '@/src/storage/firstLaunch';
 import { readSettings, type Settings } from '@/src/storage/settings';
+
+import { getQueryClient } from './getQueryClient';
 
 /** The objects that live as long as the app runs. */
 export interface AppRuntime {
@@ -26,7 +23,7 @@ export async function loadRuntime(services: Services, apiUrl: string): Promise<A
   await deletePreviousInstallation(services);
   const initialSession = await readStoredSession(services.secureStorage);
 
-  const queryClient = createQueryClient(services.fileStorage);
+  const queryClient = getQueryClient(services.fileStorage);
   const sessionStore = createSessionStore({ apiUrl, services, queryClient, initialSession });
   return { services, initialSettings, queryClient, sessionStore };
 }

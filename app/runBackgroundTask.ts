@@ -1,9 +1,12 @@
 import { createApiClient, readStoredSession } from '@/src/api';
-import { processOutbox } from '@/src/features/appeals';
+import type { Appeal } from '@/src/api/generated/sdk';
+import { cacheFiledAppeal, processOutbox, restoreAppealList } from '@/src/features/appeals';
 import { showNewNotifications } from '@/src/features/notifications';
 import { i18n, resolveLanguage } from '@/src/i18n';
 import type { Services } from '@/src/services';
 import { readSettings } from '@/src/storage/settings';
+
+import { getQueryClient } from './getQueryClient';
 
 /** The periodic task. The OS may run it with no component mounted. */
 export async function runBackgroundTask(
@@ -21,10 +24,20 @@ export async function runBackgroundTask(
   // Android's notification channel is named in the current language.
   await i18n.changeLanguage(language);
 
+  // Without this, an app opened offline would list the appeal nowhere, and invite a duplicate.
+  async function onAppealFiled(appeal: Appeal): Promise<void> {
+    const isStillSignedIn = (await readStoredSession(secureStorage))?.user.id === accountId;
+    if (isStillSignedIn) {
+      const queryClient = getQueryClient(fileStorage);
+      await restoreAppealList(queryClient, apiClient, accountId);
+      await cacheFiledAppeal(queryClient, appeal);
+    }
+  }
+
   // A long upload must not delay the notifications, nor their failure end the task before it.
   await Promise.allSettled([
     // The next run may be hours away, so no entry waits for its deadline.
-    processOutbox({ apiClient, fileStorage, accountId, ignoreDeadlines: true }),
+    processOutbox({ apiClient, fileStorage, accountId, ignoreDeadlines: true, onAppealFiled }),
     settings.notifications && showNewNotifications({ apiClient, push, accountId, language }),
   ]);
 }

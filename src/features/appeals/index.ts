@@ -1,4 +1,4 @@
-export { cacheFiledAppeal } from './api/appealCache';
+export { cacheFiledAppeal, restoreAppealList } from './api/appealCache';
 export { createAppealKey, createAppealsKey } from './api/appealQueries';
 export { AppealProgress } from './components/AppealProgress';
 export { AppealsSync } from './components/AppealsSync';

@@ -1,9 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { ApiClient } from '@/src/api';
 import type { Appeal } from '@/src/api/generated/sdk';
 import { joinPages } from '@/src/utils/joinPages';
 
-import { createAppealKey, createAppealListKey, createAppealListsKey } from './appealQueries';
+import {
+  createAppealKey,
+  createAppealListKey,
+  createAppealListsKey,
+  getAppealListQueryOptions,
+} from './appealQueries';
 import type { AppealPages } from './appealQueries';
 
 function prependAppeal(data: AppealPages, appeal: Appeal): AppealPages {
@@ -11,6 +17,18 @@ function prependAppeal(data: AppealPages, appeal: Appeal): AppealPages {
     index === 0 ? { ...page, items: [appeal, ...page.items] } : page,
   );
   return { ...data, pages };
+}
+
+/** Loads the stored list into memory when no screen has, so that `cacheFiledAppeal` can extend it. */
+export function restoreAppealList(
+  queryClient: QueryClient,
+  apiClient: ApiClient,
+  accountId: string,
+): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({
+    ...getAppealListQueryOptions(apiClient, accountId),
+    staleTime: 'static',
+  });
 }
 
 /** Shows a newly filed appeal at once, even if the network is lost before the lists reload. */
