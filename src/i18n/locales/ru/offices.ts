@@ -2,7 +2,7 @@ export const offices = {
   placeholder: 'Выберите регион и орган',
   changeRegion: 'Сменить регион',
   unlisted: 'Выбранного ранее органа больше нет в справочнике. Выберите другой.',
-  search: 'Название, город или улица',
+  search: 'Название или адрес',
   region: 'Регион',
   allRegions: 'Все регионы',
   officeCount_one: '{{count}} орган',
