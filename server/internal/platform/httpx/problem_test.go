@@ -10,6 +10,8 @@ import (
 	"testing"
 
 	"github.com/gin-gonic/gin"
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/stretchr/testify/require"
 
 	"otklik/server/internal/platform/httpx"
@@ -28,10 +30,14 @@ func TestWriteProblem_UnknownError_HidesItsText(t *testing.T) {
 func TestWriteProblem_WrappedError_SelectsStatusByCause(t *testing.T) {
 	t.Parallel()
 	for cause, expectedStatus := range map[error]int{
-		problem.ErrNotFound:                          http.StatusNotFound,
-		context.Canceled:                             http.StatusRequestTimeout,
-		context.DeadlineExceeded:                     http.StatusServiceUnavailable,
-		&net.OpError{Op: "dial", Err: net.ErrClosed}: http.StatusServiceUnavailable,
+		problem.ErrNotFound:                            http.StatusNotFound,
+		pgconn.ErrConnClosed:                           http.StatusServiceUnavailable,
+		io.ErrUnexpectedEOF:                            http.StatusServiceUnavailable,
+		&pgconn.PgError{Code: pgerrcode.AdminShutdown}: http.StatusServiceUnavailable,
+		&pgconn.PgError{Code: pgerrcode.SyntaxError}:   http.StatusInternalServerError,
+		context.Canceled:                               http.StatusRequestTimeout,
+		context.DeadlineExceeded:                       http.StatusServiceUnavailable,
+		&net.OpError{Op: "dial", Err: net.ErrClosed}:   http.StatusServiceUnavailable,
 	} {
 		response := recordResponse(t, func(c *gin.Context) { httpx.WriteProblem(c, fmt.Errorf("read row: %w", cause)) })
 		require.Equal(t, expectedStatus, response.Code, cause)

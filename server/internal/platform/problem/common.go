@@ -3,10 +3,12 @@ package problem
 import (
 	"context"
 	"errors"
+	"io"
 	"net"
 	"net/http"
 	"os"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
@@ -34,12 +36,19 @@ func FromError(err error) *Error {
 	if known, ok := errors.AsType[*Error](err); ok {
 		return known
 	}
-	_, isNetworkError := errors.AsType[*net.OpError](err)
-	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	if isNetworkError || isConnectError || errors.Is(err, context.DeadlineExceeded) {
+	if isOutage(err) {
 		return ErrUnavailable
 	}
 	return ErrInternal
+}
+
+// isOutage reports whether err is a timeout, or a connection that failed, was cut or was ended by PostgreSQL.
+func isOutage(err error) bool {
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
+	pgErr, isPgError := errors.AsType[*pgconn.PgError](err)
+	return isNetworkError || isConnectError || (isPgError && pgerrcode.IsOperatorIntervention(pgErr.Code)) ||
+		errors.Is(err, context.DeadlineExceeded) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }
 
 // FromBodyError classifies a failure to read or parse a request body.

@@ -11,11 +11,14 @@ import (
 	"path"
 	"path/filepath"
 
+	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
 	"gocloud.dev/blob/fileblob"
 	_ "gocloud.dev/blob/s3blob" // Registers the s3:// scheme.
 	"gocloud.dev/gcerrors"
+
+	"otklik/server/internal/platform/problem"
 )
 
 // ErrNotFound means that no blob has the key.
@@ -63,7 +66,7 @@ func GenerateKey(prefix string) string {
 // and a failed write publishes no partial blob.
 func (b *Bucket) Write(ctx context.Context, key, contentType string, content io.Reader) error {
 	if err := b.copyContent(ctx, key, contentType, content); err != nil {
-		return fmt.Errorf("write blob %s: %w", key, err)
+		return fmt.Errorf("write blob %s: %w: %w", key, problem.ErrUnavailable, err)
 	}
 	if b.directory == "" {
 		return nil
@@ -85,7 +88,8 @@ func (b *Bucket) copyContent(ctx context.Context, key, contentType string, conte
 	if err != nil {
 		return err
 	}
-	if _, err := io.Copy(writer, content); err != nil {
+	// The struct hides writer.ReadFrom, which takes 1 MiB for each transfer; io.Copy takes 32 KiB.
+	if _, err := io.Copy(struct{ io.Writer }{writer}, content); err != nil {
 		// After cancel, Close discards the blob and reports only the cancellation.
 		cancel()
 		_ = writer.Close()
@@ -96,14 +100,25 @@ func (b *Bucket) copyContent(ctx context.Context, key, contentType string, conte
 
 // Open returns the blob's content, or ErrNotFound. A read after Seek fetches only that range.
 func (b *Bucket) Open(ctx context.Context, key string) (io.ReadSeekCloser, error) {
-	reader, err := b.blobs.NewReader(ctx, key, nil)
+	reader, err := b.blobs.NewReader(ctx, key, &blob.ReaderOptions{BeforeRead: disableChecksumLog})
 	if gcerrors.Code(err) == gcerrors.NotFound {
-		err = ErrNotFound
+		return nil, fmt.Errorf("open blob %s: %w", key, ErrNotFound)
 	}
 	if err != nil {
-		return nil, fmt.Errorf("open blob %s: %w", key, err)
+		return nil, fmt.Errorf("open blob %s: %w: %w", key, problem.ErrUnavailable, err)
 	}
-	return reader, nil
+	// The struct hides reader.WriteTo, which holds 1 MiB for as long as a client is slow.
+	return struct{ io.ReadSeekCloser }{reader}, nil
+}
+
+// disableChecksumLog stops the S3 client from writing a plain-text line to the JSON log for each
+// response without a checksum header.
+func disableChecksumLog(asDriverType func(any) bool) error {
+	var options *[]func(*s3.Options)
+	if asDriverType(&options) {
+		*options = append(*options, func(client *s3.Options) { client.DisableLogOutputChecksumValidationSkipped = true })
+	}
+	return nil
 }
 
 // Delete removes the blob. A missing blob is not an error.
