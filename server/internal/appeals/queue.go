@@ -48,7 +48,7 @@ func (s *Service) ListQueue(ctx context.Context, member staff.Member, filter Que
 	if queue.Counts, err = s.countQueue(ctx, scope); err != nil {
 		return Queue{}, err
 	}
-	if filter.Query = strings.TrimSpace(filter.Query); filter.Query != "" {
+	if filter.Query = strings.TrimSpace(filter.Query); filter.Query != "" && filter.Scope != ScopeAll {
 		if scope, err = s.loadScope(ctx, member, ScopeAll, filter.OfficeID); err != nil {
 			return Queue{}, err
 		}

@@ -29,6 +29,8 @@ type officeGroup struct {
 	Today time.Time
 	// pgtype.UUID is encoded without the conversion to text that uuid.UUID needs.
 	OfficeIDs []pgtype.UUID
+	// IsNationwide means that the groups together hold every office.
+	IsNationwide bool
 }
 
 // queueScope is ordered by date.
@@ -45,7 +47,8 @@ func (s *Service) loadScope(ctx context.Context, member staff.Member, scope Scop
 			SELECT child.id FROM scope parent JOIN office_tree child ON child.parent_id = parent.id
 			WHERE $2 OR NOT EXISTS (SELECT FROM staff WHERE office_id = child.id AND is_active)
 		)
-		SELECT ($3::timestamptz AT TIME ZONE time_zone)::date AS today, array_agg(id) AS office_ids
+		SELECT ($3::timestamptz AT TIME ZONE time_zone)::date AS today, array_agg(id) AS office_ids,
+		       sum(count(*)) OVER () = (SELECT count(*) FROM offices) AS is_nationwide
 		FROM scope JOIN offices USING (id)
 		WHERE NOT $4 OR id = $5
 		GROUP BY today ORDER BY today`,
@@ -59,6 +62,10 @@ func (s *Service) loadScope(ctx context.Context, member staff.Member, scope Scop
 
 // buildOfficeCondition returns the SQL that selects the scope's appeals, and adds its arguments to args.
 func (s queueScope) buildOfficeCondition(args pgx.NamedArgs) string {
+	if len(s) > 0 && s[0].IsNationwide {
+		// Planning a comparison with thousands of ids takes longer than the query.
+		return "true"
+	}
 	var officeIDs []pgtype.UUID
 	for _, group := range s {
 		officeIDs = append(officeIDs, group.OfficeIDs...)
@@ -81,11 +88,18 @@ func (s queueScope) buildDueCondition(firstDay, lastDay int, args pgx.NamedArgs)
 	buildRange := func(firstIndex, lastIndex int) string {
 		return fmt.Sprintf("due_date BETWEEN @today%d::date + %d AND @today%d::date + %d", firstIndex, firstDay, lastIndex, lastDay)
 	}
+	for index, group := range s {
+		args[fmt.Sprint("today", index)] = group.Today
+	}
+	// This range covers every group, and bounds the index scan.
+	condition := s.buildOfficeCondition(args) + " AND " + buildRange(0, len(s)-1)
+	if len(s) == 1 {
+		return condition
+	}
 	alternatives := make([]string, len(s))
 	for index, group := range s {
-		args[fmt.Sprint("today", index)], args[fmt.Sprint("officeIDs", index)] = group.Today, group.OfficeIDs
-		alternatives[index] = fmt.Sprintf("%s AND office_id = ANY (@officeIDs%d)", buildRange(index, index), index)
+		args[fmt.Sprint("officeIDs", index)] = group.OfficeIDs
+		alternatives[index] = fmt.Sprintf("%s AND office_id IN (SELECT unnest(@officeIDs%d::uuid[]))", buildRange(index, index), index)
 	}
-	// The first range covers every group, and bounds the index scan.
-	return buildRange(0, len(s)-1) + " AND (" + strings.Join(alternatives, " OR ") + ")"
+	return condition + " AND (" + strings.Join(alternatives, " OR ") + ")"
 }

@@ -15,7 +15,6 @@ const beginImportSQL = `
 	BEGIN;
 	SET LOCAL statement_timeout = 0;
 	SET LOCAL work_mem = '256MB';
-	SET LOCAL jit = off;
 	SET LOCAL cursor_tuple_fraction = 1;
 	LOCK TABLE inspection_imports IN EXCLUSIVE MODE`
 

@@ -58,3 +58,13 @@ func TestScan_Instant_IsInUTC(t *testing.T) {
 
 	require.Equal(t, time.Date(2027, time.March, 10, 9, 0, 0, 0, time.UTC), instant)
 }
+
+func TestOpenPool_AnyConnection_HasJITOff(t *testing.T) {
+	t.Parallel()
+	pool := databasetest.OpenPool(t, databasetest.CreateDatabase(t))
+
+	var setting string
+	require.NoError(t, pool.QueryRow(t.Context(), `SHOW jit`).Scan(&setting))
+
+	require.Equal(t, "off", setting)
+}

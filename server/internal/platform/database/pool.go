@@ -29,7 +29,7 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
 	}
-	poolConfig.AfterConnect = registerUTCTimestamps
+	poolConfig.AfterConnect = prepareConnection
 
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
@@ -44,12 +44,19 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	return pool, nil
 }
 
-// registerUTCTimestamps makes scanned instants independent of the host's time zone.
-func registerUTCTimestamps(_ context.Context, conn *pgx.Conn) error {
+// JIT compilation adds tens of milliseconds to a short query whose cost the planner overestimates.
+// The keepalives release the row locks of a replica whose host vanished in a minute, not in two hours.
+const sessionSettingsSQL = `
+	SET jit = off;
+	SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3`
+
+func prepareConnection(ctx context.Context, conn *pgx.Conn) error {
+	// Makes scanned instants independent of the host's time zone.
 	conn.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	_, err := conn.Exec(ctx, sessionSettingsSQL)
+	return err
 }
