@@ -51,7 +51,7 @@ func selectLimits(streamLifetime context.Context, operation contract.Operation) 
 	}
 	switch operation.ResponseMediaType() {
 	case contract.MediaTypeEventStream:
-		return httpx.AllowStream(streamLifetime)
+		return httpx.AllowStream(streamLifetime, maxJSONBytes)
 	case contract.MediaTypeJSON, "":
 		return httpx.LimitRequest(maxJSONBytes, httpx.DefaultTimeout)
 	default:

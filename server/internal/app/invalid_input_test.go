@@ -99,7 +99,26 @@ func TestEveryOperation_WrongMediaType_Returns415(t *testing.T) {
 
 func TestEveryOperation_OversizedBody_Returns413WithoutReadingIt(t *testing.T) {
 	t.Parallel()
-	runForEachOperation(t, hasBody, func(t *testing.T, client *apitest.Client, operation contract.Operation) {
+	runForEachOperation(t, isAnyOperation, func(t *testing.T, client *apitest.Client, operation contract.Operation) {
 		apitest.RequireProblem(t, declareBody(t, client, operation, 11<<20), http.StatusRequestEntityTooLarge, "body_too_large")
+	})
+}
+
+func TestEveryOperation_OversizedJSONWithoutLength_Returns413(t *testing.T) {
+	t.Parallel()
+	runForEachOperation(t, hasJSONBody, func(t *testing.T, client *apitest.Client, operation contract.Operation) {
+		request := client.NewRequest(t, operation.Method, buildPath(operation, nil), buildText(129<<10))
+		request.ContentLength = -1
+		apitest.RequireProblem(t, client.Send(t, request), http.StatusRequestEntityTooLarge, "body_too_large")
+	})
+}
+
+func TestEveryOperation_MalformedQuery_Returns400(t *testing.T) {
+	t.Parallel()
+	runForEachOperation(t, isAnyOperation, func(t *testing.T, client *apitest.Client, operation contract.Operation) {
+		for _, suffix := range []string{"&extra=%00", "&extra=%ff", "&extra=%zz"} {
+			request := client.NewRequest(t, operation.Method, buildPath(operation, nil)+suffix, buildValidBody(t, operation))
+			apitest.RequireProblem(t, client.Send(t, request), http.StatusBadRequest, "malformed_request")
+		}
 	})
 }

@@ -38,6 +38,7 @@ func runForEachOperation(
 	}
 }
 
+func isAnyOperation(contract.Operation) bool          { return true }
 func hasParameters(operation contract.Operation) bool { return len(operation.Parameters) > 0 }
 func hasBody(operation contract.Operation) bool       { return operation.RequestBody != nil }
 func isPrivate(operation contract.Operation) bool     { return operation.Access == contract.AccessPrivate }

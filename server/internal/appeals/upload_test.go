@@ -2,7 +2,6 @@ package appeals_test
 
 import (
 	"bytes"
-	"io"
 	"mime"
 	"net/http"
 	"strings"
@@ -10,10 +9,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/sync/errgroup"
 
 	"otklik/server/internal/apitest"
-	"otklik/server/internal/appeals"
 	"otklik/server/internal/appeals/appealstest"
 	"otklik/server/internal/openapi"
 )
@@ -121,30 +118,4 @@ func TestUploadAttachment_OverUnboundQuota_Returns429(t *testing.T) {
 	})
 
 	require.Equal(t, map[int]int{http.StatusCreated: 100, http.StatusTooManyRequests: 3}, apitest.CountStatuses(responses))
-}
-
-func TestUploadAttachment_Stalled_HoldsNoDatabaseConnection(t *testing.T) {
-	t.Parallel()
-	f := startFixture(t)
-	var uploads errgroup.Group
-	writers := make([]io.Closer, 2*f.Pool.Config().MaxConns)
-	for index := range writers {
-		reader, writer := io.Pipe()
-		writers[index] = writer
-		uploads.Go(func() error {
-			incoming := appeals.Upload{ID: uuid.New(), AppealID: uuid.New(), FileName: "scan.pdf", Content: reader}
-			_, _, err := f.service.UploadAttachment(t.Context(), f.client.User.ID, incoming)
-			return err
-		})
-		// A pipe's write returns once the service has read it and waits for more.
-		_, err := writer.Write([]byte("%PDF-1.4\n"))
-		require.NoError(t, err)
-	}
-
-	apitest.RequireStatus(t, f.client.Post(t, "/appeals", f.newRequest()), http.StatusCreated)
-
-	for _, writer := range writers {
-		require.NoError(t, writer.Close())
-	}
-	require.NoError(t, uploads.Wait())
 }

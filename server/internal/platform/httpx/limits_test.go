@@ -53,7 +53,7 @@ func TestLimitRequest_LongerTimeout_OverridesServerTimeouts(t *testing.T) {
 
 func TestAllowStream_ServerWriteTimeout_IsLifted(t *testing.T) {
 	t.Parallel()
-	server := newServer(t, httpx.AllowStream(t.Context()))
+	server := newServer(t, httpx.AllowStream(t.Context(), 0))
 	server.Config.WriteTimeout = time.Nanosecond
 
 	statusCode, _ := postBody(t, server, http.NoBody)
