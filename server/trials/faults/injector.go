@@ -28,7 +28,7 @@ func (d *deployment) submitAppeals(
 	clients.SetLimit(workload.ClientCount)
 	outageDurations := make([]chan time.Duration, len(d.faults))
 	for index, fault := range d.faults {
-		outageDurations[index] = make(chan time.Duration, len(appeals))
+		outageDurations[index] = make(chan time.Duration)
 		outages.Go(func() error { return fault.runOutages(ctx, outageDurations[index]) })
 	}
 	var round []int
@@ -40,8 +40,11 @@ func (d *deployment) submitAppeals(
 		if len(round) == 0 {
 			round = random.Perm(len(d.faults))
 		}
-		outageDurations[round[0]] <- time.Duration(random.Int64N(int64(maxOutageDuration)))
-		faultCounts[d.faults[round[0]].name]++
+		select {
+		case outageDurations[round[0]] <- time.Duration(random.Int64N(int64(maxOutageDuration))):
+			faultCounts[d.faults[round[0]].name]++
+		case <-ctx.Done():
+		}
 		round = round[1:]
 	}
 	for _, durations := range outageDurations {
