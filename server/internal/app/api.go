@@ -1,7 +1,6 @@
 package app
 
 import (
-	"context"
 	"fmt"
 	"net/http"
 
@@ -26,7 +25,7 @@ const (
 var compressResponse = gzip.Gzip(gzip.DefaultCompression, gzip.WithMinLength(minCompressedBytes))
 
 // registerAPI gives each operation the middleware that its description in the contract calls for.
-func registerAPI(streamLifetime context.Context, router *gin.Engine, services Services) error {
+func registerAPI(router *gin.Engine, services Services) error {
 	operations, err := contract.ListOperations()
 	if err != nil {
 		return err
@@ -38,21 +37,19 @@ func registerAPI(streamLifetime context.Context, router *gin.Engine, services Se
 			return fmt.Errorf("operation %s has no generated handler: run `go generate ./...`", operation.OperationID)
 		}
 		// Authentication precedes validation, so the body of an unauthenticated request is never read.
-		route := router.Group("", selectLimits(streamLifetime, operation))
+		route := router.Group("", selectLimits(operation))
 		route.Use(selectAccessMiddleware(operation, services.Accounts)...)
 		route.Handle(operation.Method, operation.RoutePath(), operation.ValidateRequest, handler)
 	}
 	return nil
 }
 
-func selectLimits(streamLifetime context.Context, operation contract.Operation) gin.HandlerFunc {
+func selectLimits(operation contract.Operation) gin.HandlerFunc {
 	if operation.BodySchema(contract.MediaTypeMultipart) != nil {
 		return httpx.LimitRequest(maxMultipartBytes, httpx.UploadTimeout)
 	}
 	switch operation.ResponseMediaType() {
-	case contract.MediaTypeEventStream:
-		return httpx.AllowStream(streamLifetime, maxJSONBytes)
-	case contract.MediaTypeJSON, "":
+	case contract.MediaTypeJSON, contract.MediaTypeEventStream, "":
 		return httpx.LimitRequest(maxJSONBytes, httpx.DefaultTimeout)
 	default:
 		return httpx.LimitRequest(maxJSONBytes, httpx.DownloadTimeout)

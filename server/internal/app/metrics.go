@@ -15,7 +15,7 @@ type metrics struct {
 	taskFailures *prometheus.CounterVec
 }
 
-func newMetrics(pool *pgxpool.Pool) *metrics {
+func newMetrics(pool *pgxpool.Pool, services Services) *metrics {
 	registry := prometheus.NewRegistry()
 	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
 	factory := promauto.With(registry)
@@ -23,6 +23,10 @@ func newMetrics(pool *pgxpool.Pool) *metrics {
 		Name: "otklik_database_connections_in_use",
 		Help: "Pool connections that are acquired.",
 	}, func() float64 { return float64(pool.Stat().AcquiredConns()) })
+	factory.NewGaugeFunc(prometheus.GaugeOpts{
+		Name: "otklik_event_streams",
+		Help: "Open event streams.",
+	}, func() float64 { return float64(services.Notifications.CountStreams()) })
 	factory.NewCounterFunc(prometheus.CounterOpts{
 		Name: "otklik_database_wait_seconds_total",
 		Help: "Time spent waiting for a pool connection.",

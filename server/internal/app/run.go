@@ -54,7 +54,7 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener, shutdownTimeo
 	defer workers.Wait()
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	context.AfterFunc(ctx, s.closeStreams)
+	context.AfterFunc(ctx, s.Services.Notifications.CloseStreams)
 	for _, worker := range listWorkers(s.Services) {
 		workers.Go(func() { s.runWorker(ctx, worker) })
 	}
@@ -65,7 +65,7 @@ func (s *Server) serveHandler(ctx context.Context, listener net.Listener, handle
 	server := &http.Server{
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
-		// httpx.LimitRequest and httpx.AllowStream replace these two for their routes.
+		// httpx.LimitRequest replaces these two for its route.
 		ReadTimeout:    httpx.DefaultTimeout,
 		WriteTimeout:   httpx.DefaultTimeout,
 		IdleTimeout:    idleTimeout,

@@ -2,7 +2,6 @@
 package app
 
 import (
-	"context"
 	"fmt"
 	"log/slog"
 
@@ -38,24 +37,21 @@ type Dependencies struct {
 type Server struct {
 	Services Services
 
-	logger       *slog.Logger
-	metrics      *metrics
-	router       *gin.Engine
-	closeStreams context.CancelFunc
+	logger  *slog.Logger
+	metrics *metrics
+	router  *gin.Engine
 }
 
 // NewServer builds the services and the routes. It starts nothing.
 func NewServer(deps Dependencies) (*Server, error) {
-	server := &Server{Services: NewServices(deps), logger: deps.Logger, metrics: newMetrics(deps.Pool)}
+	services := NewServices(deps)
+	server := &Server{Services: services, logger: deps.Logger, metrics: newMetrics(deps.Pool, services)}
 	var err error
 	if server.router, err = newRouter(deps, server.metrics); err != nil {
 		return nil, err
 	}
-	streamLifetime, closeStreams := context.WithCancel(context.Background())
-	server.closeStreams = closeStreams
-
 	registerProbes(server.router, deps.Pool)
-	if err := registerAPI(streamLifetime, server.router, server.Services); err != nil {
+	if err := registerAPI(server.router, server.Services); err != nil {
 		return nil, err
 	}
 	if err := registerPages(server.router, deps, server.Services); err != nil {

@@ -19,7 +19,7 @@ func TestListJobs_EachSchedule_IsValid(t *testing.T) {
 
 func TestRunWorker_WorkerPanics_RestartsIt(t *testing.T) {
 	t.Parallel()
-	server := &Server{logger: slog.New(slog.DiscardHandler), metrics: newMetrics(nil)}
+	server := &Server{logger: slog.New(slog.DiscardHandler), metrics: newMetrics(nil, Services{})}
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
 	runCount := 0

@@ -6,7 +6,6 @@ import (
 
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/openapi"
-	"otklik/server/internal/platform/httpx"
 	"otklik/server/internal/platform/paging"
 )
 
@@ -35,19 +34,18 @@ func (h *NotificationsHandler) MarkNotificationsRead(
 	return openapi.MarkNotificationsRead204Response{}, h.service.markRead(ctx, accounts.GetUserID(ctx), *request.Body)
 }
 
-// streamResponse replaces the generated response, which can set no write deadline.
-type streamResponse func(writer http.ResponseWriter)
+// streamResponse replaces the generated response, which cannot take over the connection.
+type streamResponse func(writer http.ResponseWriter) error
 
-func (serve streamResponse) VisitStreamEventsResponse(writer http.ResponseWriter) error {
-	serve(writer)
-	return nil
+func (start streamResponse) VisitStreamEventsResponse(writer http.ResponseWriter) error {
+	return start(writer)
 }
 
 // StreamEvents implements GET /me/events.
 func (h *NotificationsHandler) StreamEvents(
 	ctx context.Context, _ openapi.StreamEventsRequestObject,
 ) (openapi.StreamEventsResponseObject, error) {
-	return streamResponse(func(writer http.ResponseWriter) {
-		h.service.serveStream(httpx.GetRequest(ctx).Context(), writer, accounts.GetUserID(ctx), accounts.GetSessionID(ctx))
+	return streamResponse(func(writer http.ResponseWriter) error {
+		return h.service.startStream(writer, accounts.GetUserID(ctx), accounts.GetSessionID(ctx))
 	}), nil
 }

@@ -2,32 +2,39 @@ package notifications
 
 import (
 	"context"
-	"net/http/httptest"
+	"io"
+	"net"
 	"testing"
 	"testing/synctest"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 )
-
-type deadlineRecorder struct {
-	*httptest.ResponseRecorder
-}
-
-func (deadlineRecorder) SetWriteDeadline(time.Time) error {
-	return nil
-}
 
 func TestServeStream_IdleFor30Seconds_SendsHeartbeat(t *testing.T) {
 	t.Parallel()
 	synctest.Test(t, func(t *testing.T) {
 		ctx, cancel := context.WithTimeout(t.Context(), 30*time.Second)
-		defer cancel()
-		recorder := deadlineRecorder{httptest.NewRecorder()}
+		server, client := net.Pipe()
 
-		NewService(nil, nil, nil, nil).serveStream(ctx, recorder, uuid.New(), uuid.New())
+		go serveStream(ctx, server, &stream{cancel: cancel})
 
-		require.Equal(t, ": heartbeat\n\n: heartbeat\n\n", recorder.Body.String())
+		body, err := io.ReadAll(client)
+		require.NoError(t, err)
+		require.Equal(t, ": heartbeat\n\n: heartbeat\n\n", string(body))
+	})
+}
+
+func TestServeStream_ClientStopsReading_EndsAfterWriteTimeout(t *testing.T) {
+	t.Parallel()
+	synctest.Test(t, func(t *testing.T) {
+		ctx, cancel := context.WithCancel(t.Context())
+		server, _ := net.Pipe()
+		start := time.Now()
+
+		go serveStream(ctx, server, &stream{cancel: cancel})
+
+		<-ctx.Done()
+		require.Equal(t, streamWriteTimeout, time.Since(start))
 	})
 }

@@ -5,6 +5,7 @@ import (
 	"io"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
@@ -126,4 +127,27 @@ func TestStreamEvents_Shutdown_EndsStream(t *testing.T) {
 	require.NoError(t, f.Stop())
 
 	requireStreamEnd(t, stream)
+}
+
+func TestStreamEvents_21StreamsOfOneUser_EndsOldest(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	oldestStream := f.client.OpenStream(t, "/me/events")
+
+	for range 20 {
+		f.client.OpenStream(t, "/me/events")
+	}
+
+	requireStreamEnd(t, oldestStream)
+}
+
+func TestStreamEvents_ClientDisconnects_ReleasesStream(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	stream := f.client.OpenStream(t, "/me/events")
+	require.Contains(t, f.ReadMetrics(t), "otklik_event_streams 1")
+
+	require.NoError(t, stream.Close())
+
+	require.Eventually(t, func() bool { return f.Services.Notifications.CountStreams() == 0 }, apitest.Timeout, 20*time.Millisecond)
 }

@@ -29,8 +29,9 @@ const (
 // A route must have only one: an inner limit cannot raise an outer one.
 func LimitRequest(maxBodyBytes int64, timeout time.Duration) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		if err := checkContentLength(c.Request, maxBodyBytes); err != nil {
-			WriteProblem(c, err)
+		if c.Request.ContentLength > maxBodyBytes {
+			WriteProblem(c, problem.ErrBodyTooLarge.WithDetail(
+				"body size %d exceeds the limit of %d bytes", c.Request.ContentLength, maxBodyBytes))
 			return
 		}
 		ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
@@ -43,36 +44,12 @@ func LimitRequest(maxBodyBytes int64, timeout time.Duration) gin.HandlerFunc {
 	}
 }
 
-// AllowStream lifts the connection's deadlines, and cancels the request's context when shutdown is done.
-func AllowStream(shutdown context.Context, maxBodyBytes int64) gin.HandlerFunc {
-	return func(c *gin.Context) {
-		if err := checkContentLength(c.Request, maxBodyBytes); err != nil {
-			WriteProblem(c, err)
-			return
-		}
-		ctx, cancel := context.WithCancel(c.Request.Context())
-		defer cancel()
-		unregister := context.AfterFunc(shutdown, cancel)
-		defer unregister()
-		setConnectionDeadlines(c, time.Time{}, time.Time{})
-		c.Request = c.Request.WithContext(ctx)
-		c.Next()
-	}
-}
-
 // RejectUnstorableURL refuses a path or query that is malformed, or holds NUL or invalid UTF-8.
 func RejectUnstorableURL(c *gin.Context) {
 	query, err := url.QueryUnescape(c.Request.URL.RawQuery)
 	if err != nil || !text.IsStorable(query) || !text.IsStorable(c.Request.URL.Path) {
 		WriteProblem(c, problem.ErrMalformedRequest.WithDetail("URL must be percent-encoded UTF-8 with no NUL"))
 	}
-}
-
-func checkContentLength(request *http.Request, maxBodyBytes int64) error {
-	if request.ContentLength > maxBodyBytes {
-		return problem.ErrBodyTooLarge.WithDetail("body size %d exceeds the limit of %d bytes", request.ContentLength, maxBodyBytes)
-	}
-	return nil
 }
 
 func setConnectionDeadlines(c *gin.Context, readDeadline, writeDeadline time.Time) {

@@ -50,13 +50,3 @@ func TestLimitRequest_LongerTimeout_OverridesServerTimeouts(t *testing.T) {
 
 	require.Equal(t, http.StatusOK, statusCode)
 }
-
-func TestAllowStream_ServerWriteTimeout_IsLifted(t *testing.T) {
-	t.Parallel()
-	server := newServer(t, httpx.AllowStream(t.Context(), 0))
-	server.Config.WriteTimeout = time.Nanosecond
-
-	statusCode, _ := postBody(t, server, http.NoBody)
-
-	require.Equal(t, http.StatusOK, statusCode)
-}

@@ -17,7 +17,7 @@ func MeasureRequests(registerer prometheus.Registerer) gin.HandlerFunc {
 	}, []string{"method", "route", "status"})
 	inFlight := promauto.With(registerer).NewGauge(prometheus.GaugeOpts{
 		Name: "otklik_http_requests_in_flight",
-		Help: "HTTP requests being served, event streams included.",
+		Help: "HTTP requests being served.",
 	})
 	return func(c *gin.Context) {
 		startedAt := time.Now()
