@@ -56,7 +56,9 @@ export function ApplicantSection(): ReactElement {
         name="postalAddress"
         hint={t('hints.postalAddress')}
         autoComplete="street-address"
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
       />
     </FormSection>
   );
