@@ -134,6 +134,7 @@ test('a form whose session expires comes back filled in after signing in', async
   await signOutEverywhere({ client: account.client });
 
   await device.setOffline(false);
+  await app.getHeading('Sign in').waitFor();
   await appeals.completeSignIn(account.user.email);
 
   await expect(app.getField('Appeal text')).toHaveValue(APPEAL_FIELDS.text);

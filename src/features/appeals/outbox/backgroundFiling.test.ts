@@ -1,17 +1,17 @@
+import { getQueryClient } from '@/app/getQueryClient';
+import { runBackgroundTask } from '@/app/runBackgroundTask';
 import {
   createApiClient,
   createQueryClient,
   deleteStoredSession,
   writeStoredSession,
 } from '@/src/api';
-import { getAppealListQueryOptions } from '@/src/features/appeals/api/appealQueries';
 import { installFakeApi, TEST_API_URL, TEST_USER } from '@/testing';
 import { createTestOutbox } from '@/testing/appeals/createTestOutbox';
 import { installFakeAppealServer } from '@/testing/appeals/fakeAppealServer';
 import { createFakeServices } from '@/testing/fakes';
 
-import { getQueryClient } from './getQueryClient';
-import { runBackgroundTask } from './runBackgroundTask';
+import { getAppealListQueryOptions } from '../api/appealQueries';
 
 /** Caches an empty list through `openCache` and queues an appeal. The list cannot be fetched again. */
 async function queueAppeal(openCache: typeof getQueryClient) {
