@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"maps"
+	"slices"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -45,6 +46,11 @@ func (o Operation) validateParameters(c *gin.Context) error {
 	if len(o.Parameters) == 0 {
 		return nil
 	}
+	// A client that fills a URL template, such as "?region=&page=", leaves an absent value empty.
+	query := c.Request.URL.Query()
+	maps.DeleteFunc(query, func(_ string, values []string) bool { return slices.Equal(values, []string{""}) })
+	c.Request.URL.RawQuery = query.Encode()
+
 	input := &openapi3filter.RequestValidationInput{
 		Request: c.Request, PathParams: map[string]string{}, Options: parameterOptions,
 	}
