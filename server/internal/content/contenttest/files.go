@@ -30,12 +30,23 @@ func BuildJPEG(t testing.TB, width, height int) []byte {
 	return output.Bytes()
 }
 
+// The markers of JPEG segments.
+const (
+	MarkerEXIF = 0xE1
+	MarkerICC  = 0xE2
+)
+
+// AddSegment returns a JPEG file whose first segment holds payload.
+func AddSegment(jpegFile []byte, marker byte, payload []byte) []byte {
+	size := binary.BigEndian.AppendUint64(nil, uint64(len(payload))+2)[6:]
+	return slices.Concat(jpegFile[:2], []byte{0xFF, marker}, size, payload, jpegFile[2:])
+}
+
 // AddEXIF returns a JPEG file with an EXIF segment that holds orientation and Location.
 func AddEXIF(jpegFile []byte, orientation byte) []byte {
 	const header = "Exif\x00\x00MM\x00\x2A\x00\x00\x00\x08"
 	directory := [...]byte{0, 1, 0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0, 0, 0, 0, 0}
-	marker := []byte{0xFF, 0xE1, 0, byte(2 + len(header) + len(directory) + len(Location))}
-	return slices.Concat(jpegFile[:2], marker, []byte(header), directory[:], []byte(Location), jpegFile[2:])
+	return AddSegment(jpegFile, MarkerEXIF, slices.Concat([]byte(header), directory[:], []byte(Location)))
 }
 
 // BuildBox returns one box of an MP4 file.
@@ -45,12 +56,15 @@ func BuildBox(boxType string, payloads ...[]byte) []byte {
 	return slices.Concat(size, []byte(boxType), payload)
 }
 
-// BuildMP4 returns a container with Location in its metadata, and no playable track.
+// BuildMP4 returns a container with Location in its metadata. Its H.264 track has no playable sample.
 func BuildMP4() []byte {
+	descriptions := BuildBox("stsd", []byte{0, 0, 0, 0, 0, 0, 0, 1}, BuildBox("avc1"))
 	return slices.Concat(
 		BuildBox("ftyp", []byte("isom\x00\x00\x02\x00isommp41")),
 		BuildBox("moov",
-			BuildBox("trak", BuildBox("meta", []byte(Location))),
+			BuildBox("trak",
+				BuildBox("meta", []byte(Location)),
+				BuildBox("mdia", BuildBox("minf", BuildBox("stbl", descriptions)))),
 			BuildBox("udta", BuildBox("\xA9xyz", []byte(Location)))),
 		BuildBox("mdat", []byte("samples")))
 }

@@ -10,6 +10,7 @@ import (
 	"slices"
 
 	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/prism/meta"
 	"github.com/kovidgoyal/imaging/prism/meta/autometa"
 
 	"otklik/server/internal/platform/problem"
@@ -27,7 +28,7 @@ var (
 // WebP is absent because its decoder reads lossy files with the wrong luma range, which turns white grey.
 var supportedFormats = []string{"jpeg", "png", "apng"}
 
-// Decode returns the picture in data: upright, opaque and in sRGB. It checks the
+// Decode returns the picture in data for Encode: upright, opaque and in sRGB. It checks the
 // dimensions in the header first, since a small file can declare a huge picture.
 func Decode(data []byte) (image.Image, error) {
 	header, format, err := image.DecodeConfig(bytes.NewReader(data))
@@ -43,21 +44,33 @@ func Decode(data []byte) (image.Image, error) {
 		return nil, fmt.Errorf("read %s metadata: %w", format, ErrUnreadable)
 	}
 
-	options := []imaging.DecodeOption{
+	picture, err := imaging.Decode(bytes.NewReader(data),
 		// The default also runs ImageMagick on whatever Go cannot decode.
 		imaging.Backends(imaging.GO_IMAGE),
 		imaging.Background(color.White),
-	}
-	// Photo editors often leave malformed metadata beside intact pixels.
-	if _, err := metadata.Exif(); err != nil {
-		options = append(options, imaging.AutoOrientation(false))
-	}
-	if _, err := metadata.ICCProfile(); err != nil {
-		options = append(options, imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE))
-	}
-	picture, err := imaging.Decode(bytes.NewReader(data), options...)
+		imaging.AutoOrientation(false),
+		imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE))
 	if err != nil {
 		return nil, fmt.Errorf("decode %s image: %w: %w", format, ErrUnreadable, err)
 	}
-	return picture, nil
+	// The colour conversion is the slowest step per pixel, so it follows the shrinking.
+	// Shrinking turns CMYK into RGB, to which a CMYK profile does not apply.
+	if picture.ColorModel() != color.CMYKModel {
+		picture = shrinkToFit(picture, MaxFullEdge)
+	}
+	return applyOrientation(convertToSRGB(picture, metadata), metadata.ExifData()), nil
+}
+
+// convertToSRGB ignores a profile that is malformed or is for another colour model, as browsers do.
+func convertToSRGB(picture image.Image, metadata *meta.Data) image.Image {
+	profile, err := metadata.ICCProfile()
+	if err != nil || profile == nil {
+		return picture
+	}
+	const useBlackPointCompensation = true
+	converted, err := imaging.ConvertToSRGB(profile, imaging.Relative, useBlackPointCompensation, picture)
+	if err != nil {
+		return picture
+	}
+	return converted
 }

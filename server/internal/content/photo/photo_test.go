@@ -8,9 +8,12 @@ import (
 	"image/color"
 	"image/jpeg"
 	"image/png"
+	"strings"
 	"testing"
 
+	"github.com/kovidgoyal/imaging"
 	"github.com/kovidgoyal/imaging/apng"
+	"github.com/kovidgoyal/imaging/prism/meta/icc"
 	"github.com/stretchr/testify/require"
 
 	"otklik/server/internal/content/contenttest"
@@ -79,6 +82,38 @@ func TestProcessPhoto_MalformedEXIF_IsAccepted(t *testing.T) {
 	require.Equal(t, image.Pt(64, 32), decodeJPEG(t, encoded.Full).Bounds().Size())
 }
 
+func TestProcessPhoto_OrientationBesideMalformedEXIF_IsApplied(t *testing.T) {
+	t.Parallel()
+	const (
+		header      = "Exif\x00\x00II\x2A\x00\x08\x00\x00\x00"
+		orientation = "\x12\x01\x03\x00\x01\x00\x00\x00\x06\x00\x00\x00"
+		zero        = "\x00\x00\x00\x00"
+		pastEnd     = "\xFF\xFF\x00\x00"
+	)
+	for name, directory := range map[string]string{
+		"empty text tag":             "\x02\x00" + "\x0E\x01\x02\x00" + zero + zero + orientation + zero,
+		"GPS directory past the end": "\x02\x00" + orientation + "\x25\x88\x04\x00\x01\x00\x00\x00" + pastEnd + zero,
+		"thumbnail past the end":     "\x01\x00" + orientation + pastEnd,
+		"entry count past the end":   "\xFF\x00" + orientation,
+	} {
+		data := contenttest.AddSegment(contenttest.BuildJPEG(t, 64, 32), contenttest.MarkerEXIF, []byte(header+directory))
+
+		require.Equal(t, image.Pt(32, 64), decodeJPEG(t, processPhoto(t, data).Full).Bounds().Size(), name)
+	}
+}
+
+func TestProcessPhoto_LargePictureWithProfile_IsConvertedToSRGB(t *testing.T) {
+	t.Parallel()
+	var redPicture bytes.Buffer
+	require.NoError(t, jpeg.Encode(&redPicture, imaging.New(3200, 16, color.RGBA{R: 0xFF, A: 0xFF}), nil))
+	profile := strings.NewReplacer("rXYZ", "bXYZ", "bXYZ", "rXYZ").Replace(string(icc.Srgb_xyz_profile_data))
+	data := contenttest.AddSegment(redPicture.Bytes(), contenttest.MarkerICC, []byte("ICC_PROFILE\x00\x01\x01"+profile))
+
+	red, _, blue, _ := decodeJPEG(t, processPhoto(t, data).Full).At(4, 4).RGBA()
+
+	require.Greater(t, blue, red)
+}
+
 func TestProcessPhoto_LargePicture_ShrinksBothSizesInProportion(t *testing.T) {
 	t.Parallel()
 
@@ -127,4 +162,18 @@ func TestDecode_TruncatedAtAnyLength_IsRefused(t *testing.T) {
 
 		require.ErrorIs(t, err, photo.ErrUnreadable, "length %d", length)
 	}
+}
+
+func FuzzDecode_AnyEXIF_IsAccepted(f *testing.F) {
+	picture := contenttest.BuildJPEG(f, 8, 8)
+	for _, exifData := range []string{"", "II", "MM\x00\x2A\xFF\xFF\xFF\xFF", "MM\x00\x2A\x00\x00\x00\x08\x00\x01\x01\x12"} {
+		f.Add(exifData)
+	}
+	f.Fuzz(func(t *testing.T, exifData string) {
+		payload := "Exif\x00\x00" + exifData[:min(len(exifData), 1024)]
+
+		_, err := photo.Decode(contenttest.AddSegment(picture, contenttest.MarkerEXIF, []byte(payload)))
+
+		require.NoError(t, err)
+	})
 }
