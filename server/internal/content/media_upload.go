@@ -26,6 +26,8 @@ const (
 	unsavedMediaLifetime = 24 * time.Hour
 
 	typeQuickTime = "video/quicktime"
+	// typeM4V is an MP4 file with the brand that Apple's video editors write.
+	typeM4V = "video/x-m4v"
 )
 
 var extensionsByType = map[string]string{
@@ -63,13 +65,19 @@ func (s *Service) StorePhoto(ctx context.Context, fileName string, picture photo
 
 // StoreVideo stores an MP4 or QuickTime file without its metadata. Its thumbnail is that of poster.
 func (s *Service) StoreVideo(ctx context.Context, fileName string, source io.Reader, poster photo.Encoded) (Media, error) {
-	file, err := upload.Spool(source, MaxVideoBytes, upload.TypeMP4, typeQuickTime)
+	file, err := upload.Spool(source, MaxVideoBytes, upload.TypeMP4, typeM4V, typeQuickTime)
 	if err != nil {
 		return Media{}, err
 	}
 	defer file.Close()
 	if err := video.EraseMetadata(file, file.SizeBytes); err != nil {
 		return Media{}, err
+	}
+	if err := video.CheckCodec(file, file.SizeBytes); err != nil {
+		return Media{}, err
+	}
+	if file.ContentType == typeM4V {
+		file.ContentType = upload.TypeMP4
 	}
 	media := Media{Kind: MediaVideo, Mime: file.ContentType, FileName: fileName, SizeBytes: file.SizeBytes}
 	return s.storeMedia(ctx, media, file, poster.Thumbnail)

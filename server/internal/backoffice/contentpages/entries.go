@@ -50,8 +50,7 @@ type entryListView struct {
 }
 
 func (p entryPages) registerRoutes(section *web.Section) {
-	// The one extra file is a video's poster.
-	limits := web.FileLimits{MaxFileCount: p.Kind.MaxMediaCount + 1, MaxFileBytes: p.maxFileBytes}
+	limits := web.FileLimits{MaxFileCount: p.Kind.MaxMediaCount, MaxFileBytes: p.maxFileBytes}
 	section.AddNavigation(web.NavigationEntry{Path: p.Path, Label: p.GetMessageID("list"), Icon: p.Icon})
 	section.GET(p.Path, p.showList)
 	section.GET(p.Path+"/new", p.showNewForm)

@@ -76,6 +76,6 @@ func addFileRefusal(request *web.Request, field string, file *web.File, err erro
 	if !request.HasMessage(messageID) {
 		return false
 	}
-	request.Form.AddError(field, "content.fileRefused", "Name", file.Name, "Reason", request.Translate(messageID))
+	request.Form.AppendError(field, "content.fileRefused", "Name", file.Name, "Reason", request.Translate(messageID))
 	return true
 }

@@ -143,6 +143,11 @@ func (f *Form) AddError(name, messageID string, pairs ...any) {
 	}
 }
 
+// AppendError adds a message after those that the field name has, as each of its refused files needs.
+func (f *Form) AppendError(name, messageID string, pairs ...any) {
+	f.errors[name] = strings.TrimSpace(f.errors[name] + " " + f.translator.Translate(messageID, pairs...))
+}
+
 // GetError returns the translated error of the field name, or "".
 func (f *Form) GetError(name string) string {
 	return f.errors[name]

@@ -124,7 +124,7 @@ func (f *Form) spoolFile(part *multipart.Part, maxFileBytes int64) error {
 	}
 	file.SizeBytes = storedBytes + excessBytes
 	if excessBytes > 0 {
-		f.AddError(part.FormName(), "form.fileTooLarge", "Name", file.Name,
+		f.AppendError(part.FormName(), "form.fileTooLarge", "Name", file.Name,
 			"Size", f.translator.FormatBytes(file.SizeBytes), "Limit", f.translator.FormatBytes(maxFileBytes))
 		return content.Close()
 	}

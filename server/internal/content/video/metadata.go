@@ -1,4 +1,5 @@
-// Package video erases the metadata of MP4 and QuickTime files, where a phone records its location.
+// Package video checks the codec of MP4 and QuickTime files and erases their metadata,
+// where a phone records its location.
 package video
 
 import (
