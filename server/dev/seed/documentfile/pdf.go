@@ -16,9 +16,8 @@ const headingPrefix = "# "
 
 const disclaimer = "Вымышленный документ для демонстрации приложения «Отклик». Не является юридической консультацией."
 
-// BuildPDF returns an A4 document.
+// BuildPDF returns an A5 document, which is legible at the width of a phone.
 func BuildPDF(title string, paragraphs []string) ([]byte, error) {
-	// A5 is legible at the width of a phone.
 	document := fpdf.New("P", "mm", "A5", "")
 	for style, fileName := range map[string]string{"": "GolosText_400Regular.ttf", "B": "GolosText_600SemiBold.ttf"} {
 		font, err := fonts.Files.ReadFile(fileName)
