@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, Row, Spinner } from '@/src/components/ui';
 import { useImageLoad, ViewerFailure } from '@/src/features/content';
@@ -10,9 +10,11 @@ import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useIsForeground } from '@/src/hooks/useIsForeground';
 import { useIsScreenReaderEnabled } from '@/src/hooks/useIsScreenReaderEnabled';
 
+import { useHoldGesture } from '../hooks/useHoldGesture';
 import { useSlideTimer } from '../hooks/useSlideTimer';
 import type { PlaylistEntry } from '../rules/playlist';
 import { useStyles } from '../styles/SlidePlayer.styles';
+import { SlideCaption } from './SlideCaption';
 import { SlideProgress } from './SlideProgress';
 import { TapZones } from './TapZones';
 
@@ -38,7 +40,7 @@ export function SlidePlayer({
   const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
   const isAutomatic = !useIsScreenReaderEnabled();
-  const [isHeld, setIsHeld] = useState(false);
+  const { isHeld, holdProps } = useHoldGesture();
   const [isPaused, setIsPaused] = useState(false);
   const isRunning = isAutomatic && isVisible && status === 'loaded' && !isHeld && !isPaused;
   useSlideTimer(imageKey, isRunning, onNext);
@@ -92,22 +94,18 @@ export function SlidePlayer({
       </View>
       <View style={styles.body}>
         {status === 'loading' && <Spinner color="onMedia" />}
-        <TapZones onPrevious={onPrevious} onNext={onNext} onHoldChange={setIsHeld} />
+        <TapZones onPrevious={onPrevious} onNext={onNext} holdProps={holdProps} />
         {status === 'failed' && (
           <ViewerFailure message={t('content:imageFailed')} onRetry={retryLoad} />
         )}
       </View>
       {slide.caption ? (
-        <ScrollView
-          tabIndex={0}
-          alwaysBounceVertical={false}
-          style={styles.caption}
-          contentContainerStyle={styles.captionContent}
-        >
-          <AppText variant="heading" color="onMedia">
-            {slide.caption}
-          </AppText>
-        </ScrollView>
+        <SlideCaption
+          key={slide.imageUrl}
+          text={slide.caption}
+          onPress={onNext}
+          holdProps={holdProps}
+        />
       ) : null}
     </View>
   );

@@ -4,25 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppPressable } from '@/src/components/ui';
 
+import type { HoldProps } from '../hooks/useHoldGesture';
 import { useStyles } from '../styles/SlidePlayer.styles';
-
-const HOLD_DELAY_MS = 250;
 
 interface TapZonesProps {
   onPrevious: () => void;
   onNext: () => void;
-  onHoldChange: (isHeld: boolean) => void;
+  holdProps: HoldProps;
 }
 
 /** A tap on the left third goes back, and on the rest forward. A hold on either pauses. */
-export function TapZones({ onPrevious, onNext, onHoldChange }: TapZonesProps): ReactElement {
+export function TapZones({ onPrevious, onNext, holdProps }: TapZonesProps): ReactElement {
   const { t } = useTranslation('stories');
   const styles = useStyles();
-  const holdProps = {
-    delayLongPress: HOLD_DELAY_MS,
-    onLongPress: () => onHoldChange(true),
-    onPressOut: () => onHoldChange(false),
-  };
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.zones]}>

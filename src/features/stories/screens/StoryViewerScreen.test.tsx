@@ -88,6 +88,24 @@ test('taps go forward and back across stories', async () => {
   expect(screen.getByText('A2')).toBeOnTheScreen();
 });
 
+test('a tap on the caption goes forward', async () => {
+  await renderViewer();
+
+  fireEvent.press(screen.getByText('A1'));
+
+  expect(screen.getByText('A2')).toBeOnTheScreen();
+});
+
+test('a hold on the caption pauses the slide', async () => {
+  await renderViewer();
+  loadImage();
+
+  fireEvent(screen.getByText('A1'), 'longPress');
+  await advanceTime(60_000);
+
+  expect(screen.getByText('A1')).toBeOnTheScreen();
+});
+
 test('no slide advances under a screen reader', async () => {
   const { services } = await renderViewer();
   act(() => services.device.updateSettings({ isScreenReaderEnabled: true }));
