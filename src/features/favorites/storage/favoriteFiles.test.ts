@@ -139,6 +139,20 @@ test('a favorite that is removed during its update stays removed', async () => {
   expect(await listFavorites(store.fileStorage)).toEqual([]);
 });
 
+test('a favorite that is removed during its first download starts no second one', async () => {
+  const store = createStore();
+  const item = createNewsItem();
+  await store.starItem(item);
+  jest.spyOn(store.fileStorage, 'downloadFile').mockImplementation(async ({ path }) => {
+    await deleteRecord(store.fileStorage, item.id);
+    return { path, sizeBytes: 1, modifiedAtMs: 1 };
+  });
+
+  await saveFavoriteFiles(store, item);
+
+  expect(store.fileStorage.downloadFile).toHaveBeenCalledTimes(1);
+});
+
 test('deleteUnusedFiles keeps only the files of current favorites', async () => {
   const { fileStorage, saveItem } = createStore();
   const removedItem = createNewsItem();

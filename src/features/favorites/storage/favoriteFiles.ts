@@ -41,11 +41,15 @@ export async function listFavorites(fileStorage: FileStorage): Promise<Favorite[
   }));
 }
 
+/** Stops once the favorite is removed, so that it wastes no traffic and delays no other. */
 async function storeMissingFiles(
   { apiClient, fileStorage }: FavoriteDependencies,
   item: ContentItem,
 ): Promise<void> {
   for (const file of listOfflineFiles(item)) {
+    if (!(await hasRecord(fileStorage, item.id))) {
+      return;
+    }
     const path = getSavedPath(file);
     if (await fileStorage.getFileInfo(path)) {
       continue;
