@@ -8,4 +8,5 @@ export const useStyles = createThemedStyles(() => ({
   photo: { flex: 1, pointerEvents: 'none' },
   poster: { width: '100%', aspectRatio: 16 / 9 },
   video: { width: '100%', height: '100%' },
+  buffering: { justifyContent: 'center', pointerEvents: 'none' },
 }));

@@ -2,8 +2,10 @@ import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { resolveUrl } from '@/src/api';
+import { Spinner } from '@/src/components/ui';
 import { ViewerFailure } from '@/src/features/content';
 import { useApiClient } from '@/src/hooks/useApiClient';
 
@@ -31,6 +33,12 @@ export function VideoPage({ url }: { url: string }): ReactElement {
         fullscreenOptions={{ enable: true }}
         style={styles.video}
       />
+      {/* Android's player has no buffering indicator. */}
+      {status === 'loading' && (
+        <View style={[StyleSheet.absoluteFill, styles.buffering]}>
+          <Spinner color="onMedia" />
+        </View>
+      )}
       {status === 'error' && (
         <ViewerFailure message={t('viewer.videoFailed')} onRetry={reloadVideo} />
       )}
