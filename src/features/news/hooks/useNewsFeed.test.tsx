@@ -39,6 +39,14 @@ test('a refresh starts the feed again from its first page', async () => {
   await waitFor(() => expect(getPageCount()).toBe(1));
 });
 
+test('a refresh replaces a pending request for the next page', async () => {
+  const { result, getPageCount } = await renderScrolledFeed();
+
+  await act(() => Promise.all([result.current.feed.fetchNextPage(), result.current.refreshFeed()]));
+
+  await waitFor(() => expect(getPageCount()).toBe(1));
+});
+
 test('a failed refresh keeps the loaded pages', async () => {
   const { result, getPageCount } = await renderScrolledFeed();
   installFakeApi();

@@ -25,14 +25,15 @@ export function useNewsFeed(region: string | undefined): NewsFeed {
   const regions = useQuery(getRegionsQueryOptions(apiClient));
   const stories = useStories();
 
+  async function reloadFirstPage(): Promise<void> {
+    // A prefetch would otherwise join a pending request for a later page.
+    await queryClient.cancelQueries({ queryKey: feedOptions.queryKey, exact: true });
+    await queryClient.prefetchInfiniteQuery({ ...feedOptions, pages: 1 });
+  }
+
   return {
     feed,
     regions: regions.data ?? [],
-    refreshFeed: () =>
-      Promise.all([
-        queryClient.prefetchInfiniteQuery({ ...feedOptions, pages: 1 }),
-        regions.refetch(),
-        stories.refetch(),
-      ]),
+    refreshFeed: () => Promise.all([reloadFirstPage(), regions.refetch(), stories.refetch()]),
   };
 }
