@@ -61,7 +61,8 @@ test('a restart restores the first three pages', async () => {
   const { services } = await renderScrolledFeed();
   installFakeApi();
 
-  const { getPageCount } = await renderFeed({ fileStorage: services.fileStorage });
+  // A copy has the same files, and gets a new query client.
+  const { getPageCount } = await renderFeed({ fileStorage: { ...services.fileStorage } });
 
   expect(getPageCount()).toBe(3);
 });
