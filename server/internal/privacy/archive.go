@@ -46,14 +46,17 @@ func (w archiveWriter) addOverview() error {
 	if err != nil {
 		return err
 	}
-	encodedData, err := json.MarshalIndent(w.data, "", "  ")
-	if err != nil {
+	var encodedData bytes.Buffer
+	encoder := json.NewEncoder(&encodedData)
+	encoder.SetIndent("", "  ")
+	encoder.SetEscapeHTML(false)
+	if err := encoder.Encode(w.data); err != nil {
 		return fmt.Errorf("encode account data: %w", err)
 	}
 	if err := w.addFile(w.labels.title+".pdf", bytes.NewReader(summary)); err != nil {
 		return err
 	}
-	return w.addFile("data.json", bytes.NewReader(encodedData))
+	return w.addFile("data.json", &encodedData)
 }
 
 func (w archiveWriter) addAppeal(ctx context.Context, exported appeals.ExportedAppeal) error {

@@ -64,6 +64,19 @@ func TestExportAccountData_Summary_CoversEachFeature(t *testing.T) {
 	}
 }
 
+func TestExportAccountData_TextWithMarkup_AppearsAsTyped(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	request := appealstest.NewRequest(f.officeID)
+	request.Text = "Прошу <b>срочно</b> проверить ООО «Рога & копыта»."
+	appealstest.FileAppeal(t, f.client, request)
+
+	files := downloadArchive(t, f.client)
+
+	require.Contains(t, pdftest.ExtractText(t, files["Мои данные.pdf"]), request.Text)
+	require.Contains(t, string(files["data.json"]), request.Text)
+}
+
 func TestExportAccountData_JSON_HasAppealAsTheAPIReturnsIt(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)

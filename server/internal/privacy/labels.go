@@ -12,6 +12,8 @@ type exportLabels struct {
 	createdAt           string
 	appeals             string
 	appealFormat        string
+	recipient           string
+	appealText          string
 	files               string
 	reply               string
 	appointments        string
@@ -25,8 +27,9 @@ type exportLabels struct {
 var labelsByLanguage = map[openapi.Language]*exportLabels{
 	openapi.LanguageRu: {
 		title: "Мои данные",
-		captionFormat: "Выгрузка из приложения «Отклик» от %s. Тексты обращений, файлы и ответы лежат в папке «Обращения». " +
-			"Файл data.json содержит те же сведения для программ.",
+		captionFormat: "Выгрузка из приложения «Отклик» от %s. Копии обращений с файлами и ответами лежат в папке «Обращения». " +
+			"Файл data.json содержит те же сведения для программ. " +
+			"Даты обращений и приёмов указаны по местному времени органа, остальные — по UTC.",
 		dateLayout:       "02.01.2006",
 		profile:          "Профиль",
 		email:            "Электронная почта",
@@ -34,6 +37,8 @@ var labelsByLanguage = map[openapi.Language]*exportLabels{
 		createdAt:        "Создан",
 		appeals:          "Обращения",
 		appealFormat:     "Обращение № %s",
+		recipient:        "Получатель",
+		appealText:       "Текст",
 		files:            "Файлы",
 		reply:            "Ответ",
 		appointments:     "Записи на приём",
@@ -55,8 +60,9 @@ var labelsByLanguage = map[openapi.Language]*exportLabels{
 	},
 	openapi.LanguageEn: {
 		title: "My data",
-		captionFormat: "Exported from Otklik on %s. The appeals’ texts, files and replies are in the “Appeals” folder. " +
-			"data.json holds the same records for programs to read.",
+		captionFormat: "Exported from Otklik on %s. The “Appeals” folder has a copy of each appeal, with its files and reply. " +
+			"data.json holds the same records for programs to read. " +
+			"Dates of appeals and appointments are in the office’s local time, and the others in UTC.",
 		dateLayout:       "2 January 2006",
 		profile:          "Profile",
 		email:            "E-mail",
@@ -64,6 +70,8 @@ var labelsByLanguage = map[openapi.Language]*exportLabels{
 		createdAt:        "Created",
 		appeals:          "Appeals",
 		appealFormat:     "Appeal No. %s",
+		recipient:        "Recipient",
+		appealText:       "Text",
 		files:            "Files",
 		reply:            "Reply",
 		appointments:     "Appointments",

@@ -27,7 +27,7 @@ func createSummary(data *accountData, labels *exportLabels) ([]byte, error) {
 	if err != nil {
 		return nil, err
 	}
-	document.AddCaption(fmt.Sprintf(labels.captionFormat, data.ExportedAt.Format(labels.dateLayout)))
+	document.AddCaption(fmt.Sprintf(labels.captionFormat, data.ExportedAt.UTC().Format(labels.dateLayout)))
 	layout := summary{document: document, language: language, labels: labels}
 	layout.addProfile(data.Profile)
 	for _, appeal := range data.Appeals {
@@ -43,12 +43,13 @@ func (s summary) addProfile(user openapi.User) {
 	s.document.AddHeading(s.labels.profile)
 	s.document.AddField(s.labels.email, user.Email)
 	s.document.AddField(s.labels.displayName, user.DisplayName)
-	s.document.AddField(s.labels.createdAt, user.CreatedAt.Format(s.labels.dateLayout))
+	s.document.AddField(s.labels.createdAt, user.CreatedAt.UTC().Format(s.labels.dateLayout))
 }
 
 func (s summary) addAppeal(exported appeals.ExportedAppeal) {
 	s.document.AddHeading(fmt.Sprintf(s.labels.appealFormat, exported.Appeal.RegistrationNo))
-	s.document.AddParagraph(exported.Appeal.RecipientOfficeName)
+	s.document.AddField(s.labels.recipient, exported.Appeal.RecipientOfficeName)
+	s.document.AddField(s.labels.appealText, exported.Appeal.Text)
 	for _, event := range exported.Events {
 		title := cmp.Or(s.labels.eventKinds[event.Kind], notifications.GetStatusLabel(s.language, string(event.Status)))
 		s.addLines(event.At.In(exported.Location).Format(s.labels.dateLayout),
@@ -72,7 +73,7 @@ func (s summary) addQuizResults(results []quiz.BestResult) {
 		s.document.AddHeading(s.labels.quizResults)
 	}
 	for _, result := range results {
-		s.addLines(result.At.Format(s.labels.dateLayout),
+		s.addLines(result.At.UTC().Format(s.labels.dateLayout),
 			fmt.Sprintf(s.labels.quizResultFormat, result.SetTitle, result.Score, result.DurationSec))
 	}
 }
@@ -82,7 +83,7 @@ func (s summary) addSubscriptions(subscriptions []openapi.Subscription) {
 		s.document.AddHeading(s.labels.subscriptions)
 	}
 	for _, subscription := range subscriptions {
-		s.addLines(subscription.CreatedAt.Format(s.labels.dateLayout), subscription.TaxID, optional.GetOrZero(subscription.SubjectName))
+		s.addLines(subscription.CreatedAt.UTC().Format(s.labels.dateLayout), subscription.TaxID, optional.GetOrZero(subscription.SubjectName))
 	}
 }
 
