@@ -5,7 +5,9 @@ CREATE TABLE users (
     display_name text NOT NULL,
     language     text NOT NULL DEFAULT 'ru' CHECK (language IN ('ru', 'en')),
     push_token   text,
-    created_at   timestamptz NOT NULL
+    created_at   timestamptz NOT NULL,
+    -- The display names that an editor has reset, folded in Go.
+    refused_names text[] NOT NULL DEFAULT '{}'
 );
 
 -- A hash index, because a token can exceed the size limit of a B-tree entry.

@@ -63,6 +63,9 @@ func (s *Service) updateUser(ctx context.Context, userID uuid.UUID, update opena
 		if err != nil {
 			return openapi.User{}, err
 		}
+		if err := s.checkNameNotRefused(ctx, userID, displayName); err != nil {
+			return openapi.User{}, err
+		}
 		update.DisplayName = &displayName
 	}
 	user, err := scanUser(s.pool.QueryRow(ctx, `

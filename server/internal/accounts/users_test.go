@@ -42,11 +42,14 @@ func TestUpdateCurrentUser_UnreadableDisplayName_ReturnsFieldError(t *testing.T)
 	client := apitest.StartServer(t).SignInUser(t)
 
 	for displayName, expectedCode := range map[string]string{
-		"   ":          "too_short",
-		" Я ":          "too_short",
-		"\u200b\u200b": "invalid",
-		"Имя\u202e":    "invalid",
-		"Имя\a":        "invalid",
+		"   ":                       "too_short",
+		" Я ":                       "too_short",
+		"\u200b\u200b":              "invalid",
+		"Имя\u202e":                 "invalid",
+		"\u3164\u3164":              "invalid",
+		"\u2800\u2800":              "invalid",
+		"Я\u0301\u0301\u0301\u0301": "invalid",
+		"Имя\a":                     "invalid",
 	} {
 		response := client.Patch(t, "/me", openapi.UserUpdate{DisplayName: &displayName})
 		apitest.RequireFieldError(t, response, "displayName", expectedCode)

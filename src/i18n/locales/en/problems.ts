@@ -14,6 +14,7 @@ export const problems = {
   code_incorrect: 'Incorrect code. Check the latest e-mail and try again.',
   consent_version_unknown:
     'The consent text has changed. Edit the appeal and give your consent again.',
+  display_name_refused: 'A moderator has refused this name. Choose another.',
   escalation_not_allowed: 'The original appeal cannot be escalated to this recipient now.',
   file_too_large: 'The file is too large.',
   idempotency_conflict: 'This has already been sent with different content.',
