@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -21,18 +22,28 @@ func (s *Service) CancelAppointment(ctx context.Context, userID, id uuid.UUID) e
 		if err != nil || appointment.Status == openapi.AppointmentStatusCancelled {
 			return err
 		}
-		if !appointment.canVisitorCancel(s.clock.Now()) {
+		now := s.clock.Now()
+		if !appointment.canVisitorCancel(now) {
 			return ErrCancellationTooLate.WithDetail(
 				"an appointment can be cancelled up to 24 hours before its slot; the office's phone: %s",
 				cmp.Or(strings.Join(appointment.Office.Phones, "; "), "not listed"))
 		}
-		appointment.Status = openapi.AppointmentStatusCancelled
-		return updateAppointment(ctx, tx, appointment)
+		return storeCancellation(ctx, tx, appointment, now)
 	})
 	if err != nil {
 		return fmt.Errorf("cancel appointment %s: %w", id, err)
 	}
 	return nil
+}
+
+// storeCancellation also mails the calendar file that removes the event from the visitor's calendar.
+func storeCancellation(ctx context.Context, tx pgx.Tx, appointment *Appointment, now time.Time) error {
+	appointment.Status = openapi.AppointmentStatusCancelled
+	if err := updateAppointment(ctx, tx, appointment); err != nil || !appointment.UserID.Valid {
+		return err
+	}
+	notification := appointment.buildNotification(notifications.KindAppointmentCancelled, buildCalendarFile(appointment, now))
+	return notifications.Create(ctx, tx, now, notification)
 }
 
 // updateAppointment stores the fields that change after booking, and makes the visitor's apps refetch.

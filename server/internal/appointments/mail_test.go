@@ -71,6 +71,18 @@ func TestCalendarFile_AddressWithCalendarSyntax_StaysText(t *testing.T) {
 	require.Contains(t, string(file.Content), `LOCATION:д. 1\, корп. 2\; вход А\\Б END:VEVENT`)
 }
 
+func TestCalendarFile_CancelledByVisitor_CancelsSameEvent(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	appointment := f.bookSlot(t, mondaySlot)
+	f.SMTP.WaitForMessages(t, f.client.User.Email, 1)
+
+	f.cancelAppointment(t, appointment)
+
+	file := f.SMTP.WaitForMessages(t, f.client.User.Email, 2)[1].Attachments[0]
+	require.Regexp(t, "(?s)UID:"+appointment.ID.String()+".*SEQUENCE:1.*STATUS:CANCELLED", string(file.Content))
+}
+
 func TestSendReminders_EarlyBooking_RemindsOnce48HoursBefore(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -9,7 +9,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/audit"
-	"otklik/server/internal/notifications"
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/text"
@@ -54,12 +53,8 @@ func (s *Service) CancelByOffice(ctx context.Context, member staff.Member, id uu
 		if err := validator.Err(); err != nil {
 			return err
 		}
-		appointment.Status, appointment.CancellationReason = openapi.AppointmentStatusCancelled, text.NormalizeMultiline(reason)
-		if err := updateAppointment(ctx, tx, appointment); err != nil || !appointment.UserID.Valid {
-			return err
-		}
-		notification := appointment.buildNotification(notifications.KindAppointmentCancelled, buildCalendarFile(appointment, now))
-		return notifications.Create(ctx, tx, now, notification)
+		appointment.CancellationReason = text.NormalizeMultiline(reason)
+		return storeCancellation(ctx, tx, appointment, now)
 	})
 }
 

@@ -112,7 +112,7 @@ func TestCancelAppointment_BlankReason_KeepsBooking(t *testing.T) {
 	require.Equal(t, openapi.AppointmentStatusBooked, f.getStatus(t))
 }
 
-func TestCancelAppointment_VisitorCancelledMeanwhile_SendsNoNotification(t *testing.T) {
+func TestCancelAppointment_VisitorCancelledMeanwhile_SendsNoSecondNotification(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	form := f.browser.OpenPage(t, mondayPath).FollowLink(t, "Cancel the booking")
@@ -121,5 +121,5 @@ func TestCancelAppointment_VisitorCancelledMeanwhile_SendsNoNotification(t *test
 	page := form.SubmitForm(t, "Cancel the booking", webtest.Fields{"reason": "Прокурор в суде"})
 
 	require.Contains(t, page.GetText(), "Nothing was changed")
-	require.Zero(t, f.CountRows(t, "notifications WHERE kind = 'appointmentCancelled'"))
+	require.Equal(t, 1, f.CountRows(t, "notifications WHERE kind = 'appointmentCancelled'"))
 }
