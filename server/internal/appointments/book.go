@@ -19,6 +19,8 @@ import (
 const (
 	maxReasonLength      = 1000
 	maxVisitorNameLength = 300
+	// Each booking holds a slot and sends mail, and cancelling it allows another.
+	maxBookingsPerDay = 50
 )
 
 // Booking is the input of BookAppointment.
@@ -113,15 +115,8 @@ func checkBooking(ctx context.Context, tx pgx.Tx, booking *Booking, now time.Tim
 	case !table.hasSlot(booking.SlotStart, now):
 		return slotEnd, ErrSlotOutsideSchedule.WithDetail("slotStart is not a slot of the next %d days", bookingPeriodDays)
 	}
-	var hasUpcoming bool
-	err = tx.QueryRow(ctx, `
-		SELECT EXISTS (SELECT FROM appointments WHERE user_id = $1 AND office_id = $2 AND status = 'booked' AND slot_start > $3)`,
-		booking.UserID, booking.OfficeID, now).Scan(&hasUpcoming)
-	if err != nil {
+	if err := checkAccountLimits(ctx, tx, booking, now); err != nil {
 		return slotEnd, err
-	}
-	if hasUpcoming {
-		return slotEnd, ErrAlreadyBooked.WithDetail("the account has an upcoming appointment at this office")
 	}
 	slotEnd = booking.SlotStart.Add(table.getSlotLength())
 	taken, err := listTakenIntervals(ctx, tx, booking.OfficeID, booking.SlotStart)
@@ -129,4 +124,22 @@ func checkBooking(ctx context.Context, tx pgx.Tx, booking *Booking, now time.Tim
 		return slotEnd, ErrSlotTaken.WithDetail("Slot no longer available")
 	}
 	return slotEnd, err
+}
+
+func checkAccountLimits(ctx context.Context, tx pgx.Tx, booking *Booking, now time.Time) error {
+	var upcomingCount, recentCount int
+	err := tx.QueryRow(ctx, `
+		SELECT count(*) FILTER (WHERE office_id = $2 AND status = 'booked' AND slot_start > $3),
+		       count(*) FILTER (WHERE created_at > $3 - interval '24 hours')
+		FROM appointments WHERE user_id = $1`,
+		booking.UserID, booking.OfficeID, now).Scan(&upcomingCount, &recentCount)
+	switch {
+	case err != nil:
+		return err
+	case upcomingCount > 0:
+		return ErrAlreadyBooked.WithDetail("the account has an upcoming appointment at this office")
+	case recentCount >= maxBookingsPerDay:
+		return ErrBookingQuotaExceeded.WithDetail("an account can make %d bookings in 24 hours", maxBookingsPerDay)
+	}
+	return nil
 }

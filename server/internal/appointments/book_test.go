@@ -131,3 +131,17 @@ func TestListAppointments_SeveralOffices_PagesOwnLatestFirst(t *testing.T) {
 	require.Equal(t, expected, slices.Concat(first.Items, second.Items))
 	require.Equal(t, []bool{true, false}, []bool{first.HasMore, second.HasMore})
 }
+
+func TestBookAppointment_51stIn24Hours_Returns429UntilNextDay(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	for range 50 {
+		f.cancelAppointment(t, f.bookSlot(t, mondaySlot))
+	}
+	request := f.newRequest(mondaySlot)
+
+	apitest.RequireProblem(t, f.client.Post(t, "/appointments", request), http.StatusTooManyRequests, "booking_quota_exceeded")
+
+	f.Clock.SetTime(apitest.StartTime.Add(24 * time.Hour))
+	appointmentstest.BookAppointment(t, f.client, request)
+}

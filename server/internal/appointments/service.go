@@ -15,11 +15,12 @@ import (
 
 // The refusals of a visitor's request.
 var (
-	ErrSlotTaken           = problem.New(http.StatusConflict, "slot_taken")
-	ErrAlreadyBooked       = problem.New(http.StatusConflict, "already_booked")
-	ErrSlotOutsideSchedule = problem.New(http.StatusUnprocessableEntity, "slot_outside_schedule")
-	ErrBookingUnavailable  = problem.New(http.StatusUnprocessableEntity, "booking_unavailable")
-	ErrCancellationTooLate = problem.New(http.StatusUnprocessableEntity, "cancellation_too_late")
+	ErrSlotTaken            = problem.New(http.StatusConflict, "slot_taken")
+	ErrAlreadyBooked        = problem.New(http.StatusConflict, "already_booked")
+	ErrSlotOutsideSchedule  = problem.New(http.StatusUnprocessableEntity, "slot_outside_schedule")
+	ErrBookingUnavailable   = problem.New(http.StatusUnprocessableEntity, "booking_unavailable")
+	ErrBookingQuotaExceeded = problem.New(http.StatusTooManyRequests, "booking_quota_exceeded")
+	ErrCancellationTooLate  = problem.New(http.StatusUnprocessableEntity, "cancellation_too_late")
 )
 
 // ErrChangeNotAllowed refuses an officer's action that the appointment's status or time rules out.

@@ -6,6 +6,7 @@ export const problems = {
   appeal_quota_exceeded: 'You have reached the daily limit on appeals. Send this one tomorrow.',
   attachment_limit_reached: 'No more files can be added to this appeal.',
   attachment_missing: 'A file did not reach the server. Send the appeal again.',
+  booking_quota_exceeded: 'You have made too many bookings today. Try again tomorrow.',
   booking_unavailable: 'This office no longer takes bookings. Choose another.',
   cancellation_too_late:
     'An appointment can be cancelled no later than 24 hours before it starts. If you cannot come, please let the office know.',
