@@ -14,6 +14,9 @@ CREATE TABLE offices (
     email        text NOT NULL DEFAULT '',
     hours        text NOT NULL DEFAULT '',
     slot_minutes integer NOT NULL DEFAULT 30 CHECK (slot_minutes BETWEEN 5 AND 480),
+    -- No slot is offered between these times on any day. Equal times mean no break.
+    break_start  time NOT NULL DEFAULT '00:00',
+    break_end    time NOT NULL DEFAULT '00:00' CHECK (break_end >= break_start),
     is_active    boolean NOT NULL DEFAULT true,
     creation_no  integer GENERATED ALWAYS AS IDENTITY
 );

@@ -31,6 +31,7 @@ type timetable struct {
 	office              offices.Office
 	location            *time.Location
 	schedule            []offices.ScheduleDay
+	dailyBreak          offices.DailyBreak
 	conflictsByDate     map[time.Time]Conflict
 	firstDate, lastDate time.Time
 }
@@ -47,6 +48,9 @@ func loadTimetable(ctx context.Context, db database.Querier, officeID uuid.UUID,
 	table.firstDate = GetDate(now.In(table.location))
 	table.lastDate = table.firstDate.AddDate(0, 0, bookingPeriodDays-1)
 	if table.schedule, err = offices.GetSchedule(ctx, db, officeID); err != nil {
+		return nil, err
+	}
+	if table.dailyBreak, err = offices.GetDailyBreak(ctx, db, officeID); err != nil {
 		return nil, err
 	}
 	holidays, err := offices.ListHolidays(ctx, db)
@@ -86,8 +90,7 @@ func (t *timetable) listSlotStarts(date, now time.Time) []time.Time {
 		return nil
 	}
 	var starts []time.Time
-	hours, slotLength := t.getHours(date), t.getSlotLength()
-	for timeOfDay := hours.Start; timeOfDay+slotLength <= hours.End; timeOfDay += slotLength {
+	for _, timeOfDay := range t.getHours(date).ListSlotTimes(t.getSlotLength(), t.dailyBreak) {
 		// The times of day differ when a daylight saving change skips this one.
 		if start := getInstant(date, timeOfDay, t.location); start.After(now) && getTimeOfDay(start) == timeOfDay {
 			starts = append(starts, start)
@@ -104,12 +107,13 @@ func (t *timetable) hasSlot(start, now time.Time) bool {
 // slot length has left it off the grid.
 func (t *timetable) findConflict(appointment *Appointment) Conflict {
 	date, start := GetDate(appointment.SlotStart), getTimeOfDay(appointment.SlotStart)
+	end := start + appointment.SlotEnd.Sub(appointment.SlotStart)
 	switch hours := t.getHours(date); {
 	case !t.office.IsActive:
 		return ConflictOfficeInactive
 	case t.conflictsByDate[date] != ConflictNone:
 		return t.conflictsByDate[date]
-	case start < hours.Start || start+appointment.SlotEnd.Sub(appointment.SlotStart) > hours.End:
+	case start < hours.Start || end > hours.End || t.dailyBreak.HasOverlap(start, end):
 		return ConflictOutsideHours
 	}
 	return ConflictNone

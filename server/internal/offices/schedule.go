@@ -26,6 +26,20 @@ func (d ScheduleDay) GetWeekday() time.Weekday {
 	return time.Weekday(d.Weekday % 7)
 }
 
+// ListSlotTimes returns the times of day at which slots begin. They resume at the end of dailyBreak.
+func (d ScheduleDay) ListSlotTimes(slotLength time.Duration, dailyBreak DailyBreak) []time.Duration {
+	var times []time.Duration
+	for start := d.Start; start+slotLength <= d.End; {
+		if dailyBreak.HasOverlap(start, start+slotLength) {
+			start = dailyBreak.End
+			continue
+		}
+		times = append(times, start)
+		start += slotLength
+	}
+	return times
+}
+
 // GetSchedule returns an office's weekly schedule from Monday on. It is empty when the office takes no bookings.
 func GetSchedule(ctx context.Context, db database.Querier, officeID uuid.UUID) ([]ScheduleDay, error) {
 	rows, _ := db.Query(ctx, `

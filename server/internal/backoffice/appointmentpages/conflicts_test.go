@@ -51,6 +51,15 @@ func TestShowConflicts_HoursEndDuringSlot_ListsBooking(t *testing.T) {
 	f.requireListedAndBooked(t, "Outside the hours")
 }
 
+func TestShowConflicts_BreakDuringSlot_ListsBooking(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.saveSchedule(t, webtest.Fields{"hasBreak": "on", "breakStart": "10:15"})
+
+	f.requireListedAndBooked(t, "Outside the hours")
+}
+
 func TestShowConflicts_ImportRemovesSchedule_ListsBooking(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

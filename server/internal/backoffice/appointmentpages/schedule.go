@@ -39,8 +39,12 @@ func (p *pages) showSchedule(request *web.Request) error {
 	if err != nil {
 		return err
 	}
+	dailyBreak, err := offices.GetDailyBreak(request.Context(), p.pool, office.ID)
+	if err != nil {
+		return err
+	}
 	if !request.Form.HasErrors() {
-		fillScheduleForm(request.Form, schedule, office.SlotMinutes)
+		fillScheduleForm(request.Form, scheduleValues{days: schedule, dailyBreak: dailyBreak, slotMinutes: office.SlotMinutes})
 	}
 	page := schedulePage{Form: request.Form, Week: listDefaultDays(), HasSchedule: len(schedule) > 0}
 	if page.Summary, err = p.appointments.GetSummary(request.Context(), request.Member); err != nil {
@@ -50,16 +54,19 @@ func (p *pages) showSchedule(request *web.Request) error {
 }
 
 func (p *pages) updateSchedule(request *web.Request) error {
-	schedule, slotMinutes := readScheduleForm(request.Form)
+	values := readScheduleForm(request.Form)
 	if request.Form.HasErrors() {
 		return p.showSchedule(request)
 	}
 	ctx, officeID := request.Context(), request.Member.OfficeID
 	return p.saveChange(request, actionUpdateSchedule, schedulePath, func(tx pgx.Tx) error {
-		if err := offices.SetSlotMinutes(ctx, tx, officeID, slotMinutes); err != nil {
+		if err := offices.SetSlotMinutes(ctx, tx, officeID, values.slotMinutes); err != nil {
 			return err
 		}
-		return offices.ReplaceSchedule(ctx, tx, officeID, schedule)
+		if err := offices.SetDailyBreak(ctx, tx, officeID, values.dailyBreak); err != nil {
+			return err
+		}
+		return offices.ReplaceSchedule(ctx, tx, officeID, values.days)
 	})
 }
 

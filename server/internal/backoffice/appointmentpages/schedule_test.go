@@ -20,6 +20,32 @@ func TestUpdateSchedule_NewHoursAndLength_ChangesSlots(t *testing.T) {
 	require.Equal(t, []string{"14:00", "14:45"}, f.listMondayTimes(t))
 }
 
+func TestUpdateSchedule_DailyBreak_ResumesSlotsAtItsEnd(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.saveSchedule(t, webtest.Fields{"hasBreak": "on", "breakStart": "12:45", "breakEnd": "13:40"})
+
+	f.saveSchedule(t, webtest.Fields{"startMonday": "12:00", "endMonday": "15:00"})
+
+	require.Equal(t, []string{"12:00", "13:40", "14:10"}, f.listMondayTimes(t))
+}
+
+func TestUpdateSchedule_BreakEndsBeforeStart_IsRefused(t *testing.T) {
+	t.Parallel()
+
+	page := createFixture(t).saveSchedule(t, webtest.Fields{"hasBreak": "on", "breakEnd": "12:00"})
+
+	require.NotEmpty(t, page.GetFieldError("breakEnd"))
+}
+
+func TestUpdateSchedule_BreakCoversHours_IsRefused(t *testing.T) {
+	t.Parallel()
+
+	page := createFixture(t).saveSchedule(t, webtest.Fields{"hasBreak": "on", "startMonday": "13:00", "endMonday": "14:00"})
+
+	require.NotEmpty(t, page.GetFieldError("endMonday"))
+}
+
 func TestUpdateSchedule_InvalidValue_KeepsTypedTextAndStoredSchedule(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -179,7 +179,7 @@ input:is([type='checkbox'], [type='radio']) {
   outline-offset: -2px;
 }
 
-.weekday {
+.time-range {
   display: grid;
   grid-template-columns: minmax(0, 1fr) repeat(2, minmax(0, 12rem));
   align-items: start;
@@ -188,20 +188,20 @@ input:is([type='checkbox'], [type='radio']) {
   border-bottom: 1px solid var(--border);
 }
 
-.weekday > .field:first-of-type {
+.time-range > .field:first-of-type {
   align-self: center;
 }
 
-.weekday:not(:has(:checked)) > .field:not(:first-of-type) {
+.time-range:not(:has(:checked)) > .field:not(:first-of-type) {
   display: none;
 }
 
 @media screen and (max-width: 36rem) {
-  .weekday {
+  .time-range {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 
-  .weekday > .field:first-of-type {
+  .time-range > .field:first-of-type {
     grid-column: 1 / -1;
   }
 }
