@@ -10,6 +10,11 @@ defineStaffScenes('staff-appointments', {
   },
   'visitors-empty': ({ page }) =>
     openStaffPage(page, 'officer', '/admin/appointments?date=2020-01-01'),
+  'visitors-unstaffed-office': async ({ page }) => {
+    await openStaffPage(page, 'officer', '/admin/appointments');
+    await page.getByRole('link', { name: /Липовская/ }).click();
+    await page.waitForURL(/office=/);
+  },
   conflicts: ({ page }) => openStaffPage(page, 'officer', CONFLICTS_PATH),
   cancellation: async ({ page }) => {
     await openStaffPage(page, 'officer', CONFLICTS_PATH);

@@ -22,7 +22,7 @@ const (
 	actionKeep       audit.Action = "appointment.keep"
 )
 
-// ViewAppointment returns an appointment at the member's office, and records the view.
+// ViewAppointment returns an appointment that the member manages, and records the view.
 func (s *Service) ViewAppointment(ctx context.Context, member staff.Member, id uuid.UUID) (viewed *Appointment, err error) {
 	err = s.runAsOfficer(ctx, member, id, actionView, func(_ pgx.Tx, appointment *Appointment, _ time.Time) error {
 		viewed = appointment
@@ -64,7 +64,7 @@ func (s *Service) KeepAppointment(ctx context.Context, member staff.Member, id u
 		if !appointment.CanOfficeCancel(now) {
 			return ErrChangeNotAllowed
 		}
-		table, err := loadTimetable(ctx, tx, member.OfficeID, now)
+		table, err := loadTimetable(ctx, tx, appointment.OfficeID, now)
 		if err != nil {
 			return err
 		}
@@ -73,15 +73,18 @@ func (s *Service) KeepAppointment(ctx context.Context, member staff.Member, id u
 	})
 }
 
-// runAsOfficer locks an appointment at the member's office, runs operation and records action,
+// runAsOfficer locks an appointment that the member manages, runs operation and records action,
 // all in one transaction.
 func (s *Service) runAsOfficer(
 	ctx context.Context, member staff.Member, id uuid.UUID, action audit.Action, operation func(pgx.Tx, *Appointment, time.Time) error,
 ) error {
 	now := s.clock.Now()
 	err := database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
-		appointment, err := findAppointment(ctx, tx, `WHERE a.id = $1 AND a.office_id = $2 FOR NO KEY UPDATE`, id, member.OfficeID)
+		appointment, err := findAppointment(ctx, tx, `WHERE a.id = $1 FOR NO KEY UPDATE`, id)
 		if err != nil {
+			return err
+		}
+		if err := checkOfficeAccess(ctx, tx, member, appointment.OfficeID); err != nil {
 			return err
 		}
 		if err := operation(tx, appointment, now); err != nil {

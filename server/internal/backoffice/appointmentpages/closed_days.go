@@ -25,10 +25,10 @@ type closedDaysPage struct {
 
 func (p *pages) showClosedDays(request *web.Request) (err error) {
 	page := closedDaysPage{Form: request.Form}
-	if page.Days, err = offices.ListClosedDays(request.Context(), p.pool, request.Member.OfficeID, p.getToday(request)); err != nil {
+	if page.Days, err = offices.ListClosedDays(request.Context(), p.pool, request.Member.OfficeID, p.getToday(request.Location)); err != nil {
 		return err
 	}
-	if page.Summary, err = p.appointments.GetSummary(request.Context(), request.Member); err != nil {
+	if page.Summary, err = p.appointments.GetSummary(request.Context(), request.Member.OfficeID); err != nil {
 		return err
 	}
 	return request.Render("closed_days.html", page)
@@ -37,7 +37,7 @@ func (p *pages) showClosedDays(request *web.Request) (err error) {
 func (p *pages) addClosedDays(request *web.Request) error {
 	form := request.Form
 	dates := form.RequireDateRange("date", "lastDate")
-	if !form.HasErrors() && dates[0].Before(p.getToday(request)) {
+	if !form.HasErrors() && dates[0].Before(p.getToday(request.Location)) {
 		form.AddError("date", "closedDays.pastDate")
 	}
 	if form.HasErrors() {

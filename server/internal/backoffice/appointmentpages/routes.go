@@ -1,5 +1,5 @@
-// Package appointmentpages lets an officer see and manage the visitors, the weekly schedule
-// and the closed days of their own office.
+// Package appointmentpages lets an officer manage the visitors, the weekly schedule and the
+// closed days of their own office, and the visitors of the offices below it that have no officer.
 package appointmentpages
 
 import (
@@ -49,6 +49,6 @@ func Register(site *web.Site, service *appointments.Service, pool *pgxpool.Pool,
 	section.POST(closedDaysPath+"/:date/delete", p.deleteClosedDay)
 }
 
-func (p *pages) getToday(request *web.Request) time.Time {
-	return appointments.GetDate(p.clock.Now().In(request.Location))
+func (p *pages) getToday(location *time.Location) time.Time {
+	return appointments.GetDate(p.clock.Now().In(location))
 }

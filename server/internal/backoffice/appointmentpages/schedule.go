@@ -47,7 +47,7 @@ func (p *pages) showSchedule(request *web.Request) error {
 		fillScheduleForm(request.Form, scheduleValues{days: schedule, dailyBreak: dailyBreak, slotMinutes: office.SlotMinutes})
 	}
 	page := schedulePage{Form: request.Form, Week: listDefaultDays(), HasSchedule: len(schedule) > 0}
-	if page.Summary, err = p.appointments.GetSummary(request.Context(), request.Member); err != nil {
+	if page.Summary, err = p.appointments.GetSummary(request.Context(), request.Member.OfficeID); err != nil {
 		return err
 	}
 	return request.Render("schedule.html", page)

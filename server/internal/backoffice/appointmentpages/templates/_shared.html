@@ -17,9 +17,9 @@
 
 {{/* The argument is an appointments.Summary. */}}
 {{define "conflictNotice"}}
-{{with .ConflictCount}}
+{{if .ConflictCount}}
 <p class="notice warning no-print">{{template "icon" "alert"}}
-  <span>{{t "appointments.conflicts.notice" "Count" .}} <a href="/admin/appointments/conflicts">{{t "appointments.conflicts.open"}}</a></span>
+  <span>{{t "appointments.conflicts.notice" "Count" .ConflictCount}} <a href="/admin/appointments/conflicts?office={{.OfficeID}}">{{t "appointments.conflicts.open"}}</a></span>
 </p>
 {{end}}
 {{end}}

@@ -1,17 +1,17 @@
 {{define "title"}}{{t "appointments.conflicts.title"}}{{end}}
 
 {{define "content"}}
-{{$returnUrl := "/admin/appointments/conflicts"}}
-{{template "backLink" buildMap "href" "/admin/appointments" "label" "appointments.title"}}
+{{$returnUrl := print "/admin/appointments/conflicts?office=" .Office.ID}}
+{{template "backLink" buildMap "href" (print "/admin/appointments?office=" .Office.ID) "label" "appointments.title"}}
 <div class="page-header narrow">
   <div>
     <h1>{{t "appointments.conflicts.title"}}</h1>
-    {{if .}}<p>{{t "appointments.conflicts.intro"}}</p>{{end}}
+    {{if .Conflicts}}<p>{{.Office.Name}}. {{t "appointments.conflicts.intro"}}</p>{{end}}
   </div>
 </div>
 
 <div class="stack narrow">
-  {{range .}}
+  {{range .Conflicts}}
   <article class="card stack tight">
     <div class="row spread">
       <h2>{{formatDateTime .SlotStart .SlotStart.Location}}</h2>

@@ -1,18 +1,23 @@
 {{define "title"}}{{t "appointments.title"}}{{end}}
 
 {{define "content"}}
-{{$returnUrl := print "/admin/appointments?date=" (.Date.Format "2006-01-02")}}
+{{$returnUrl := print "/admin/appointments?office=" .Office.ID "&date=" (.Date.Format "2006-01-02")}}
 <div class="page-header">
   <div>
     <h1>{{t "appointments.title"}}</h1>
     <p>{{t (print "weekday." .Date.Weekday)}}, {{formatDate .Date}}. {{t "appointments.localTime"}}</p>
   </div>
   <div class="row no-print">
-    <a class="button" href="/admin/appointments?date={{(.Date.AddDate 0 0 -1).Format "2006-01-02"}}" aria-label="{{t "appointments.previousDay"}}">{{template "icon" "back"}}</a>
-    <a class="button" href="/admin/appointments">{{t "appointments.today"}}</a>
-    <a class="button" href="/admin/appointments?date={{(.Date.AddDate 0 0 1).Format "2006-01-02"}}" aria-label="{{t "appointments.nextDay"}}">{{template "icon" "forward"}}</a>
+    <a class="button" href="/admin/appointments?office={{$.Office.ID}}&date={{(.Date.AddDate 0 0 -1).Format "2006-01-02"}}" aria-label="{{t "appointments.previousDay"}}">{{template "icon" "back"}}</a>
+    <a class="button" href="/admin/appointments?office={{.Office.ID}}">{{t "appointments.today"}}</a>
+    <a class="button" href="/admin/appointments?office={{$.Office.ID}}&date={{(.Date.AddDate 0 0 1).Format "2006-01-02"}}" aria-label="{{t "appointments.nextDay"}}">{{template "icon" "forward"}}</a>
   </div>
 </div>
+{{if not .IsOwnOffice}}
+<p class="notice info">{{template "icon" "info"}}
+  <span><strong>{{.Office.Name}}.</strong> {{t "appointments.unstaffed.notice"}} <a class="no-print" href="/admin/appointments">{{t "appointments.unstaffed.back"}}</a></span>
+</p>
+{{end}}
 {{template "conflictNotice" .Summary}}
 
 <div class="columns">
@@ -32,12 +37,13 @@
       {{end}}
     </article>
     {{else}}
-      {{template "emptyState" buildMap "icon" "people" "title" "appointments.empty" "hint" "appointments.emptyHint" "href" "/admin/schedule" "action" "schedule.title"}}
+      {{template "emptyState" buildMap "icon" "people" "title" "appointments.empty" "hint" "appointments.emptyHint"}}
     {{end}}
   </div>
 
   <div class="stack no-print">
     <form class="card stack" action="/admin/appointments">
+      <input type="hidden" name="office" value="{{.Office.ID}}">
       {{template "input" newField .Form "date" "appointments.date" "type" "date" "required" true}}
       <button class="button">{{t "appointments.show"}}</button>
     </form>
@@ -47,13 +53,26 @@
       <ul class="list">
         {{range .}}
         <li>
-          <a class="grow" href="/admin/appointments?date={{.Date.Format "2006-01-02"}}">{{formatDate .Date}}</a>
+          <a class="grow" href="/admin/appointments?office={{$.Office.ID}}&date={{.Date.Format "2006-01-02"}}">{{formatDate .Date}}</a>
           <span class="chip">{{t "appointments.count" "Count" .BookingCount}}</span>
         </li>
         {{end}}
       </ul>
       {{else}}<p class="muted">{{t "appointments.noUpcoming"}}</p>{{end}}
     </section>
+    {{with .UnstaffedOffices}}
+    <section class="card stack">
+      <h2>{{t "appointments.unstaffed.title"}}</h2>
+      <ul class="list">
+        {{range .}}
+        <li>
+          <a class="grow" href="/admin/appointments?office={{.ID}}&date={{.NextDate.Format "2006-01-02"}}">{{.Name}}</a>
+          <span class="chip">{{t "appointments.count" "Count" .BookingCount}}</span>
+        </li>
+        {{end}}
+      </ul>
+    </section>
+    {{end}}
   </div>
 </div>
 {{end}}

@@ -1,0 +1,69 @@
+package appointments
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"otklik/server/internal/offices"
+	"otklik/server/internal/platform/database"
+	"otklik/server/internal/platform/problem"
+	"otklik/server/internal/staff"
+)
+
+// managedOfficesSQL selects office $1, and each office below it that has no active officer there
+// or in between. Every booking is therefore managed by exactly one office.
+const managedOfficesSQL = `
+	WITH RECURSIVE managed AS (
+		SELECT $1::uuid AS id
+		UNION
+		SELECT child.id FROM managed parent JOIN office_tree child ON child.parent_id = parent.id
+		WHERE NOT EXISTS (SELECT FROM staff WHERE office_id = child.id AND is_active)
+	) `
+
+// UnstaffedOffice has bookings and no officer of its own.
+type UnstaffedOffice struct {
+	ID           uuid.UUID
+	Name         string
+	BookingCount int
+	// NextDate is the date of the nearest booking.
+	NextDate time.Time
+}
+
+// GetManagedOffice returns an office whose visitors the member manages.
+func (s *Service) GetManagedOffice(ctx context.Context, member staff.Member, officeID uuid.UUID) (offices.Office, error) {
+	if err := checkOfficeAccess(ctx, s.pool, member, officeID); err != nil {
+		return offices.Office{}, err
+	}
+	return offices.GetOffice(ctx, s.pool, officeID)
+}
+
+// ListUnstaffedOffices returns the other offices that the member manages and that have
+// upcoming bookings, the one with the nearest booking first.
+func (s *Service) ListUnstaffedOffices(ctx context.Context, member staff.Member) ([]UnstaffedOffice, error) {
+	rows, _ := s.pool.Query(ctx, managedOfficesSQL+`
+		SELECT o.id, o.name, count(*), (min(a.slot_start) AT TIME ZONE o.time_zone)::date
+		FROM managed JOIN offices o USING (id) JOIN appointments a ON a.office_id = o.id
+		WHERE o.id <> $1 AND a.slot_start > $2 AND a.status = 'booked'
+		GROUP BY o.id ORDER BY min(a.slot_start), o.code`, member.OfficeID, s.clock.Now())
+	unstaffed, err := pgx.CollectRows(rows, pgx.RowToStructByPos[UnstaffedOffice])
+	if err != nil {
+		return nil, fmt.Errorf("list unstaffed offices below %s: %w", member.OfficeID, err)
+	}
+	return unstaffed, nil
+}
+
+func checkOfficeAccess(ctx context.Context, db database.Querier, member staff.Member, officeID uuid.UUID) error {
+	var isManaged bool
+	err := db.QueryRow(ctx, managedOfficesSQL+`SELECT EXISTS (SELECT FROM managed WHERE id = $2)`, member.OfficeID, officeID).Scan(&isManaged)
+	if err != nil {
+		return fmt.Errorf("check access to office %s: %w", officeID, err)
+	}
+	if !isManaged {
+		return problem.ErrNotFound
+	}
+	return nil
+}
