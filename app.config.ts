@@ -64,9 +64,9 @@ export const appConfig: ExpoConfig = {
       'expo-splash-screen',
       {
         image: './assets/splash.png',
-        imageWidth: 112,
-        backgroundColor: palettes.light.background,
-        dark: { image: './assets/splash.png', backgroundColor: palettes.dark.background },
+        imageWidth: 160,
+        // The OS draws it before the theme setting is read, so it has the colour of neither theme.
+        backgroundColor: palettes.light.brandStart,
       },
     ],
     [

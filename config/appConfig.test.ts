@@ -129,11 +129,12 @@ test('Android opens otklik: links', () => {
   expect(filters.map((filter) => filter.data?.[0]?.$['android:scheme'])).toContain('otklik');
 });
 
-test('the splash screen has a dark background in the dark theme', () => {
-  expect(android.colorsNight.resources.color).toContainEqual({
+test("the splash screen has the brand colour, whatever the OS's theme", () => {
+  expect(android.colors.resources.color).toContainEqual({
     $: { name: 'splashscreen_background' },
-    _: '#0B132B',
+    _: '#176B87',
   });
+  expect(JSON.stringify(android.colorsNight)).not.toContain('splashscreen_background');
 });
 
 test('a build with no Google Maps key turns the map off', () => {
