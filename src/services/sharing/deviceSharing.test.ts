@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 
 import { deviceFileStorage } from '../fileStorage/deviceFileStorage';
 import { deviceSharing } from './deviceSharing';
+import { COPY_CHUNK_BYTES } from './exportFile';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -45,6 +46,15 @@ test('exportFile copies the content to the picked directory', async () => {
   await deviceSharing.exportFile(FILE);
 
   expect(new File(userDirectory, 'receipt.pdf').textSync()).toBe('%PDF');
+});
+
+test('exportFile copies a file that is longer than one chunk', async () => {
+  const content = new Uint8Array(COPY_CHUNK_BYTES + 1).fill(7, COPY_CHUNK_BYTES);
+  new File(await deviceFileStorage.getDisplayUri(FILE.path)).write(content);
+
+  await deviceSharing.exportFile(FILE);
+
+  expect(Buffer.compare(new File(userDirectory, 'receipt.pdf').bytesSync(), content)).toBe(0);
 });
 
 test("exportFile numbers the copy instead of replacing the user's file", async () => {

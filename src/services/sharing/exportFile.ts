@@ -1,4 +1,4 @@
-import { Directory } from 'expo-file-system';
+import { Directory, type File } from 'expo-file-system';
 
 import type { DocumentFile } from '../documentViewer/DocumentViewer';
 import { getExistingFile, runFileOperation } from '../fileStorage/deviceFiles';
@@ -6,6 +6,9 @@ import { hasErrorCode } from '../hasErrorCode';
 
 /** The picker reports a cancellation as an error; these are the codes on iOS and on Android. */
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+
+/** An account's archive can exceed Android's heap, into which each write is copied. */
+export const COPY_CHUNK_BYTES = 16 * 1024 * 1024;
 
 async function pickDirectory(): Promise<Directory | null> {
   try {
@@ -28,6 +31,18 @@ function getUnusedFileName(directory: Directory, fileName: string): string {
   return candidate;
 }
 
+/** `File.copy` cannot choose the copy's name in a directory that was picked on Android. */
+function copyContent(sourceFile: File, file: File): void {
+  const handle = sourceFile.open();
+  try {
+    for (let offset = 0; offset < sourceFile.size; offset += COPY_CHUNK_BYTES) {
+      file.write(handle.readBytes(COPY_CHUNK_BYTES), { append: offset > 0 });
+    }
+  } finally {
+    handle.close();
+  }
+}
+
 export function exportFile({ path, mimeType }: DocumentFile): Promise<boolean> {
   return runFileOperation(`export ${path}`, async () => {
     const sourceFile = getExistingFile(path);
@@ -35,10 +50,9 @@ export function exportFile({ path, mimeType }: DocumentFile): Promise<boolean> {
     if (!directory) {
       return false;
     }
-    const bytes = await sourceFile.bytes();
     const file = directory.createFile(getUnusedFileName(directory, sourceFile.name), mimeType);
     try {
-      file.write(bytes);
+      copyContent(sourceFile, file);
     } catch (error) {
       file.delete();
       throw error;
