@@ -12,6 +12,7 @@ import { createFakePushService, type FakePushService } from '@/testing/fakes/fak
 import {
   createFakeConnectivity,
   createFakeExternalLinks,
+  createFakeImageCache,
   createFakeLocation,
   createFakeMediaLibrary,
   createFakeScreenReader,
@@ -41,6 +42,7 @@ async function createBrowserServices(device: DeviceState): Promise<BrowserServic
   return {
     fileStorage,
     secureStorage: browserSecureStorage,
+    imageCache: createFakeImageCache(),
     pickers: createBrowserPickers(device),
     mediaLibrary: createFakeMediaLibrary(device, fileStorage),
     location: createFakeLocation(device),

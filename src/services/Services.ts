@@ -8,6 +8,7 @@ import type { DocumentViewer } from './documentViewer/DocumentViewer';
 import type { EventStream } from './eventStream/EventStream';
 import type { ExternalLinks } from './externalLinks/ExternalLinks';
 import type { FileStorage } from './fileStorage/FileStorage';
+import type { ImageCache } from './imageCache/ImageCache';
 import type { LocationService } from './location/LocationService';
 import type { MapViewProps } from './mapView/MapViewProps';
 import type { MediaLibrary } from './mediaLibrary/MediaLibrary';
@@ -21,6 +22,7 @@ import type { Sharing } from './sharing/Sharing';
 export interface Services {
   secureStorage: SecureStorage;
   fileStorage: FileStorage;
+  imageCache: ImageCache;
   pickers: Pickers;
   mediaLibrary: MediaLibrary;
   location: LocationService;

@@ -9,7 +9,7 @@ import { deviceEventStream } from './eventStream/deviceEventStream';
 import { deviceExternalLinks } from './externalLinks/deviceExternalLinks';
 import { deletePartialFiles } from './fileStorage/deviceFiles';
 import { deviceFileStorage } from './fileStorage/deviceFileStorage';
-import { limitImageCache } from './limitImageCache';
+import { deviceImageCache, limitImageCache } from './imageCache/deviceImageCache';
 import { deviceLocation } from './location/deviceLocation';
 import { DeviceMapView } from './mapView/DeviceMapView';
 import { deviceMediaLibrary } from './mediaLibrary/deviceMediaLibrary';
@@ -27,6 +27,7 @@ export function createDeviceServices(apiUrl: string, push: PushService): Service
   return {
     secureStorage: deviceSecureStorage,
     fileStorage: deviceFileStorage,
+    imageCache: deviceImageCache,
     pickers: devicePickers,
     mediaLibrary: deviceMediaLibrary,
     location: deviceLocation,

@@ -11,6 +11,7 @@ import { FakeSourceFiles } from './FakeSourceFiles';
 import {
   createFakeConnectivity,
   createFakeExternalLinks,
+  createFakeImageCache,
   createFakeLocation,
   createFakeMediaLibrary,
   createFakeScreenReader,
@@ -36,6 +37,7 @@ export function createFakeServices(settings: Partial<DeviceSettings> = {}): Fake
     sourceFiles,
     fileStorage,
     secureStorage: createFakeSecureStorage(),
+    imageCache: createFakeImageCache(),
     pickers: createFakePickers(device, sourceFiles),
     mediaLibrary: createFakeMediaLibrary(device, fileStorage),
     location: createFakeLocation(device),

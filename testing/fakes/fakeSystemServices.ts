@@ -2,6 +2,7 @@ import type {
   Connectivity,
   ExternalLinks,
   FileStorage,
+  ImageCache,
   LocationService,
   MediaLibrary,
   ScreenReader,
@@ -24,6 +25,16 @@ export function createFakeScreenReader(device: DeviceState): ScreenReader {
     isEnabled: async () => device.settings.isScreenReaderEnabled,
     subscribe: (listener) =>
       device.settingsChanges.subscribe((settings) => listener(settings.isScreenReaderEnabled)),
+  };
+}
+
+export function createFakeImageCache(initialSizeBytes = 0): ImageCache {
+  let sizeBytes = initialSizeBytes;
+  return {
+    getSizeBytes: async () => sizeBytes,
+    async deleteImages() {
+      sizeBytes = 0;
+    },
   };
 }
 

@@ -127,3 +127,12 @@ test("deleting the account leaves only the settings and another account's keys",
 
   expect(await AsyncStorage.getAllKeys()).toEqual(keptKeys);
 });
+
+test('a deletion removes the pictures of the news that was read', async () => {
+  const { actions, imageCache } = await signIn();
+  const deleteImages = jest.spyOn(imageCache, 'deleteImages');
+
+  await actions.endSession('accountDeleted');
+
+  expect(deleteImages).toHaveBeenCalled();
+});

@@ -41,14 +41,14 @@ export interface SessionStore {
 
 interface SessionStoreOptions {
   apiUrl: string;
-  services: Pick<Services, 'secureStorage' | 'fileStorage'>;
+  services: Pick<Services, 'secureStorage' | 'fileStorage' | 'imageCache'>;
   queryClient: QueryClient;
   initialSession: Session | null;
 }
 
 export function createSessionStore({
   apiUrl,
-  services: { secureStorage, fileStorage },
+  services: { secureStorage, fileStorage, imageCache },
   queryClient,
   initialSession,
 }: SessionStoreOptions): SessionStore {
@@ -91,7 +91,10 @@ export function createSessionStore({
     setState({ ...createState(null), endedSession: { accountId, reason } });
     if (reason === 'accountDeleted') {
       // The token goes last: if the app closes before that, the next 401 repeats the cleanup.
-      await deleteLocalData(accountId, fileStorage, queryClient);
+      await Promise.all([
+        deleteLocalData(accountId, fileStorage, queryClient),
+        imageCache.deleteImages(),
+      ]);
     }
     await Promise.all([
       deleteStoredSession(secureStorage),

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 
 import { clearCache, getCacheSizeBytes } from '@/src/api';
@@ -16,7 +15,7 @@ interface Cache {
 
 export function useCache(): Cache {
   const { t } = useTranslation('settings');
-  const { fileStorage } = useServices();
+  const { fileStorage, imageCache } = useServices();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -24,14 +23,15 @@ export function useCache(): Cache {
 
   const sizeQuery = useQuery({
     queryKey: ['cacheSize'],
-    queryFn: () => getCacheSizeBytes(fileStorage),
+    queryFn: async () => (await getCacheSizeBytes(fileStorage)) + (await imageCache.getSizeBytes()),
     // As a tab, Settings stays mounted, so the size is measured again on each visit.
     enabled: isFocused,
     persister: undefined,
   });
 
   const { mutate } = useMutation({
-    mutationFn: () => Promise.all([clearCache(fileStorage, queryClient), Image.clearDiskCache()]),
+    mutationFn: () =>
+      Promise.all([clearCache(fileStorage, queryClient), imageCache.deleteImages()]),
     onSuccess: () => showToast(t('cache.cleared')),
     onError: (error) => showToast(getErrorMessage(error)),
     onSettled: () => sizeQuery.refetch(),

@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Image } from 'expo-image';
 
 import { readSettings } from '@/src/storage/settings';
 import { renderScreens } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
+import { createFakeImageCache } from '@/testing/fakes/fakeSystemServices';
 
 import { SettingsScreen } from './SettingsScreen';
 
-async function renderSettings() {
-  const services = createFakeServices();
+async function renderSettings(services = createFakeServices()) {
+  services.imageCache = createFakeImageCache(1024);
   await services.fileStorage.writeText('cache/documents/law.pdf', 'x'.repeat(2048));
   await services.fileStorage.writeText('durable/accounts/1/scan.pdf', 'draft');
   await services.fileStorage.writeText('durable/favorites/law.pdf', 'favorite');
@@ -18,12 +18,11 @@ async function renderSettings() {
     { name: 'Settings' },
     { services },
   );
-  await screen.findByRole('button', { name: /^Clear cache, 2\sKB$/ });
+  await screen.findByRole('button', { name: /^Clear cache, 3\sKB$/ });
   return services;
 }
 
 function clearCache() {
-  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   fireEvent.press(screen.getByRole('button', { name: /^Clear cache/ }));
   fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
   return screen.findByRole('button', { name: /^Clear cache, 0\sB$/ });
@@ -51,6 +50,12 @@ test('switching notifications off is stored', async () => {
   fireEvent(screen.getByRole('switch', { name: 'Notifications' }), 'valueChange', false);
 
   expect((await readSettings()).notifications).toBe(false);
+});
+
+test('notifications that the OS blocks get a link to its settings', async () => {
+  await renderSettings(createFakeServices({ notificationPermission: 'denied' }));
+
+  expect(await screen.findByRole('button', { name: /^Open .*settings$/i })).toBeOnTheScreen();
 });
 
 test('a setting that cannot be stored shows a message', async () => {

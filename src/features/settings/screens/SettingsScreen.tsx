@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { ListRow, RowGroup } from '@/src/components/ui';
+import { PermissionBanner } from '@/src/features/notifications';
 import { useSession } from '@/src/hooks/useSession';
 
 import { ClearCacheRow } from '../components/ClearCacheRow';
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactElement {
         />
         <NotificationsRow />
       </RowGroup>
+      <PermissionBanner />
       <RowGroup title={t('groups.data')}>
         {user && (
           <ListRow
