@@ -8,13 +8,11 @@ import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppPressable, AppText, Icon } from '@/src/components/ui';
+import { AppPressable } from '@/src/components/ui';
 import { spacing } from '@/src/constants/theme';
-import { useSections } from '@/src/hooks/useSections';
 
 import { useStyles } from './styles/FloatingTabBar.styles';
-
-const LABEL_MAX_FONT_SCALE = 1.3;
+import { TabContent } from './TabContent';
 
 export function FloatingTabBar({
   state,
@@ -24,7 +22,6 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
-  const { tabSections } = useSections();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function selectTab(route: Route<string>): void {
@@ -43,7 +40,6 @@ export function FloatingTabBar({
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const label = descriptors[route.key]?.options.title;
-          const icon = tabSections.find(({ name }) => name === route.name)?.icon ?? 'more-horiz';
           return (
             <AppPressable
               key={route.key}
@@ -55,19 +51,7 @@ export function FloatingTabBar({
               onPress={() => selectTab(route)}
               style={styles.tab}
             >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon name={icon} color={isSelected ? 'onAccent' : 'secondary'} />
-              </View>
-              <AppText
-                variant="chip"
-                color={isSelected ? 'accent' : 'secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
+              <TabContent tabName={route.name} label={label} isSelected={isSelected} />
             </AppPressable>
           );
         })}

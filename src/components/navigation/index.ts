@@ -4,5 +4,6 @@ export { LeaveDialog } from './LeaveDialog';
 export { RootStack } from './RootStack';
 export { ScreenErrorBoundary } from './ScreenErrorBoundary';
 export { StartupFailureNotice } from './StartupFailureNotice';
+export { TabBarPreview } from './TabBarPreview';
 export { TabHeader } from './TabHeader';
 export { useNavigationTheme } from './useNavigationTheme';

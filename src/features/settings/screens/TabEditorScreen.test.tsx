@@ -29,6 +29,14 @@ test.each([
   expect((await readSettings()).tabs).toEqual(expectedTabs);
 });
 
+test('the preview shows a change at once', async () => {
+  await renderEditor(['News', 'Appeals']);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add Quiz' }));
+
+  expect(screen.getByRole('img', { name: /News, Appeals, Quiz, More$/ })).toBeOnTheScreen();
+});
+
 test("the drag handle's accessibility action moves a tab down", async () => {
   await renderEditor(['News', 'Appeals']);
 

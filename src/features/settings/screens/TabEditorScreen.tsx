@@ -4,6 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { useContentStyle } from '@/src/components/layout';
+import { TabBarPreview } from '@/src/components/navigation';
 import { AppText, Column, SectionTitle } from '@/src/components/ui';
 import { useSections } from '@/src/hooks/useSections';
 
@@ -35,8 +36,9 @@ export function TabEditorScreen(): ReactElement {
       panGesture={panGesture}
       contentContainerStyle={[contentStyle, styles.content]}
       ListHeaderComponent={
-        <Column>
+        <Column gap="xl">
           <AppText>{t('tabs.hint', TAB_COUNT_LIMITS)}</AppText>
+          <TabBarPreview />
           <SectionTitle title={t('tabs.inBar', { tabCount, max: TAB_COUNT_LIMITS.max })} />
         </Column>
       }
