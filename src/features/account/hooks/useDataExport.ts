@@ -1,16 +1,26 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 
 import { getAuthHeaders, getPrivateCacheDirectory } from '@/src/api';
 import { type ExportAccountDataData, getCurrentUser } from '@/src/api/generated/sdk';
 import { useToast } from '@/src/components/ui';
+import { useAccountId } from '@/src/hooks/useAccountId';
 import { useApiClient } from '@/src/hooks/useApiClient';
 import { useServices } from '@/src/hooks/useServices';
 import type { FilePath } from '@/src/services';
 
-/** Downloads the account's archive, and copies it to a directory that the person picks. */
-export function useDataExport(): UseMutationResult<void, Error, void> {
+interface DataExport {
+  isExporting: boolean;
+  error: Error | null;
+  startExport: () => void;
+}
+
+/**
+ * Downloads the account's archive, and copies it to a directory that the person picks.
+ * The state is that of the latest export, whichever screen started it.
+ */
+export function useDataExport(): DataExport {
   const { t } = useTranslation('account');
   const apiClient = useApiClient();
   const { fileStorage, sharing } = useServices();
@@ -32,5 +42,12 @@ export function useDataExport(): UseMutationResult<void, Error, void> {
     }
   }
 
-  return useMutation({ mutationFn: exportData });
+  const mutationKey = ['dataExport', useAccountId()];
+  const { mutate: startExport } = useMutation({ mutationKey, mutationFn: exportData });
+  const latestExport = useMutationState({ filters: { mutationKey } }).at(-1);
+  return {
+    isExporting: latestExport?.status === 'pending',
+    error: latestExport?.error ?? null,
+    startExport,
+  };
 }

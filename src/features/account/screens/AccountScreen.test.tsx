@@ -78,6 +78,39 @@ test('an export on a full disk says that there is no space', async () => {
   expect(await screen.findByText(/no space left/)).toBeOnTheScreen();
 });
 
+test('the account cannot be deleted during an export', async () => {
+  const { fileStorage } = await renderAccount();
+  jest.spyOn(fileStorage, 'downloadFile').mockReturnValue(new Promise(() => undefined));
+  pressButton(/^Export my data/);
+
+  pressButton('Delete account');
+
+  await screen.findByText(/once the export has finished/);
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
+
+test('an export that failed on the previous screen is shown before a deletion', async () => {
+  const { device } = await renderAccount();
+  device.updateSettings({ isDiskFull: true });
+  pressButton(/^Export my data/);
+
+  pressButton('Delete account');
+
+  await screen.findByText('What stays');
+  expect(await screen.findByText('The archive was not saved')).toBeVisible();
+});
+
+test('a changed display name is shown', async () => {
+  await renderAccount();
+  installFakeApi({ 'PATCH /me': () => ({ data: { ...TEST_USER, displayName: 'Фемида' } }) });
+  pressButton(new RegExp(TEST_USER.displayName));
+
+  fireEvent.changeText(screen.getByLabelText('Display name'), 'Фемида');
+  pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Фемида$/ })).toBeOnTheScreen();
+});
+
 test('a confirmed deletion clears the local files', async () => {
   const { fileStorage } = await renderAccount();
   await fileStorage.writeText('durable/favorites/law.pdf', 'favorite');

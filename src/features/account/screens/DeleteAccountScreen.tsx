@@ -5,7 +5,9 @@ import { ScrollScreen } from '@/src/components/layout';
 import { AppText, Banner, Button, Dialog, ListRow, RowGroup } from '@/src/components/ui';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 
+import { ExportCard } from '../components/ExportCard';
 import { UnsentWarning } from '../components/UnsentWarning';
+import { useDataExport } from '../hooks/useDataExport';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 const CONSEQUENCE_GROUPS = [
@@ -30,6 +32,8 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
   const getErrorMessage = useErrorMessage();
   const deletion = useDeleteAccount();
+  // A deletion would abort the download, and the data could not be exported again.
+  const { isExporting, error: exportError } = useDataExport();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function openDialog(): void {
@@ -40,6 +44,7 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <ScrollScreen>
       <AppText>{t('deletion.introduction')}</AppText>
+      <ExportCard />
       {CONSEQUENCE_GROUPS.map((group) => (
         <RowGroup key={group.name} title={t(`deletion.${group.name}`)}>
           {group.items.map(({ name, icon }) => (
@@ -54,7 +59,17 @@ export function DeleteAccountScreen(): ReactElement {
         </RowGroup>
       ))}
       <UnsentWarning consequence={t('deletion.unsentConsequence')} />
-      <Button variant="dangerOutline" label={t('deletion.action')} onPress={openDialog} />
+      {isExporting && (
+        <AppText variant="caption" align="center">
+          {t('deletion.awaitExport')}
+        </AppText>
+      )}
+      <Button
+        variant="dangerOutline"
+        label={t('deletion.action')}
+        isDisabled={isExporting}
+        onPress={openDialog}
+      />
       <Dialog
         isVisible={isDialogVisible}
         tone="danger"
@@ -68,6 +83,7 @@ export function DeleteAccountScreen(): ReactElement {
         }}
         onClose={() => setIsDialogVisible(false)}
       >
+        {exportError && <Banner tone="warning" message={t('export.failed')} />}
         {deletion.isError && <Banner tone="danger" message={getErrorMessage(deletion.error)} />}
       </Dialog>
     </ScrollScreen>

@@ -60,6 +60,7 @@ export const account = {
       description: 'They are still handled, and the reply goes to your postal address',
     },
     unsentConsequence: 'Whatever is unsent will be deleted, and no office will receive it.',
+    awaitExport: 'You can delete the account once the export has finished.',
     question: 'Delete the account?',
     explanation: 'This cannot be undone. A new account on the same address will start empty.',
     confirm: 'Delete permanently',
