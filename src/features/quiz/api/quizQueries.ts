@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { createPrivateKey } from '@/src/api';
+import { createPrivateKey, hasProblemCode } from '@/src/api';
 import { zQuizAttempt } from '@/src/api/generated/schemas/zod.gen';
 import {
   getLeaderboard,
@@ -27,6 +27,10 @@ export function createScoresKey(accountId: string | undefined, ...parts: string[
   return accountId ? createPrivateKey(accountId, ...queryKey) : queryKey;
 }
 
+function createSetKey(id: string): QueryKey {
+  return ['quizSet', id];
+}
+
 export function useQuizSets(): UseQueryResult<QuizSetSummary[]> {
   const { user, apiClient: client } = useSession();
   return useQuery({
@@ -38,7 +42,7 @@ export function useQuizSets(): UseQueryResult<QuizSetSummary[]> {
 export function useQuizSet(id: string): UseQueryResult<QuizSet> {
   const client = useApiClient();
   return useQuery({
-    queryKey: ['quizSet', id],
+    queryKey: createSetKey(id),
     queryFn: async ({ signal }) => (await getQuizSet({ client, signal, path: { id } })).data,
   });
 }
@@ -62,9 +66,17 @@ export function useQuizResult(setId: string, answers: QuizAnswer[]): UseQueryRes
     queryKey: ['quizResult', user?.id, setId, answers],
     queryFn: async () => {
       const body = zQuizAttempt.parse({ setId, answers });
-      const { data: result } = await submitQuizResult({ client, body });
-      void queryClient.invalidateQueries({ queryKey: createScoresKey(user?.id) });
-      return result;
+      try {
+        const { data: result } = await submitQuizResult({ client, body });
+        void queryClient.invalidateQueries({ queryKey: createScoresKey(user?.id) });
+        return result;
+      } catch (error) {
+        if (hasProblemCode(error, 'quiz_set_changed')) {
+          // A replay starts at once on the cached questions, so they must be the new ones.
+          await queryClient.refetchQueries({ queryKey: createSetKey(setId) });
+        }
+        throw error;
+      }
     },
     staleTime: Infinity,
     persister: undefined,

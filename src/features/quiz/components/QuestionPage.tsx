@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,7 +30,12 @@ export function QuestionPage({
 }: QuestionPageProps): ReactElement {
   const { t } = useTranslation('quiz');
   const styles = useStyles();
-  const { remainingSec, selectedIndex, selectOption } = useTimedQuestion(question.id, onAnswer);
+  const isFocused = useIsFocused();
+  const { remainingSec, selectedIndex, selectOption } = useTimedQuestion(
+    question.id,
+    isFocused,
+    onAnswer,
+  );
   const progressText = t('play.progress', { questionNumber, questionCount });
   useAnnouncement(`${progressText}. ${question.text}`);
 

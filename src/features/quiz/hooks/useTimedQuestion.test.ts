@@ -7,7 +7,7 @@ afterEach(() => jest.useRealTimers());
 
 function startQuestion() {
   const onAnswer = jest.fn();
-  const { result } = renderHook(() => useTimedQuestion('question', onAnswer));
+  const { result } = renderHook(() => useTimedQuestion('question', true, onAnswer));
   return {
     selectOption: (index: number) => act(() => result.current.selectOption(index)),
     collectAnswers: () => {

@@ -15,9 +15,13 @@ interface TimedQuestion {
   selectOption: (index: number) => void;
 }
 
-/** Starts the question's time on mount, and calls `onAnswer` once, after a selection or a timeout. */
+/**
+ * Starts the question's time on mount, and calls `onAnswer` once, after a selection or a timeout.
+ * The call waits for `isVisible`, so an attempt never advances behind another screen.
+ */
 export function useTimedQuestion(
   questionId: string,
+  isVisible: boolean,
   onAnswer: (answer: QuizAnswer) => void,
 ): TimedQuestion {
   const [deadlineMs] = useState(() => Date.now() + QUESTION_DURATION_SEC * 1000);
@@ -30,9 +34,10 @@ export function useTimedQuestion(
   }
 
   useEffect(() => {
-    const timeoutId = answer && setTimeout(() => reportAnswer(answer), ANSWER_DISPLAY_MS);
+    if (!answer || !isVisible) return;
+    const timeoutId = setTimeout(() => reportAnswer(answer), ANSWER_DISPLAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [answer]);
+  }, [answer, isVisible]);
 
   function selectOption(index: number): void {
     const selectedAnswer = createAnswer(questionId, index, getRemainingSeconds(deadlineMs));

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createProblem, installFakeApi, renderScreens } from '@/testing';
 
@@ -46,6 +47,26 @@ test('answers to an edited set lead to a new attempt', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
 
   expect(await screen.findByText('Question 1 of 10')).toBeVisible();
+});
+
+test('an edited set is fetched again before the replay is offered', async () => {
+  const { handlers } = installFakeApi({
+    [SUBMIT_ROUTE]: () => createProblem(409, 'quiz_set_changed'),
+    'GET /quiz/sets/:id': () => ({ data: QUIZ_SET }),
+  });
+  const params = { setId: QUIZ_SET.id };
+  const { navigation } = await renderScreens(quizScreens, { name: 'QuizPlay', params });
+  await screen.findByText(QUIZ_SET.title);
+  handlers['GET /quiz/sets/:id'] = () => ({ data: { ...QUIZ_SET, title: 'Новая редакция' } });
+  await act(async () =>
+    navigation.dispatch(StackActions.replace('QuizResult', { set: QUIZ_SET, answers: ANSWERS })),
+  );
+  const replayButton = await screen.findByRole('button', { name: 'Play again' });
+  delete handlers['GET /quiz/sets/:id'];
+
+  fireEvent.press(replayButton);
+
+  expect(await screen.findByText('Новая редакция')).toBeVisible();
 });
 
 test('answers to an unpublished set get an explanation', async () => {

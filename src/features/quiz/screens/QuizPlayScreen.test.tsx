@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { installFakeApi, renderScreens } from '@/testing';
+
+import { QUESTION_DURATION_SEC } from '../rules/answer';
+import { QUIZ_SET } from '../testing/fixtures';
+import { quizScreens } from './quizScreens';
+
+// Under fake timers, its animation would render every frame.
+jest.mock('react-native-circular-progress-indicator', () => ({ CircularProgressBase: () => null }));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function expireQuestion() {
+  jest.setSystemTime(Date.now() + QUESTION_DURATION_SEC * 1000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+test('an attempt behind another screen loses only its current question', async () => {
+  installFakeApi({ 'GET /quiz/sets/:id': () => ({ data: QUIZ_SET }) });
+  const params = { setId: QUIZ_SET.id };
+  const { navigation } = await renderScreens(quizScreens, { name: 'QuizPlay', params });
+  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+  await act(async () => navigation.navigate('Leaderboard'));
+
+  await expireQuestion();
+  await expireQuestion();
+  await act(async () => navigation.goBack());
+
+  expect(await screen.findByText('Question 2 of 10')).toBeVisible();
+});
