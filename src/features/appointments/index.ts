@@ -1,4 +1,5 @@
 export { AppointmentCard } from './components/AppointmentCard';
+export { useAppointmentGroups } from './hooks/useAppointmentGroups';
 export { useAppointments } from './hooks/useAppointments';
-export { groupAppointments } from './rules/appointmentState';
+export type { AppointmentGroups } from './rules/appointmentState';
 export { appointmentsScreens } from './screens/appointmentsScreens';

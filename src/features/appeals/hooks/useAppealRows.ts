@@ -1,4 +1,4 @@
-import { useAppointments } from '@/src/features/appointments';
+import { useAppointmentGroups, useAppointments } from '@/src/features/appointments';
 import type { AppealFilter } from '@/src/types/routes/appeals';
 
 import { type MyAppealsRow, listAppealRows } from '../rules/appealRows';
@@ -23,7 +23,7 @@ export function useAppealRows(filter: AppealFilter): AppealRows {
   // Until the server has filtered, and offline, the cached full list is filtered here.
   const list = filteredList.query.data ? filteredList : fullList;
   const appointmentsQuery = useAppointments();
-  const rows = listAppealRows(filter, localAppeals, list.appeals, appointmentsQuery.data);
+  const rows = listAppealRows(filter, localAppeals, list.appeals, useAppointmentGroups());
   const needsServer = filter !== 'unsent';
   const queries = needsServer ? [list.query, appointmentsQuery] : [];
 

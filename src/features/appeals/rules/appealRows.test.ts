@@ -20,7 +20,10 @@ test.each([
   'the filter "%s" lists upcoming visits first, and the rest by age',
   (filter, expected) => {
     expect(
-      listAppealRows(filter, [], [openAppeal, closedAppeal], [upcomingVisit, attendedVisit]),
+      listAppealRows(filter, [], [openAppeal, closedAppeal], {
+        upcoming: [upcomingVisit],
+        finished: [attendedVisit],
+      }),
     ).toEqual(expected);
   },
 );

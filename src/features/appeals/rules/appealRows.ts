@@ -1,5 +1,5 @@
 import type { Appeal, Appointment } from '@/src/api/generated/sdk';
-import { groupAppointments } from '@/src/features/appointments';
+import type { AppointmentGroups } from '@/src/features/appointments';
 import type { AppealFilter } from '@/src/types/routes/appeals';
 
 import type { LocalAppeal } from '../storage/localAppeal';
@@ -19,13 +19,12 @@ export function listAppealRows(
   filter: AppealFilter,
   localAppeals: LocalAppeal[],
   filedAppeals: Appeal[],
-  appointments?: Appointment[],
+  { upcoming, finished }: AppointmentGroups,
 ): MyAppealsRow[] {
   const filedIds = new Set(filedAppeals.map(({ id }) => id));
   const unsentAppeals = LOCAL_STATUS_ORDER.flatMap((status) =>
     localAppeals.filter((appeal) => appeal.status === status && !filedIds.has(appeal.id)),
   );
-  const { upcoming, finished } = groupAppointments(appointments);
   const matchingAppeals = filedAppeals.filter(({ status }) => getAppealState(status) === filter);
   switch (filter) {
     case 'all':

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Appointment } from '@/src/api/generated/sdk';
 import { Chip } from '@/src/components/ui';
 import type { Tone } from '@/src/constants/theme';
+import { useCurrentMinuteMs } from '@/src/hooks/useCurrentMinuteMs';
 
 import { type AppointmentState, getAppointmentState } from '../rules/appointmentState';
 
@@ -17,6 +18,6 @@ const STATE_TONES: Record<AppointmentState, Tone> = {
 
 export function AppointmentChip({ appointment }: { appointment: Appointment }): ReactElement {
   const { t } = useTranslation('appointments');
-  const state = getAppointmentState(appointment);
+  const state = getAppointmentState(appointment, useCurrentMinuteMs());
   return <Chip tone={STATE_TONES[state]} label={t(`states.${state}`)} />;
 }

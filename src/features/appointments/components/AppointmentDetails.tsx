@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Appointment } from '@/src/api/generated/sdk';
 import { Banner, Button, Card, DetailRow } from '@/src/components/ui';
 import { OfficeContacts, RouteButton } from '@/src/features/offices';
+import { useCurrentMinuteMs } from '@/src/hooks/useCurrentMinuteMs';
 
 import { getAppointmentState } from '../rules/appointmentState';
 import { AppointmentSummary } from './AppointmentSummary';
@@ -14,7 +15,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
   const { t } = useTranslation('appointments');
   const navigation = useNavigation();
   const { office, visitorName, reason, cancellationReason } = appointment;
-  const isUpcoming = getAppointmentState(appointment) === 'booked';
+  const isUpcoming = getAppointmentState(appointment, useCurrentMinuteMs()) === 'booked';
 
   return (
     <>

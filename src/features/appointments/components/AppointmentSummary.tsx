@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Appointment } from '@/src/api/generated/sdk';
 import { AppText, Banner, Card, Column, Divider, IconText, Row } from '@/src/components/ui';
+import { useCurrentMinuteMs } from '@/src/hooks/useCurrentMinuteMs';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useLanguage } from '@/src/hooks/useLanguage';
 
@@ -24,6 +25,7 @@ export function AppointmentSummary({
   const { t } = useTranslation('appointments');
   const { formatSlotStart } = useFormatters();
   const language = useLanguage();
+  const nowMs = useCurrentMinuteMs();
   const { slotStart, office } = appointment;
 
   return (
@@ -43,7 +45,7 @@ export function AppointmentSummary({
         <AppText variant="subheading">{office.name}</AppText>
         <IconText icon="place" text={office.address} />
       </Column>
-      {getAppointmentState(appointment) === 'booked' && (
+      {getAppointmentState(appointment, nowMs) === 'booked' && (
         <Banner icon="badge" message={t('bringDocument')} />
       )}
       {children}

@@ -8,20 +8,26 @@ const HOURS_UPCOMING_AFTER_START = 3;
 /** `past` is a booking that the office has marked neither attended nor missed. */
 export type AppointmentState = AppointmentStatus | 'past';
 
-interface AppointmentGroups {
+export interface AppointmentGroups {
   /** Nearest first. */
   upcoming: Appointment[];
   finished: Appointment[];
 }
 
-export function getAppointmentState({ status, slotStart }: Appointment): AppointmentState {
-  const hasPassed = dayjs().diff(slotStart, 'hour') >= HOURS_UPCOMING_AFTER_START;
+export function getAppointmentState(
+  { status, slotStart }: Appointment,
+  nowMs: number,
+): AppointmentState {
+  const hasPassed = dayjs(nowMs).diff(slotStart, 'hour') >= HOURS_UPCOMING_AFTER_START;
   return status === 'booked' && hasPassed ? 'past' : status;
 }
 
-export function groupAppointments(appointments: readonly Appointment[] = []): AppointmentGroups {
+export function groupAppointments(
+  appointments: readonly Appointment[],
+  nowMs: number,
+): AppointmentGroups {
   const upcoming = appointments
-    .filter((appointment) => getAppointmentState(appointment) === 'booked')
+    .filter((appointment) => getAppointmentState(appointment, nowMs) === 'booked')
     .sort((left, right) => dayjs(left.slotStart).diff(right.slotStart));
   return {
     upcoming,
@@ -33,11 +39,12 @@ export function groupAppointments(appointments: readonly Appointment[] = []): Ap
 export function findFutureBooking(
   appointments: readonly Appointment[] | undefined,
   officeId: string,
+  nowMs: number,
 ): Appointment | undefined {
   return appointments?.find(
     (appointment) =>
       appointment.officeId === officeId &&
       appointment.status === 'booked' &&
-      dayjs().isBefore(appointment.slotStart),
+      dayjs(nowMs).isBefore(appointment.slotStart),
   );
 }

@@ -31,6 +31,6 @@ export function getHoursAheadOfPhone(
 }
 
 /** Uses the phone's clock, so it serves only to warn before booking. */
-export function isTooNearToCancel(slotStart: string): boolean {
-  return dayjs(slotStart).diff(dayjs(), 'hour') < CANCELLATION_NOTICE_HOURS;
+export function isTooNearToCancel(slotStart: string, nowMs: number): boolean {
+  return dayjs(slotStart).diff(nowMs, 'hour') < CANCELLATION_NOTICE_HOURS;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/src/components/ui';
-import { AppointmentCard, groupAppointments, useAppointments } from '@/src/features/appointments';
+import { AppointmentCard, useAppointmentGroups } from '@/src/features/appointments';
 import { useGuardedNavigate } from '@/src/hooks/useGuardedNavigate';
 import type { AppealFilter } from '@/src/types/routes/appeals';
 
@@ -18,9 +18,9 @@ export function AccountSummary(): ReactElement {
   const navigate = useGuardedNavigate();
   const { localAppeals, loadStatus } = useLocalAppeals();
   const { appeals, query } = useAppealList();
-  const appointments = useAppointments().data;
-  const [nextAppointment] = groupAppointments(appointments).upcoming;
-  const unsentRows = listAppealRows('unsent', localAppeals, appeals);
+  const appointments = useAppointmentGroups();
+  const [nextAppointment] = appointments.upcoming;
+  const unsentRows = listAppealRows('unsent', localAppeals, appeals, appointments);
 
   function formatCount(filter: AppealFilter): string | undefined {
     const rowCount = listAppealRows(filter, localAppeals, appeals, appointments).length;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LeaveDialog } from '@/src/components/navigation';
 import { Banner, Button, Card } from '@/src/components/ui';
+import { useCurrentMinuteMs } from '@/src/hooks/useCurrentMinuteMs';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
@@ -21,6 +22,7 @@ export function ConfirmSection({ booking, onSubmit }: ConfirmSectionProps): Reac
   const { t } = useTranslation('appointments');
   const { formatSlotStart } = useFormatters();
   const getErrorMessage = useErrorMessage();
+  const nowMs = useCurrentMinuteMs();
   const { control } = useFormContext<BookingValues>();
   const invalidFields = useWatch({ control, compute: listInvalidFields });
   const [slotStart, reason] = useWatch({ control, name: ['slotStart', 'reason'] });
@@ -40,7 +42,7 @@ export function ConfirmSection({ booking, onSubmit }: ConfirmSectionProps): Reac
           icon="event"
           title={formatSlotStart(slotStart)}
           message={t(
-            isTooNearToCancel(slotStart) ? 'form.noCancellation' : 'form.cancellationRule',
+            isTooNearToCancel(slotStart, nowMs) ? 'form.noCancellation' : 'form.cancellationRule',
           )}
         />
       )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Card, FormSection, IconText } from '@/src/components/ui';
 import { OfficeField, useOffices } from '@/src/features/offices';
+import { useCurrentMinuteMs } from '@/src/hooks/useCurrentMinuteMs';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
 import { useAppointments } from '../../hooks/useAppointments';
@@ -18,13 +19,16 @@ export function OfficeAndTimeSections({ booking }: { booking: BookingMutation })
   const { t } = useTranslation('appointments');
   const { formatSlotStart } = useFormatters();
   const navigation = useNavigation();
+  const nowMs = useCurrentMinuteMs();
   const { control, setValue } = useFormContext<BookingValues>();
   const [officeId, slotStart] = useWatch({ control, name: ['officeId', 'slotStart'] });
   const office = useOffices().data?.find(({ id }) => id === officeId);
   const appointments = useAppointments().data;
   // Once a request is sent, the list can hold the booking that it has just made.
   const existing =
-    booking.isPending || booking.isSuccess ? undefined : findFutureBooking(appointments, officeId);
+    booking.isPending || booking.isSuccess
+      ? undefined
+      : findFutureBooking(appointments, officeId, nowMs);
 
   function selectOffice(selectedOfficeId: string): void {
     if (selectedOfficeId !== officeId) {
