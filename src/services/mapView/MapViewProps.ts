@@ -11,7 +11,10 @@ export interface MapMarker extends Coordinates {
 export interface MapViewProps {
   /** The map clusters these, and fits them all in view whenever the array changes. */
   markers: readonly MapMarker[];
-  /** If set, the map marks this position and centres on it. */
+  /**
+   * If set, the map marks this position and centres on the first marker, which should be the
+   * nearest. It never centres on the position, which its tile requests would disclose.
+   */
   userPosition?: Coordinates | null;
   /** Receives one id, or several if the markers are too close for any zoom to separate them. */
   onMarkersPress: (markerIds: string[]) => void;

@@ -33,7 +33,7 @@ test('the initial camera shows a single position at street level', () => {
   expect(getInitialCamera([KALININGRAD], null, SIZE).zoom).toBe(14);
 });
 
-test("the initial camera centres on the user's position when there is one", () => {
+test('the initial camera takes a given centre instead of fitting the positions', () => {
   expect(getInitialCamera([{ latitude: 64, longitude: 177 }], KALININGRAD, SIZE).center).toEqual(
     KALININGRAD,
   );

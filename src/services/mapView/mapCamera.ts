@@ -18,7 +18,7 @@ interface Offset {
 }
 
 const COUNTRY_CAMERA: MapCamera = { center: { latitude: 60, longitude: 90 }, zoom: 1 };
-const USER_POSITION_ZOOM = 10;
+const CITY_ZOOM = 10;
 const MAX_FIT_ZOOM = 14;
 const FIT_PADDING = 40;
 
@@ -60,14 +60,14 @@ export function getRenderBounds(camera: MapCamera, { width, height }: MapSize): 
   return [southWest.longitude, southWest.latitude, northEast.longitude, northEast.latitude];
 }
 
-/** Centres on `userPosition` if there is one, and otherwise fits `positions` into `size`. */
+/** Centres on `center` if there is one, and otherwise fits `positions` into `size`. */
 export function getInitialCamera(
   positions: readonly Coordinates[],
-  userPosition: Coordinates | null | undefined,
+  center: Coordinates | null | undefined,
   size: MapSize,
 ): MapCamera {
-  if (userPosition) {
-    return { center: userPosition, zoom: USER_POSITION_ZOOM };
+  if (center) {
+    return { center, zoom: CITY_ZOOM };
   }
   if (positions.length === 0) {
     return COUNTRY_CAMERA;

@@ -20,10 +20,11 @@ export function useClusteredMap(
 ): ClusteredMap {
   const index = useMemo(() => createClusterIndex(markers), [markers]);
   // Its identity decides when the camera resets, so this memo is not an optimisation.
-  const initialCamera = useMemo(
-    () => getInitialCamera(markers, userPosition, { width, height: height - bottomInset }),
-    [markers, userPosition, width, height, bottomInset],
-  );
+  const initialCamera = useMemo(() => {
+    const nearest = userPosition && markers[0];
+    const center = nearest && { latitude: nearest.latitude, longitude: nearest.longitude };
+    return getInitialCamera(markers, center, { width, height: height - bottomInset });
+  }, [markers, userPosition, width, height, bottomInset]);
   const [lastMove, setLastMove] = useState({ initialCamera, camera: initialCamera });
   const camera = lastMove.initialCamera === initialCamera ? lastMove.camera : initialCamera;
 
