@@ -6,11 +6,14 @@ import type { Office } from '@/src/api/generated/sdk';
 import { Column, IconButton, PillRow, Row, SearchField, SelectPill } from '@/src/components/ui';
 import { useServices } from '@/src/hooks/useServices';
 
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useNearMe } from '../hooks/useNearMe';
 import { listRegions } from '../rules/officeSearch';
 import { useStyles } from '../styles/OfficeDirectory.styles';
 import { NearMePill } from './NearMePill';
 import { OfficeResults } from './OfficeResults';
+
+const MAP_SEARCH_DELAY_MS = 400;
 
 /** The search field and the filters, above the list or the map. */
 export function OfficeDirectory({ directory }: { directory: readonly Office[] }): ReactElement {
@@ -23,6 +26,8 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
   const [isMapShown, setIsMapShown] = useState(false);
   // The field shows a keystroke first, and the next one interrupts the rendering of its results.
   const deferredQuery = useDeferredValue(query);
+  // Each query makes the map cluster again and move its camera, and neither can be interrupted.
+  const debouncedQuery = useDebouncedValue(query, isMapShown ? MAP_SEARCH_DELAY_MS : 0);
   const regionOptions = listRegions(directory).map((name) => ({ value: name, label: name }));
 
   function resetFilters(): void {
@@ -58,7 +63,7 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
       </Column>
       <OfficeResults
         directory={directory}
-        query={deferredQuery}
+        query={isMapShown ? debouncedQuery : deferredQuery}
         region={region}
         position={nearMe.position}
         isMapShown={isMapShown}
