@@ -24,6 +24,19 @@ test('searchOffices matches words from the name, region and address together', (
   expect(searchOffices(offices, { query: 'кедровск горный прокуратура' })).toEqual([regional]);
 });
 
+test.each(['прокуратура Кедровска', 'прокуратура в городе Кедровске', 'Горного края'])(
+  'searchOffices finds an office by the inflected words "%s"',
+  (query) => {
+    expect(searchOffices(offices, { query })).toEqual([regional]);
+  },
+);
+
+test('searchOffices ignores similar words while the query matches as typed', () => {
+  const towns = ['Тула', 'Тулун'].map((address) => createTestOffice({ address }));
+
+  expect(searchOffices(towns, { query: 'тула' })).toEqual([towns[0]]);
+});
+
 test('searchOffices keeps only the given region', () => {
   expect(searchOffices(offices, { query: 'прокуратура', region: 'Горный край' })).toEqual([
     regional,
@@ -45,6 +58,12 @@ test('listRegions lists each region once, in alphabetical order', () => {
 
 test('sortOfficesByLevel puts a regional office before a district one', () => {
   expect(sortOfficesByLevel(offices)).toEqual([regional, district]);
+});
+
+test("sortOfficesByLevel puts a prosecutor's office before another body of its level", () => {
+  const inspectorate = createTestOffice({ level: 'regional', kind: 'governmentBody' });
+
+  expect(sortOfficesByLevel([inspectorate, regional])).toEqual([regional, inspectorate]);
 });
 
 test('sortOfficesByRegion orders by region, and then by level', () => {
