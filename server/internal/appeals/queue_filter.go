@@ -22,8 +22,11 @@ const (
 	DueOverdue Due = "overdue"
 )
 
-// maxOverdueDays is a lower bound that no due date reaches.
-const maxOverdueDays = 100 * 365
+const (
+	// maxOverdueDays is a lower bound that no due date reaches.
+	maxOverdueDays      = 100 * 365
+	maxSurnameWordCount = 4
+)
 
 // QueueFilter selects the appeals of a queue. A zero field does not filter.
 type QueueFilter struct {
@@ -36,7 +39,7 @@ type QueueFilter struct {
 	IsUnassigned       bool
 	HasUnreadAdditions bool
 	Due                Due
-	// Query is a registration number or the start of a surname. It widens Scope to ScopeAll.
+	// Query is a registration number, the start of a surname, or a full name. It widens Scope to ScopeAll.
 	Query string
 	Page  int
 }
@@ -71,10 +74,8 @@ func (f QueueFilter) buildSQL(scope queueScope, args pgx.NamedArgs) (conditionSQ
 		args["serialNo"] = serialNo
 		conditions = append(conditions, `serial_no = @serialNo`)
 	} else if f.Query != "" {
-		prefix := cmp.Or(foldSurname(f.Query), f.Query)
-		args["firstKey"], args["lastKey"] = prefix, prefix+string(unicode.MaxRune)
-		conditions = append(conditions, `surname_key BETWEEN @firstKey AND @lastKey`)
-		orderSQL = `surname_key, serial_no DESC`
+		conditionSQL, orderSQL = buildSurnameSQL(f.Query, args)
+		conditions = append(conditions, conditionSQL)
 	}
 	return strings.Join(conditions, " AND "), orderSQL
 }
@@ -88,6 +89,25 @@ func (f QueueFilter) buildScopeCondition(scope queueScope, args pgx.NamedArgs) s
 	default:
 		return scope.buildOfficeCondition(args)
 	}
+}
+
+// buildSurnameSQL matches the surnames that start with query and, because a name or
+// initials can follow the surname, those that equal its leading words.
+func buildSurnameSQL(query string, args pgx.NamedArgs) (conditionSQL, orderSQL string) {
+	prefix := cmp.Or(foldSurname(query), query)
+	args["firstKey"], args["lastKey"] = prefix, prefix+string(unicode.MaxRune)
+	conditionSQL = `surname_key BETWEEN @firstKey AND @lastKey`
+	words := strings.SplitN(text.CollapseSpaces(query), " ", maxSurnameWordCount+1)
+	if len(words) == 1 {
+		return conditionSQL, `surname_key, serial_no DESC`
+	}
+	for wordCount := 1; wordCount < len(words); wordCount++ {
+		name := "surname" + strconv.Itoa(wordCount)
+		args[name] = foldSurname(strings.Join(words[:wordCount], " "))
+		conditionSQL += ` OR surname_key = @` + name
+	}
+	// In descending order, a surname that matches more words comes first.
+	return "(" + conditionSQL + ")", `surname_key DESC, serial_no DESC`
 }
 
 var registrationNoPattern = regexp.MustCompile(`^(?:№|no\.?|n|#)? ?(?:[0-9]{4} ?[\p{Pd}/ ] ?)?([0-9]{1,18})$`)
