@@ -30,6 +30,10 @@ func (s *Service) CreateReceipt(
 	if err != nil {
 		return "", nil, err
 	}
+	messages, err := queryEvents(ctx, s.pool, `e.appeal_id = $1 AND e.kind = $2`, id, EventMessageAdded)
+	if err != nil {
+		return "", nil, err
+	}
 	user, err := accounts.GetUser(ctx, s.pool, userID)
 	if err != nil {
 		return "", nil, err
@@ -44,8 +48,16 @@ func (s *Service) CreateReceipt(
 	layout := receipt{document: document, appeal: appeal, language: *language, labels: labels}
 	layout.addSummary(s.clock.Now())
 	layout.addContent()
+	layout.addMessages(messages)
 	if appeal.Reply != nil {
 		layout.addReply(appeal.Reply)
+	}
+	if appeal.RedirectedToID != nil {
+		linked, err := s.GetAppeal(ctx, userID, *appeal.RedirectedToID)
+		if err != nil {
+			return "", nil, err
+		}
+		layout.addRedirection(linked)
 	}
 	content, err = document.Encode()
 	return fmt.Sprintf(labels.fileNameFormat, appeal.RegistrationNo), content, err
@@ -85,6 +97,16 @@ func (r receipt) addContent() {
 	}
 }
 
+func (r receipt) addMessages(messages []Event) {
+	if len(messages) > 0 {
+		r.document.AddHeading(r.labels.messages)
+	}
+	for _, message := range messages {
+		r.document.AddParagraph(message.Note)
+		r.document.AddCaption(r.formatInstant(message.At))
+	}
+}
+
 func (r receipt) addReply(reply *Event) {
 	r.document.AddHeading(r.labels.reply)
 	r.document.AddField(r.labels.replyOffice, reply.OfficeName)
@@ -94,6 +116,12 @@ func (r receipt) addReply(reply *Event) {
 	if reply.Attachment != nil {
 		r.addFile(*reply.Attachment)
 	}
+}
+
+func (r receipt) addRedirection(linked *Appeal) {
+	r.document.AddHeading(r.labels.redirection)
+	r.document.AddField(r.labels.recipient, linked.OfficeName)
+	r.document.AddField(r.labels.newRegistrationNo, linked.RegistrationNo)
 }
 
 func (r receipt) addFile(attachment Attachment) {

@@ -23,7 +23,10 @@ type receiptLabels struct {
 	linkOrLocation       string
 	text                 string
 	files                string
+	messages             string
 	reply                string
+	redirection          string
+	newRegistrationNo    string
 	replyOffice          string
 	replyAuthor          string
 	repliedAt            string
@@ -51,7 +54,10 @@ var receiptLabelsByLanguage = map[openapi.Language]*receiptLabels{
 		linkOrLocation:       "Ссылка или место",
 		text:                 "Текст обращения",
 		files:                "Приложенные файлы",
+		messages:             "Дополнения заявителя",
 		reply:                "Ответ",
+		redirection:          "Перенаправление",
+		newRegistrationNo:    "Новый номер",
 		replyOffice:          "Орган",
 		replyAuthor:          "Исполнитель",
 		repliedAt:            "Дата",
@@ -77,7 +83,10 @@ var receiptLabelsByLanguage = map[openapi.Language]*receiptLabels{
 		linkOrLocation:       "Link or location",
 		text:                 "Text",
 		files:                "Attached files",
+		messages:             "Added messages",
 		reply:                "Reply",
+		redirection:          "Redirection",
+		newRegistrationNo:    "New number",
 		replyOffice:          "Office",
 		replyAuthor:          "Author",
 		repliedAt:            "Date",

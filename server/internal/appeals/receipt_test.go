@@ -46,6 +46,28 @@ func TestDownloadReceipt_AnsweredAppeal_ShowsReply(t *testing.T) {
 	require.Contains(t, f.readReceipt(t, appeal.ID, ""), appealstest.AnswerText)
 }
 
+func TestDownloadReceipt_AddedMessage_ShowsIt(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	appeal, message := f.fileAppeal(t), newMessage()
+	f.addMessage(t, appeal.ID, message)
+
+	require.Contains(t, f.readReceipt(t, appeal.ID, ""), message.Text)
+}
+
+func TestDownloadReceipt_RedirectedAppeal_ShowsNewRecipientAndNumber(t *testing.T) {
+	t.Parallel()
+	f := startFixture(t)
+	ref := f.createAppealInReview(t)
+	linkedID, err := f.redirectAppeal(t, f.officer, ref.ID, f.tree.OtherDistrict.ID)
+	require.NoError(t, err)
+
+	text := f.readReceipt(t, ref.ID, "")
+
+	require.Contains(t, text, f.tree.OtherDistrict.Name)
+	require.Contains(t, text, f.getAppeal(t, linkedID).RegistrationNo)
+}
+
 func TestDownloadReceipt_LanguageParameter_OverridesAccountLanguage(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
