@@ -55,8 +55,8 @@ func (p *Picker) FillField(request *web.Request, name string, officeID uuid.UUID
 }
 
 // ReadField returns the office that the field name identifies: by a chosen suggestion, a
-// code, or words that match one active office. It returns the zero Office for an empty
-// field, and also after it has added an error to the field.
+// code, a whole name, or words that match one active office. It returns the zero Office for
+// an empty field, and also after it has added an error to the field.
 func (p *Picker) ReadField(request *web.Request, name string) (offices.Office, error) {
 	value := request.Form.Get(name)
 	if value == "" {
@@ -71,7 +71,7 @@ func (p *Picker) ReadField(request *web.Request, name string) (offices.Office, e
 			return *office, nil
 		}
 	}
-	switch matches = slices.DeleteFunc(matches, isClosed); len(matches) {
+	switch matches = preferExactMatches(slices.DeleteFunc(matches, isClosed), value); len(matches) {
 	case 0:
 		request.Form.AddError(name, "officeInput.notFound")
 	case 1:
@@ -81,6 +81,18 @@ func (p *Picker) ReadField(request *web.Request, name string) (offices.Office, e
 		request.Form.AddError(name, "officeInput.ambiguous", "Count", len(matches))
 	}
 	return offices.Office{}, nil
+}
+
+// preferExactMatches keeps the offices whose whole name or code is value, if there are any.
+func preferExactMatches(matches []*offices.Office, value string) []*offices.Office {
+	words := splitWords(value)
+	exactMatches := slices.DeleteFunc(slices.Clone(matches), func(office *offices.Office) bool {
+		return !slices.Equal(words, splitWords(office.Name)) && !slices.Equal(words, splitWords(office.Code))
+	})
+	if len(exactMatches) > 0 {
+		return exactMatches
+	}
+	return matches
 }
 
 func formatValue(office *offices.Office) string {

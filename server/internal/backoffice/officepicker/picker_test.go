@@ -48,7 +48,7 @@ func TestSendSuggestions_AsPeopleType_FindsOffice(t *testing.T) {
 	t.Parallel()
 	_, browser, _ := createDirectory(t)
 
-	for _, query := range []string{"березовск", "РАЙОНА «Берёз»", "озерная березовского"} {
+	for _, query := range []string{"березовск", "РАЙОНА «Берёз»", "озерная березовского", "Берёзовский район Озёрной области"} {
 		require.Equal(t, []string{districtName}, listSuggestions(t, browser, query), query)
 	}
 }
@@ -75,6 +75,16 @@ func TestReadField_CodeWordsOrSuggestion_SelectsOffice(t *testing.T) {
 	_, browser, _ := createDirectory(t)
 
 	for _, typed := range []string{"D1", "березовского", districtName + " [D1]"} {
+		require.Equal(t, districtName+" [D1]", submitOffice(t, browser, typed).GetFieldValue("officeId"), typed)
+	}
+}
+
+func TestReadField_WholeNameOrCodeThatStartsAnother_SelectsOffice(t *testing.T) {
+	t.Parallel()
+	server, browser, _ := createDirectory(t)
+	officestest.CreateOffice(t, server.Pool, offices.Office{Name: districtName + " города Озёрска"})
+
+	for _, typed := range []string{"d1", "прокуратура березовского района"} {
 		require.Equal(t, districtName+" [D1]", submitOffice(t, browser, typed).GetFieldValue("officeId"), typed)
 	}
 }

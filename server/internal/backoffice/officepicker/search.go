@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -17,6 +18,9 @@ import (
 
 // Levels lists the office levels from the top down.
 var Levels = []openapi.OfficeLevel{openapi.OfficeLevelFederal, openapi.OfficeLevelRegional, openapi.OfficeLevelDistrict}
+
+// caseEndingPattern captures the stem of a Russian word, which has at least three letters.
+var caseEndingPattern = regexp.MustCompile(`^( [а-я]{3,}?)(?:ого|его|[аеиоуыюяйь]{1,2})$`)
 
 // searchIndex is one version of the directory. In its keys, a space precedes each word.
 type searchIndex struct {
@@ -32,6 +36,7 @@ type indexEntry struct {
 
 // SearchOffices returns the offices, active or not, in whose name, code, region or address
 // each word of query begins a word. Matches in the name come first, then higher levels.
+// If there is none, it repeats the search without the words' case endings.
 // Callers must not modify the offices.
 func (p *Picker) SearchOffices(ctx context.Context, query string) ([]*offices.Office, error) {
 	index, err := p.loadIndex(ctx)
@@ -39,6 +44,16 @@ func (p *Picker) SearchOffices(ctx context.Context, query string) ([]*offices.Of
 		return nil, err
 	}
 	prefixes := splitWords(query)
+	if matches := index.findOffices(prefixes); len(matches) > 0 {
+		return matches, nil
+	}
+	for position, prefix := range prefixes {
+		prefixes[position] = caseEndingPattern.ReplaceAllString(prefix, "$1")
+	}
+	return index.findOffices(prefixes), nil
+}
+
+func (index *searchIndex) findOffices(prefixes []string) []*offices.Office {
 	var nameMatches, otherMatches []*offices.Office
 	for _, entry := range index.entries {
 		if containsAll(entry.nameKey, prefixes) {
@@ -47,7 +62,7 @@ func (p *Picker) SearchOffices(ctx context.Context, query string) ([]*offices.Of
 			otherMatches = append(otherMatches, entry.office)
 		}
 	}
-	return append(nameMatches, otherMatches...), nil
+	return append(nameMatches, otherMatches...)
 }
 
 func (p *Picker) loadIndex(ctx context.Context) (*searchIndex, error) {
