@@ -10,8 +10,12 @@ import (
 	"github.com/google/uuid"
 )
 
-// maxRangeDays keeps a mistyped year from selecting a whole year of dates.
-const maxRangeDays = 31
+const (
+	// maxRangeDays keeps a mistyped year from selecting a whole year of dates.
+	maxRangeDays = 31
+	// minYear refuses a two-digit year, which a browser's date field sends as 0027.
+	minYear = 1900
+)
 
 // Browsers send a line break as CRLF, and PostgreSQL stores no NUL.
 var textCleaner = strings.NewReplacer("\r\n", "\n", "\x00", "")
@@ -109,7 +113,7 @@ func (f *Form) RequireInt(name string, minimum, maximum int) int {
 // RequireDate returns the field name as midnight UTC, and adds an error unless it is a date.
 func (f *Form) RequireDate(name string) time.Time {
 	for _, layout := range []string{time.DateOnly, "2.1.2006"} {
-		if date, err := time.Parse(layout, f.Get(name)); err == nil {
+		if date, err := time.Parse(layout, f.Get(name)); err == nil && date.Year() >= minYear {
 			return date
 		}
 	}
