@@ -78,6 +78,16 @@ test('an office is chosen by keyboard from a few typed words', async ({ page }) 
   await expect(field).toHaveValue('Прокуратура Камчатского края [R41]');
 });
 
+test('the back link returns to the queue with its filter', async ({ page }) => {
+  await openStaffPage(page, 'officer', '/admin/appeals?status=answered');
+  await page.getByRole('table').getByRole('link').first().click();
+  await page.waitForURL('**/admin/appeals/*');
+
+  await page.getByRole('main').getByRole('link', { name: 'Appeals' }).click();
+
+  await expect(page.getByLabel('Status')).toHaveValue('answered');
+});
+
 test('the menu opens a section on a narrow screen', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await openStaffPage(page, 'admin', '/admin');

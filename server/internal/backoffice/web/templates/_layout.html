@@ -9,6 +9,7 @@
   <link rel="stylesheet" href="{{getStaticURL "backoffice.css"}}">
   <script type="module" src="{{getStaticURL "forms.js"}}"></script>
   <script type="module" src="{{getStaticURL "combobox.js"}}"></script>
+  <script type="module" src="{{getStaticURL "back-links.js"}}"></script>
 </head>
 <body>
 {{if .Member.IsActive}}
