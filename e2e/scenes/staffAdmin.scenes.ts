@@ -30,7 +30,8 @@ defineStaffScenes('staff-admin', {
 
   'member-errors': async ({ page }) => {
     await openStaffPage(page, 'admin', '/admin/staff/new');
-    await page.getByRole('textbox').first().fill('ivan@example');
+    await page.locator('input[name="email"]').fill('ivan@example');
+    await page.locator('input[name="name"]').fill('Лаптев Иван Ильич');
     await page.keyboard.press('Enter');
     await page.getByRole('alert').waitFor();
   },

@@ -14,7 +14,7 @@
   {{if not .Member}}
     {{template "input" newField .Form "email" "staff.email" "inputmode" "email" "required" true "hint" (t "staff.emailHint")}}
   {{end}}
-  {{template "input" newField .Form "name" "staff.name" "hint" (t "staff.nameHint")}}
+  {{template "input" newField .Form "name" "staff.name" "required" true "hint" (t "staff.nameHint")}}
   {{template "radios" newField .Form "role" "staff.role" "choices" .Roles "required" true}}
   {{template "officeInput" newField .Form "office" "staff.office" "hint" (t "staff.officeHint")}}
   <div class="row">

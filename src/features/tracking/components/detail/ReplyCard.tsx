@@ -35,7 +35,7 @@ export function ReplyCard({ reply, status }: ReplyCardProps): ReactElement {
       <Divider />
       <Column gap="xs">
         <IconText icon="account-balance" text={reply.officeName} />
-        <IconText icon="person-outline" text={reply.authorName} />
+        {reply.authorName !== '' && <IconText icon="person-outline" text={reply.authorName} />}
       </Column>
     </Card>
   );
