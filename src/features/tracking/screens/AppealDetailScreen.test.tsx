@@ -110,6 +110,21 @@ test('escalation opens a form that is addressed to the higher office and names t
   });
 });
 
+test('an escalated appeal opens its escalation', async () => {
+  const appeal = createTestAppeal({ status: 'answered', reply: REPLY });
+  const escalation = createTestAppeal({ escalatesAppealId: appeal.id });
+  installTrackingApi(appeal).handlers['GET /appeals'] = () => ({
+    data: { items: [escalation, appeal], page: 1, hasMore: false },
+  });
+  const { navigation } = await renderAppealDetail(appeal);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open the escalation' }));
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()?.params).toEqual({ appealId: escalation.id }),
+  );
+});
+
 test('a confirmed withdrawal closes the appeal', async () => {
   const { appeal, api } = await openAppeal();
   api.handlers['POST /appeals/:id/withdrawal'] = () => {

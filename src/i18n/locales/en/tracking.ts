@@ -60,6 +60,8 @@ export const tracking = {
   },
   escalation: {
     label: 'Escalate to a higher office',
+    filed: 'You have already escalated this appeal, as No. {{registrationNo}}.',
+    open: 'Open the escalation',
     texts: {
       answered:
         'On {{filingDate}} I filed appeal No. {{registrationNo}} (recipient: {{officeName}}).\n\nI disagree with the answer of {{date}}. I ask you to check whether it is lawful and well founded, and to review my appeal on its merits.',

@@ -58,6 +58,8 @@ export const tracking = {
   },
   escalation: {
     label: 'Обжаловать',
+    filed: 'Вы уже подали жалобу № {{registrationNo}}.',
+    open: 'Открыть жалобу',
     texts: {
       answered:
         '{{filingDate}} года мной подано обращение № {{registrationNo}} (получатель: {{officeName}}).\n\nОтвет от {{date}} года считаю необоснованным. Прошу проверить его законность и рассмотреть мои доводы по существу.',

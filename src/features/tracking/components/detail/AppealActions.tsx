@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Appeal } from '@/src/api/generated/sdk';
-import { Button } from '@/src/components/ui';
-import { getAppealState } from '@/src/features/appeals';
+import { Banner, Button } from '@/src/components/ui';
+import { getAppealState, useAppealList } from '@/src/features/appeals';
 import { useLanguage } from '@/src/hooks/useLanguage';
 import type { RootNavigation } from '@/src/types/routes';
 
@@ -17,6 +17,9 @@ export function AppealActions({ appeal }: { appeal: Appeal }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { redirectedToAppealId } = appeal;
   const originalAppealId = appeal.redirectedFromAppealId ?? appeal.escalatesAppealId;
+  const escalation = useAppealList().appeals.find(
+    ({ escalatesAppealId, status }) => escalatesAppealId === appeal.id && status !== 'withdrawn',
+  );
 
   function openEscalationForm(): void {
     const prefill = createEscalationPrefill(appeal, language);
@@ -32,9 +35,20 @@ export function AppealActions({ appeal }: { appeal: Appeal }): ReactElement {
           onPress={() => navigation.push('AppealDetail', { appealId: redirectedToAppealId })}
         />
       )}
+      {escalation && (
+        <Banner
+          icon="north"
+          tone="info"
+          message={t('escalation.filed', { registrationNo: escalation.registrationNo })}
+          action={{
+            label: t('escalation.open'),
+            onPress: () => navigation.push('AppealDetail', { appealId: escalation.id }),
+          }}
+        />
+      )}
       {appeal.escalationOfficeId !== undefined && (
         <Button
-          variant={appeal.isOverdue ? 'primary' : 'secondary'}
+          variant={appeal.isOverdue && !escalation ? 'primary' : 'secondary'}
           icon="north"
           label={t('escalation.label')}
           onPress={openEscalationForm}
