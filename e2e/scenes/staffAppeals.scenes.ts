@@ -36,6 +36,7 @@ defineStaffScenes('staff-appeals', {
   new: ({ page }) => openFirstAppeal(page, 'submitted'),
   'in-review': ({ page }) => openFirstAppeal(page, 'inReview'),
   answered: ({ page }) => openFirstAppeal(page, 'answered'),
+  redirected: ({ page }) => openFirstAppeal(page, 'redirected'),
   reassign: ({ page }) => openAction(page, 'inReview', 'reassign'),
   extend: ({ page }) => openAction(page, 'registered', 'extend'),
   retract: ({ page }) => openAction(page, 'answered', 'retract'),

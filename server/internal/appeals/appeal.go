@@ -57,6 +57,11 @@ func (a *Appeal) IsOverdue() bool {
 	return a.Status.IsOpen() && a.DueDate.Before(a.today)
 }
 
+// IsRegistrationOverdue reports whether the appeal is still unregistered after the last day for that.
+func (a *Appeal) IsRegistrationOverdue() bool {
+	return a.Status == StatusSubmitted && a.RegistrationDueDate.Before(a.today)
+}
+
 // IsDueSoon reports whether the appeal is open and its last day is near but has not ended.
 func (a *Appeal) IsDueSoon() bool {
 	return a.Status.IsOpen() && !a.IsOverdue() && !a.DueDate.After(a.today.AddDate(0, 0, dueSoonDays))
@@ -72,6 +77,10 @@ func (a *Appeal) setCurrentTime(now time.Time) (err error) {
 
 func (a *Appeal) isOwnedBy(userID uuid.UUID) bool {
 	return a.UserID != nil && *a.UserID == userID
+}
+
+func (a *Appeal) isAssignedTo(memberID uuid.UUID) bool {
+	return a.AssigneeID != nil && *a.AssigneeID == memberID
 }
 
 func (a *Appeal) canEscalate() bool {

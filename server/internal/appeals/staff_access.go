@@ -24,14 +24,19 @@ func (s *Service) getStaffAppeal(ctx context.Context, db database.Querier, membe
 	if err != nil {
 		return nil, err
 	}
-	officeIDs, err := offices.ListAncestorIDs(ctx, db, appeal.OfficeID)
+	isReadable, err := canReadAppeal(ctx, db, member, appeal)
 	if err != nil {
 		return nil, err
 	}
-	if !slices.Contains(officeIDs, member.OfficeID) {
+	if !isReadable {
 		return nil, problem.ErrNotFound
 	}
 	return appeal, nil
+}
+
+func canReadAppeal(ctx context.Context, db database.Querier, officer staff.Member, appeal *Appeal) (bool, error) {
+	officeIDs, err := offices.ListAncestorIDs(ctx, db, appeal.OfficeID)
+	return slices.Contains(officeIDs, officer.OfficeID), err
 }
 
 // runAsOfficer locks an appeal, checks the member's access, runs operation and records the

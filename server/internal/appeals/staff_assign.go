@@ -20,13 +20,15 @@ type Assignee struct {
 	OfficeName string
 }
 
-// ListAssignees returns the active officers who can read an appeal, those of its own office first.
+// ListAssignees returns the active officers who can read an appeal, those of its own office
+// first, without its current assignee.
 func (s *Service) ListAssignees(ctx context.Context, member staff.Member, id uuid.UUID) ([]Assignee, error) {
 	appeal, err := s.getStaffAppeal(ctx, s.pool, member, id)
 	if err != nil {
 		return nil, err
 	}
-	return listAssignees(ctx, s.pool, appeal.OfficeID)
+	assignees, err := listAssignees(ctx, s.pool, appeal.OfficeID)
+	return slices.DeleteFunc(assignees, func(assignee Assignee) bool { return appeal.isAssignedTo(assignee.ID) }), err
 }
 
 // ReassignAppeal gives an appeal in review to another officer. The applicant is not notified.

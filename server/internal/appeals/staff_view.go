@@ -19,6 +19,7 @@ var officerActions = []Action{
 type StaffView struct {
 	Appeal *Appeal
 	Events []Event
+	Links  Links
 	// Actions are those that an officer can take now.
 	Actions []Action
 	// MaxExtensionDays is the upper limit of ExtendDeadline's days.
@@ -48,7 +49,10 @@ func (s *Service) readStaffView(ctx context.Context, member staff.Member, id uui
 		if view.Events, err = queryEvents(ctx, tx, `e.appeal_id = $1`, id); err != nil {
 			return err
 		}
-		if appeal.HasUnreadAdditions && (appeal.AssigneeID == nil || *appeal.AssigneeID == member.ID) {
+		if view.Links, err = s.loadLinks(ctx, tx, member, appeal); err != nil {
+			return err
+		}
+		if appeal.HasUnreadAdditions && (appeal.AssigneeID == nil || appeal.isAssignedTo(member.ID)) {
 			_, err = tx.Exec(ctx, `UPDATE appeals SET has_unread_additions = false WHERE id = $1`, id)
 		}
 		return err

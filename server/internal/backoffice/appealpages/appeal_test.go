@@ -80,6 +80,14 @@ func TestReassignAppeal_ShowsNewAssignee(t *testing.T) {
 	require.Contains(t, page.ListTexts("dd"), colleague.Name)
 }
 
+func TestShowReassignForm_NoOtherOfficer_SaysSo(t *testing.T) {
+	t.Parallel()
+
+	page := createFixture(t).startReview(t).FollowLink(t, "Reassign")
+
+	require.Contains(t, page.GetText(), "have no other officer")
+}
+
 func TestExtendDeadline_MovesDueDate(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -38,6 +38,17 @@ func TestShowQueue_OverdueCount_LinksToOverdueAppeals(t *testing.T) {
 	require.Equal(t, []string{f.appeal.RegistrationNo}, listNumbers(page.FollowLink(t, "1 Overdue")))
 }
 
+func TestShowQueue_RegistrationPeriodEnded_MarksAppeal(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	// The appeal is filed on a Wednesday, so its registration is due on Monday.
+	f.server.Clock.AdvanceTime(5 * 24 * time.Hour)
+	require.NotContains(t, webtest.SignInMember(t, f.server, f.browser.Member).OpenPage(t, "/admin").GetText(), "Registration overdue")
+	f.server.Clock.AdvanceTime(24 * time.Hour)
+	require.Contains(t, webtest.SignInMember(t, f.server, f.browser.Member).OpenPage(t, "/admin").GetText(), "Registration overdue")
+}
+
 func TestSearchQueue_Surname_ListsOnlyThatApplicant(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)

@@ -147,12 +147,10 @@ func TestSendAnswer_ApplicantAddedMessage_ShowsItAndSucceedsOnRepeat(t *testing.
 func TestRedirectAppeal_OpensLinkedAppealAtOtherOffice(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
-	fields := webtest.Fields{"office": f.offices.OtherDistrict.Name, "text": replyText}
 
-	f.startReview(t).FollowLink(t, "Redirect").SubmitForm(t, "Preview", fields).SubmitForm(t, "Redirect appeal", nil)
+	linked := f.redirectToOtherDistrict(t)
 
-	linked := appealstest.GetAppeal(t, f.applicant, *f.getAppeal(t).RedirectedToAppealID)
-	require.Equal(t, f.offices.OtherDistrict.ID, linked.RecipientOfficeID)
+	require.Equal(t, f.offices.OtherDistrict.ID, linked.appeal.RecipientOfficeID)
 }
 
 func TestPreviewRedirection_ToSameOffice_IsRefused(t *testing.T) {

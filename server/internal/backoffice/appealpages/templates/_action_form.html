@@ -1,6 +1,7 @@
 {{/* The argument of each template is an appealPage. */}}
 {{define "actionForm"}}
-{{$isAllowed := .Allows .Action}}
+{{$hasNoAssignees := and (eq .Action "reassign") (not .Assignees)}}
+{{$isAllowed := and (.Allows .Action) (not $hasNoAssignees)}}
 <form class="card stack highlighted no-print" method="post" action="/admin/appeals/{{.Appeal.ID}}/{{.Action}}"
   {{- if .IsClosing}} enctype="multipart/form-data"{{end}}>
   <div class="stack tight">
@@ -11,6 +12,8 @@
   <input type="hidden" name="version" value="{{.Appeal.Version}}">
   {{if .IsClosing}}
     {{template "replyFields" .}}
+  {{else if $hasNoAssignees}}
+    <p>{{t "appeal.noAssignees"}}</p>
   {{else if eq .Action "reassign"}}
     {{template "select" newField .Form "assignee" "appeal.field.newAssignee" "choices" .Assignees "blank" (t "appeal.chooseAssignee") "required" true "autofocus" true}}
   {{else}}
@@ -60,7 +63,7 @@
       <button class="button primary">{{t (print "appeal." . ".button")}}</button>
     </form>
   {{else if ne . $.Action}}
-    <a class="button{{if eq . "answer"}} primary{{else if eq . "reject" "retract"}} danger{{end}}" href="/admin/appeals/{{$.Appeal.ID}}/{{.}}">{{t (print "appeal." . ".button")}}</a>
+    <a class="button{{if and (eq . "answer") (not $.Action)}} primary{{else if eq . "reject" "retract"}} danger{{end}}" href="/admin/appeals/{{$.Appeal.ID}}/{{.}}">{{t (print "appeal." . ".button")}}</a>
   {{end}}
 {{end}}
 {{end}}

@@ -22,7 +22,10 @@
 {{if .RegisteredOn}}
   <div><dt>{{t "appeal.field.registeredOn"}}</dt><dd>{{formatDate .RegisteredOn}}</dd></div>
 {{else if .Status.IsOpen}}
-  <div><dt>{{t "appeal.field.registrationDue"}}</dt><dd>{{formatDate .RegistrationDueDate}}</dd></div>
+  <div>
+    <dt>{{t "appeal.field.registrationDue"}}</dt>
+    <dd class="row">{{formatDate .RegistrationDueDate}}{{if .IsRegistrationOverdue}} <span class="chip danger">{{t "appeal.overdue"}}</span>{{end}}</dd>
+  </div>
 {{end}}
 <div><dt>{{t "appeal.field.assignee"}}</dt><dd>{{or .AssigneeName (t "appeal.unassigned")}}</dd></div>
 <div><dt>{{t "appeal.field.office"}}</dt><dd>{{.OfficeName}}</dd></div>

@@ -19,16 +19,8 @@
 
 {{$isButtonAction := eq .Action "register" "review"}}
 {{if $isButtonAction}}{{template "actionErrors" .}}{{end}}
-{{with .Appeal}}
-  {{if .IsArchived}}<p class="notice warning">{{template "icon" "mail"}}{{t "appeal.replyByPostHint"}}</p>{{end}}
-  {{with .EscalatesID}}
-    <p class="notice info">{{template "icon" "up"}}<span>{{t "appeal.escalationHint"}}
-      {{/* After a redirection, the original can belong to an office that this officer cannot read. */}}
-      {{if not $.Appeal.RedirectedFromID}}<a href="/admin/appeals/{{.}}">{{t "appeal.openOriginal"}}</a>{{end}}</span>
-    </p>
-  {{end}}
-  {{if .RedirectedFromID}}<p class="notice info">{{template "icon" "redirect"}}{{t "appeal.redirectedHint"}}</p>{{end}}
-{{end}}
+{{if .Appeal.IsArchived}}<p class="notice warning">{{template "icon" "mail"}}{{t "appeal.replyByPostHint"}}</p>{{end}}
+{{template "linkNotices" .Links}}
 
 <div class="columns">
   <div class="stack">

@@ -11,6 +11,7 @@
   <div class="stack">
     <h1>{{template "title" $}}</h1>
     <p class="prose">{{.Reply.Note}}</p>
+    {{with $.Links.RedirectedTo}}<p class="prose">{{template "redirectionTarget" .}}</p>{{end}}
     {{with .Reply.Attachment}}<div class="stack tight"><h2>{{t "appeal.enclosure"}}</h2>{{template "file" .}}</div>{{end}}
   </div>
   <div class="grid">

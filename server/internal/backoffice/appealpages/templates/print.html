@@ -6,6 +6,7 @@
   <header class="stack tight">
     <h1>{{template "title" .}}</h1>
     <p>{{template "summaryLine" .}} · {{t (print "appeal.status." .Appeal.Status)}}</p>
+    {{template "linkNotices" .Links}}
   </header>
   <div class="grid">
     <dl class="details">{{template "applicantDetails" .Appeal}}</dl>

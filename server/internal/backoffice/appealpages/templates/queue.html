@@ -48,7 +48,8 @@
         <td>
           <div class="row">{{template "statusChip" .Status}} {{template "markChips" .}}</div>
           {{if .HasUnreadAdditions}}<p class="unread-mark">{{t "queue.unread"}}</p>{{end}}
-          {{if eq .Status "submitted"}}<p class="muted">{{t "queue.registerBy" "Date" (formatDate .RegistrationDueDate)}}</p>{{end}}
+          {{if .IsRegistrationOverdue}}<p class="field-error">{{t "queue.registrationOverdue"}}</p>
+          {{else if eq .Status "submitted"}}<p class="muted">{{t "queue.registerBy" "Date" (formatDate .RegistrationDueDate)}}</p>{{end}}
         </td>
         <td data-label="{{t "appeal.field.assignee"}}">{{with .AssigneeName}}{{.}}{{else}}<span class="muted">{{t "appeal.unassigned"}}</span>{{end}}</td>
         <td class="nowrap" data-label="{{t "appeal.field.dueDate"}}"><p>{{formatDate .DueDate}}</p> {{template "deadlineChip" .}}</td>
