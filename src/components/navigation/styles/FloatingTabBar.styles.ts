@@ -12,7 +12,9 @@ export const useStyles = createThemedStyles((palette) => ({
   bar: {
     minHeight: sizes.tabBar,
     flexDirection: 'row',
-    paddingHorizontal: spacing.md,
+    // More's label is narrower than its target, so its side needs less padding.
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     backgroundColor: palette.surface,
     borderColor: palette.cardBorder,
     borderWidth: 1,
@@ -35,5 +37,5 @@ export const useStyles = createThemedStyles((palette) => ({
     overflow: 'hidden',
   },
   selectedIndicator: { backgroundColor: palette.accent },
-  label: { fontSize: 10, letterSpacing: -0.1 },
+  label: { fontSize: 10, letterSpacing: -0.3 },
 }));

@@ -55,7 +55,8 @@ test('an edited set is fetched again before the replay is offered', async () => 
     'GET /quiz/sets/:id': () => ({ data: QUIZ_SET }),
   });
   const params = { setId: QUIZ_SET.id };
-  const { navigation } = await renderScreens(quizScreens, { name: 'QuizPlay', params });
+  const rendering = renderScreens(quizScreens, { name: 'QuizPlay', params });
+  const { navigation } = await waitFor(() => rendering);
   await screen.findByText(QUIZ_SET.title);
   handlers['GET /quiz/sets/:id'] = () => ({ data: { ...QUIZ_SET, title: 'Новая редакция' } });
   await act(async () =>
@@ -66,7 +67,8 @@ test('an edited set is fetched again before the replay is offered', async () => 
 
   fireEvent.press(replayButton);
 
-  expect(await screen.findByText('Новая редакция')).toBeVisible();
+  await screen.findByText('No connection');
+  expect(screen.getByText('Новая редакция')).toBeVisible();
 });
 
 test('answers to an unpublished set get an explanation', async () => {
