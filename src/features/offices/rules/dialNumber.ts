@@ -1,19 +1,21 @@
 import { normalizePhone } from '@/src/rules/phone';
 
-// Digits with separators and bracketed codes, and then an optional extension.
-const NUMBER_PATTERN =
-  /(\+?\s*(?:(?:\(\+?[\d\s\p{Pd}]+\)|\d)[\s.\p{Pd}\p{Cf}]*)*\d)(?:[\s,.(]*(?:доб|доп|вн|ext|#)\p{L}*[\s.:]*(\d[\d\p{Pd}]*))?/giu;
+// Digits with separators and bracketed codes.
+const NUMBER_PATTERN = /\+?\s*(?:(?:\(\+?[\d\s\p{Pd}]+\)|\d)[\s.\p{Pd}\p{Cf}]*)*\d/gu;
+const EXTENSION_PATTERN = /(?:доб|доп|вн|ext|#)\p{L}*[\s.:№]*(\d[\d\p{Pd}]*)/iu;
+// A whole national number, and then a note that begins with a digit. 8 10 starts a call abroad.
+const EXCESS_DIGITS_PATTERN = /^((?:\+7|8(?!10))\d{10})\d+$/;
 
 /**
  * Turns a phone as a directory prints it into the digits to dial, with a pause before an
  * extension. The longest number in the text is the phone: a shorter one is a room or an hour.
  */
 export function getDialNumber(printedPhone: string): string {
-  const [longest] = [...printedPhone.matchAll(NUMBER_PATTERN)]
-    .map(([, phone = '', extension = '']) => ({
-      phone: normalizePhone(phone),
-      extension: extension.replace(/\D/g, ''),
-    }))
-    .sort((left, right) => right.phone.length - left.phone.length);
-  return [longest?.phone, longest?.extension].filter(Boolean).join(',');
+  const [longest = ''] = [...(printedPhone.match(NUMBER_PATTERN) ?? [])].sort(
+    (left, right) => normalizePhone(right).length - normalizePhone(left).length,
+  );
+  const phone = normalizePhone(longest).replace(EXCESS_DIGITS_PATTERN, '$1');
+  const remainder = printedPhone.slice(printedPhone.indexOf(longest) + longest.length);
+  const extension = EXTENSION_PATTERN.exec(remainder)?.[1]?.replace(/\D/g, '');
+  return extension ? `${phone},${extension}` : phone;
 }
