@@ -58,6 +58,10 @@ func seedOfficeVisitors(ctx context.Context, env environment) (err error) {
 			return err
 		}
 	}
+	lunchBreak := offices.DailyBreak{Start: 14 * time.Hour, End: 15 * time.Hour}
+	if err := offices.SetDailyBreak(ctx, env.Pool, last.OfficeID, lunchBreak); err != nil {
+		return err
+	}
 	closedDay := offices.ClosedDay{Date: appointments.GetDate(last.SlotStart), Reason: "Ремонт в приёмной"}
 	return offices.SaveClosedDay(ctx, env.Pool, last.OfficeID, closedDay)
 }
