@@ -2,9 +2,9 @@ import { normalizePhone } from '@/src/rules/phone';
 
 // Digits with separators and bracketed codes.
 const NUMBER_PATTERN = /\+?\s*(?:(?:\(\+?[\d\s\p{Pd}]+\)|\d)[\s.\p{Pd}\p{Cf}]*)*\d/gu;
-const EXTENSION_PATTERN = /(?:доб|доп|вн|ext|#)\p{L}*[\s.:№]*(\d[\d\p{Pd}]*)/iu;
+const EXTENSION_PATTERN = /(?:^|\P{L})(?:доб|доп|вн|ext|#)\p{L}*[\s.:№]*(\d[\d\p{Pd}]*)/iu;
 // A whole national number, and then a note that begins with a digit. 8 10 starts a call abroad.
-const EXCESS_DIGITS_PATTERN = /^((?:\+7|8(?!10))\d{10})\d+$/;
+const EXCESS_DIGITS_PATTERN = /^(?:\+7|8(?!10))(\d{10})\d+$/;
 
 /**
  * Turns a phone as a directory prints it into the digits to dial, with a pause before an
@@ -14,7 +14,7 @@ export function getDialNumber(printedPhone: string): string {
   const [longest = ''] = [...(printedPhone.match(NUMBER_PATTERN) ?? [])].sort(
     (left, right) => normalizePhone(right).length - normalizePhone(left).length,
   );
-  const phone = normalizePhone(longest).replace(EXCESS_DIGITS_PATTERN, '$1');
+  const phone = normalizePhone(longest).replace(EXCESS_DIGITS_PATTERN, '+7$1');
   const remainder = printedPhone.slice(printedPhone.indexOf(longest) + longest.length);
   const extension = EXTENSION_PATTERN.exec(remainder)?.[1]?.replace(/\D/g, '');
   return extension ? `${phone},${extension}` : phone;
