@@ -52,6 +52,14 @@ func TestCalendarFile_OfficeInKamchatka_HoldsSameInstant(t *testing.T) {
 	require.Contains(t, string(file.Content), "\r\nDTSTART:20270314T220000Z\r\nDTEND:20270314T223000Z\r\n")
 }
 
+func TestCalendarFile_CyrillicText_DeclaresCharsetAndMethod(t *testing.T) {
+	t.Parallel()
+
+	file := receiveConfirmation(t, offices.Office{}).Attachments[0]
+
+	require.Equal(t, "text/calendar; charset=utf-8; method=PUBLISH", file.ContentType)
+}
+
 func TestConfirmationMail_AnyBooking_OmitsReasonAndName(t *testing.T) {
 	t.Parallel()
 

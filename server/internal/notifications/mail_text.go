@@ -42,7 +42,7 @@ func composeMessage(queued *queuedMail) mail.Message {
 	}
 	if queued.CalendarFile != nil {
 		message.Attachments = []mail.Attachment{
-			{FileName: "appointment.ics", ContentType: "text/calendar", Content: queued.CalendarFile},
+			{FileName: "appointment.ics", ContentType: "text/calendar; charset=utf-8; method=PUBLISH", Content: queued.CalendarFile},
 		}
 	}
 	return message

@@ -56,7 +56,7 @@ func addParts(message *mail.Message, parts *multipart.Reader) error {
 
 func addAttachment(message *mail.Message, part *multipart.Part) error {
 	content, err := io.ReadAll(base64.NewDecoder(base64.StdEncoding, part))
-	contentType, _, _ := strings.Cut(part.Header.Get("Content-Type"), ";")
+	contentType, _, _ := strings.Cut(part.Header.Get("Content-Type"), "; name=")
 	message.Attachments = append(message.Attachments,
 		mail.Attachment{FileName: part.FileName(), ContentType: contentType, Content: content})
 	return err
