@@ -59,7 +59,7 @@ $$Что мы храним. Адрес электронной почты, ваш
 
 Что вы можете сделать. В настройках можно скачать все свои данные, выйти на всех устройствах и удалить профиль.
 
-Что остаётся после удаления. Поданные обращения отделяются от учётной записи и хранятся в архиве в течение установленного срока, затем удаляются вместе с файлами. Ответ на незакрытое обращение придёт по почте.$$,
+Что остаётся после удаления. Поданные обращения отделяются от профиля и хранятся в архиве в течение установленного срока, затем удаляются вместе с файлами. Ответ на незакрытое обращение придёт по почте.$$,
 $$What we keep. Your e-mail address, your appeals with their files and replies, appointments, inspection subscriptions, notifications and quiz results. Drafts and favorites stay on your phone. Your location is not sent to the server.
 
 Who sees it. An appeal is read by officers of the body that it is addressed or redirected to, and of the bodies above it. Each view is logged. E-mail about an appeal shows only its number and status.
