@@ -29,8 +29,8 @@ type UnstaffedOffice struct {
 	ID           uuid.UUID
 	Name         string
 	BookingCount int
-	// NextDate is the date of the nearest booking.
-	NextDate time.Time
+	// FirstDate is the date of the earliest booking.
+	FirstDate time.Time
 }
 
 // GetManagedOffice returns an office whose visitors the member manages.
@@ -42,13 +42,13 @@ func (s *Service) GetManagedOffice(ctx context.Context, member staff.Member, off
 }
 
 // ListUnstaffedOffices returns the other offices that the member manages and that have
-// upcoming bookings, the one with the nearest booking first.
+// bookings to come, or of the last 24 hours to mark. The one with the earliest booking is first.
 func (s *Service) ListUnstaffedOffices(ctx context.Context, member staff.Member) ([]UnstaffedOffice, error) {
 	rows, _ := s.pool.Query(ctx, managedOfficesSQL+`
 		SELECT o.id, o.name, count(*), (min(a.slot_start) AT TIME ZONE o.time_zone)::date
 		FROM managed JOIN offices o USING (id) JOIN appointments a ON a.office_id = o.id
 		WHERE o.id <> $1 AND a.slot_start > $2 AND a.status = 'booked'
-		GROUP BY o.id ORDER BY min(a.slot_start), o.code`, member.OfficeID, s.clock.Now())
+		GROUP BY o.id ORDER BY min(a.slot_start), o.code`, member.OfficeID, s.clock.Now().Add(-24*time.Hour))
 	unstaffed, err := pgx.CollectRows(rows, pgx.RowToStructByPos[UnstaffedOffice])
 	if err != nil {
 		return nil, fmt.Errorf("list unstaffed offices below %s: %w", member.OfficeID, err)

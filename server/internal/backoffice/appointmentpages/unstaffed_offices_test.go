@@ -48,6 +48,17 @@ func TestCancelAppointment_ConflictAtUnstaffedOfficeBelow_Succeeds(t *testing.T)
 	require.Equal(t, openapi.AppointmentStatusCancelled, f.getStatus(t))
 }
 
+func TestRecordAttendance_PastVisitAtUnstaffedOfficeBelow_Succeeds(t *testing.T) {
+	t.Parallel()
+	f, tree := createUnstaffedFixture(t)
+	f.Clock.SetTime(f.appointment.SlotStart.Add(time.Hour))
+	f.browser = webtest.SignInOfficer(t, f.Server, tree.Regional.ID)
+
+	f.openUnstaffedOffice(t).SubmitForm(t, "Mark as missed", nil)
+
+	require.Equal(t, openapi.AppointmentStatusMissed, f.getStatus(t))
+}
+
 func TestShowVisitors_OfficerOtherThanNearestAbove_Gets404(t *testing.T) {
 	t.Parallel()
 	f, tree := createUnstaffedFixture(t)

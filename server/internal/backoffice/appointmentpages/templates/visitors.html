@@ -66,7 +66,7 @@
       <ul class="list">
         {{range .}}
         <li>
-          <a class="grow" href="/admin/appointments?office={{.ID}}&date={{.NextDate.Format "2006-01-02"}}">{{.Name}}</a>
+          <a class="grow" href="/admin/appointments?office={{.ID}}&date={{.FirstDate.Format "2006-01-02"}}">{{.Name}}</a>
           <span class="chip">{{t "appointments.count" "Count" .BookingCount}}</span>
         </li>
         {{end}}
