@@ -8,6 +8,7 @@ export {
 export { createQueryClient } from './cache/queryClient';
 export { createPinnedKey, createPrivateKey } from './cache/queryKeys';
 export { hasProblemCode, isRetryableError, NetworkError, ProblemError } from './errors';
+export { joinPages, PAGE_NUMBER_OPTIONS } from './pagination';
 export {
   getAccountDirectory,
   getAccountKeyPrefix,

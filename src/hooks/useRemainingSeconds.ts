@@ -1,11 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { usePolledValue } from './usePolledValue';
 
 const TICK_INTERVAL_MS = 250;
-
-function subscribeToTicks(listener: () => void): () => void {
-  const intervalId = setInterval(listener, TICK_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
 
 export function getRemainingSeconds(deadlineMs: number): number {
   return Math.max(0, Math.ceil((deadlineMs - Date.now()) / 1000));
@@ -13,5 +8,5 @@ export function getRemainingSeconds(deadlineMs: number): number {
 
 /** Counts down by the clock, because timers stop while the app is in the background. */
 export function useRemainingSeconds(deadlineMs: number): number {
-  return useSyncExternalStore(subscribeToTicks, () => getRemainingSeconds(deadlineMs));
+  return usePolledValue(() => getRemainingSeconds(deadlineMs), TICK_INTERVAL_MS);
 }

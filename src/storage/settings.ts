@@ -1,9 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import { SECTION_NAMES, type SectionName } from '@/src/types/sections';
 
-import { parseJson } from './parseJson';
+import { readStoredValue, writeStoredValue } from './keyValueStore';
 import { SETTINGS_KEY } from './storageKeys';
 
 const DEFAULT_TABS: SectionName[] = ['News', 'Appeals', 'Contacts', 'Register'];
@@ -22,9 +21,9 @@ export type Settings = z.infer<typeof settingsSchema>;
 const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 export async function readSettings(): Promise<Settings> {
-  return parseJson(await AsyncStorage.getItem(SETTINGS_KEY), settingsSchema) ?? DEFAULT_SETTINGS;
+  return (await readStoredValue(SETTINGS_KEY, settingsSchema)) ?? DEFAULT_SETTINGS;
 }
 
 export function writeSettings(settings: Settings): Promise<void> {
-  return AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  return writeStoredValue(SETTINGS_KEY, settings);
 }

@@ -1,13 +1,14 @@
-export interface Emitter {
-  emit: () => void;
+interface Emitter<Value> {
+  emit: (value: Value) => void;
   /** Returns a function that unsubscribes. */
-  subscribe: (listener: () => void) => () => void;
+  subscribe: (listener: (value: Value) => void) => () => void;
 }
 
-export function createEmitter(): Emitter {
-  const listeners = new Set<() => void>();
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+
   return {
-    emit: () => listeners.forEach((listener) => listener()),
+    emit: (value) => listeners.forEach((listener) => listener(value)),
     subscribe: (listener) => {
       listeners.add(listener);
       return () => listeners.delete(listener);

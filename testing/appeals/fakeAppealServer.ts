@@ -7,7 +7,7 @@ import { createProblem, type FakeRequest, type FakeResponse, installFakeApi } fr
 import { createTestAppeal } from './testAppeals';
 
 /** Stands between the app and the server. `forwardRequest` lets the server handle the request. */
-export type Fault = (forwardRequest: () => Promise<FakeResponse>) => Promise<FakeResponse>;
+type Fault = (forwardRequest: () => Promise<FakeResponse>) => Promise<FakeResponse>;
 
 const HTML_PAGE = { data: '<html>Wi-Fi</html>', headers: { 'content-type': 'text/html' } };
 

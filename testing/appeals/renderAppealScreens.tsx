@@ -10,7 +10,7 @@ import { createTestOffice } from '../testOffices';
 import { TEST_USER } from '../testSession';
 import { createTestAppeal, TEST_OFFICE } from './testAppeals';
 
-export const TEST_GOVERNMENT_BODY = createTestOffice({
+const TEST_GOVERNMENT_BODY = createTestOffice({
   name: 'Инспекция труда',
   kind: 'governmentBody',
 });

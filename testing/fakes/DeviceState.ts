@@ -7,8 +7,7 @@ import type {
   PushMessage,
   SharedLink,
 } from '@/src/services';
-
-import { Emitter } from './Emitter';
+import { createEmitter } from '@/src/utils/emitter';
 
 type PermissionName = `${'camera' | 'mediaLibrary' | 'location' | 'notification'}Permission`;
 
@@ -66,9 +65,9 @@ export class DeviceState {
     savedMediaPaths: [],
     shownNotifications: [],
   };
-  readonly settingsChanges = new Emitter<DeviceSettings>();
-  readonly connectivityChanges = new Emitter<boolean>();
-  readonly activityRecords = new Emitter<{ name: keyof DeviceActivity; entry: unknown }>();
+  readonly settingsChanges = createEmitter<DeviceSettings>();
+  readonly connectivityChanges = createEmitter<boolean>();
+  readonly activityRecords = createEmitter<{ name: keyof DeviceActivity; entry: unknown }>();
 
   constructor(settings: Partial<DeviceSettings> = {}) {
     this.settings = { ...DEFAULT_SETTINGS, ...settings };

@@ -1,7 +1,7 @@
 import type { PushMessage, PushService } from '@/src/services';
+import { createEmitter } from '@/src/utils/emitter';
 
 import type { DeviceState } from './DeviceState';
-import { Emitter } from './Emitter';
 
 export const FAKE_PUSH_TOKEN = 'fake-push-token';
 
@@ -13,8 +13,8 @@ export interface FakePushService extends PushService {
 }
 
 export function createFakePushService(device: DeviceState): FakePushService {
-  const messages = new Emitter<PushMessage>();
-  const presses = new Emitter<PushMessage>();
+  const messages = createEmitter<PushMessage>();
+  const presses = createEmitter<PushMessage>();
   let isRegistered = false;
 
   return {

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { PRESSED_OPACITY } from '@/src/constants/theme';
 
-export interface AppPressableProps extends Omit<PressableProps, 'style'> {
+interface AppPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -2,7 +2,7 @@ export { ActionCard } from './ActionCard';
 export { AppPressable } from './AppPressable';
 export { AppText } from './AppText';
 export { Banner } from './Banner';
-export { Button, type Action } from './Button';
+export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';

@@ -1,6 +1,4 @@
 export { uploadLocalAttachment } from './api/uploadLocalAttachment';
-export { AttachmentPicker } from './components/AttachmentPicker';
-export { AttachmentRow } from './components/AttachmentRow';
 export { AttachmentsEditor } from './components/AttachmentsEditor';
 export { FilePreviewSheet } from './components/FilePreviewSheet';
 export { RemoteAttachmentRow } from './components/RemoteAttachmentRow';

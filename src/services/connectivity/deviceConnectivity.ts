@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { createEmitter } from '@/src/utils/emitter';
+
 import type { Connectivity } from './Connectivity';
 
 export function createDeviceConnectivity(apiUrl: string): Connectivity {
-  const listeners = new Set<(isOnline: boolean) => void>();
+  const connectivityChanged = createEmitter<boolean>();
   let isOnline = true;
 
   // The default probe and Android's own both call a third-party host, which a network may block.
@@ -17,15 +19,9 @@ export function createDeviceConnectivity(apiUrl: string): Connectivity {
     // Both are null while unknown.
     isOnline = isConnected !== false && isInternetReachable !== false;
     if (isOnline !== wasOnline) {
-      listeners.forEach((listener) => listener(isOnline));
+      connectivityChanged.emit(isOnline);
     }
   });
 
-  return {
-    isOnline: () => isOnline,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { isOnline: () => isOnline, subscribe: connectivityChanged.subscribe };
 }

@@ -1,4 +1,4 @@
-export type FileStorageErrorCode =
+type FileStorageErrorCode =
   /** The device has no space left. */
   | 'diskFull'
   /** Offline, timed out, interrupted, a 408 or 5xx, or a response that is not from our server. */

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { splitFileName } from '@/src/utils/fileName';
+
 const storageAreaSchema = z.enum(['durable', 'cache']);
 
 export const filePathSchema = z.templateLiteral([storageAreaSchema, '/', z.string()]);
 
 /** The OS may empty `cache` at any time; only the app deletes from `durable`. */
-export type StorageArea = z.infer<typeof storageAreaSchema>;
+type StorageArea = z.infer<typeof storageAreaSchema>;
 
 /**
  * A path relative to a storage area, such as `durable/drafts/42/scan.pdf`. Records store this and
@@ -14,7 +16,6 @@ export type StorageArea = z.infer<typeof storageAreaSchema>;
 export type FilePath = z.infer<typeof filePathSchema>;
 
 const MAX_BASE_NAME_LENGTH = 60;
-const EXTENSION_PATTERN = /\.[a-z0-9]{1,8}$/i;
 
 /** Splits `path` into its area and segments. Throws if a segment would leave the area. */
 export function parseFilePath(path: FilePath): { area: StorageArea; segments: string[] } {
@@ -30,11 +31,10 @@ export function parseFilePath(path: FilePath): { area: StorageArea; segments: st
  * is under 255 UTF-8 bytes and holds no character that is reserved in a URI.
  */
 export function sanitizeFileName(fileName: string): string {
-  const extension = EXTENSION_PATTERN.exec(fileName)?.[0] ?? '';
-  const baseName = fileName
-    .slice(0, fileName.length - extension.length)
+  const { baseName, extension } = splitFileName(fileName);
+  const safeBaseName = baseName
     .normalize('NFC')
     .replace(/[^\p{L}\p{N}_().-]+/gu, ' ')
     .replace(/^[. ]+/, '');
-  return ([...baseName].slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || 'file') + extension;
+  return ([...safeBaseName].slice(0, MAX_BASE_NAME_LENGTH).join('').trim() || 'file') + extension;
 }

@@ -10,7 +10,7 @@ const CLUSTER_RADIUS = 72;
 
 /** West, south, east and north, in degrees. */
 export type MapBounds = [number, number, number, number];
-export type ClusterIndex = Supercluster<MapMarker>;
+type ClusterIndex = Supercluster<MapMarker>;
 
 /** What the map draws at one position. */
 export type MapPoint = Coordinates & { key: string } & (

@@ -1,3 +1,5 @@
+import { splitFileName } from '@/src/utils/fileName';
+
 export const PHOTO_MIME_TYPE = 'image/jpeg';
 export const PHOTO_JPEG_QUALITY = 0.8;
 
@@ -20,5 +22,5 @@ export function limitPhotoSize({ width, height }: PhotoSize): PhotoSize {
 
 /** Returns the name of a photo that has been re-encoded as JPEG. */
 export function getPhotoFileName(sourceFileName: string | null | undefined): string {
-  return `${sourceFileName?.replace(/\.[a-z0-9]+$/i, '') || 'photo'}.jpg`;
+  return `${splitFileName(sourceFileName ?? '').baseName || 'photo'}.jpg`;
 }

@@ -1,8 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { ApiClient } from '@/src/api';
+import { type ApiClient, joinPages } from '@/src/api';
 import type { Appeal } from '@/src/api/generated/sdk';
-import { joinPages } from '@/src/utils/joinPages';
 
 import {
   createAppealKey,
@@ -53,7 +52,7 @@ export function findListedAppeal(
   return queryClient
     .getQueriesData<AppealPages>({ queryKey: createAppealListsKey(accountId) })
     .flatMap(([queryKey, data]) => {
-      const appeal = joinPages(data?.pages ?? []).find(({ id }) => id === appealId);
+      const appeal = joinPages(data?.pages).find(({ id }) => id === appealId);
       const updatedAtMs = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
       return appeal ? { appeal, updatedAtMs } : [];
     })

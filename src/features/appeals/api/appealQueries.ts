@@ -5,7 +5,7 @@ import type {
   UseQueryOptions,
 } from '@tanstack/react-query';
 
-import { createPrivateKey } from '@/src/api';
+import { createPrivateKey, PAGE_NUMBER_OPTIONS } from '@/src/api';
 import type { ApiClient } from '@/src/api';
 import { getAppeal, listAppeals } from '@/src/api/generated/sdk';
 import type { Appeal, AppealPage, AppealState } from '@/src/api/generated/sdk';
@@ -38,8 +38,7 @@ export function getAppealListQueryOptions(
     queryKey: createAppealListKey(accountId, state),
     queryFn: async ({ pageParam: page, signal }) =>
       (await listAppeals({ client: apiClient, query: { page, state }, signal })).data,
-    initialPageParam: 1,
-    getNextPageParam: ({ page, hasMore }) => (hasMore ? page + 1 : undefined),
+    ...PAGE_NUMBER_OPTIONS,
   };
 }
 

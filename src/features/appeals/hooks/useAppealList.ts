@@ -1,9 +1,9 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { joinPages } from '@/src/api';
 import type { Appeal, AppealState } from '@/src/api/generated/sdk';
 import { useAccountId } from '@/src/hooks/useAccountId';
 import { useApiClient } from '@/src/hooks/useApiClient';
-import { joinPages } from '@/src/utils/joinPages';
 
 import { type AppealPages, getAppealListQueryOptions } from '../api/appealQueries';
 
@@ -15,5 +15,5 @@ export interface AppealList {
 /** Returns the loaded pages of the account's filed appeals, newest first. */
 export function useAppealList(state?: AppealState): AppealList {
   const query = useInfiniteQuery(getAppealListQueryOptions(useApiClient(), useAccountId(), state));
-  return { appeals: joinPages(query.data?.pages ?? []), query };
+  return { appeals: joinPages(query.data?.pages), query };
 }

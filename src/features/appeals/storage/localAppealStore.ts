@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getAccountKeyPrefix } from '@/src/api';
 import type { FileStorage } from '@/src/services';
+import { listStoredKeys, readStoredValue, writeStoredValue } from '@/src/storage/keyValueStore';
 import { parseJson } from '@/src/storage/parseJson';
 import { createEmitter } from '@/src/utils/emitter';
 import { createTaskQueue } from '@/src/utils/taskQueue';
@@ -24,15 +25,10 @@ function getKeyPrefix(accountId: string): string {
   return `${getAccountKeyPrefix(accountId)}appeals/`;
 }
 
-async function listKeys(accountId: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter((key) => key.startsWith(getKeyPrefix(accountId)));
-}
-
 /** Lists an account's drafts and outbox entries, newest first. Skips an unreadable record. */
 export function listLocalAppeals(accountId: string): Promise<LocalAppeal[]> {
   return enqueueAccess(async () => {
-    const records = await AsyncStorage.multiGet(await listKeys(accountId));
+    const records = await AsyncStorage.multiGet(await listStoredKeys(getKeyPrefix(accountId)));
     return records
       .flatMap(([, json]) => parseJson(json, localAppealSchema) ?? [])
       .sort((left, right) => right.updatedAtMs - left.updatedAtMs);
@@ -50,11 +46,9 @@ export function updateLocalAppeal(
 ): Promise<void> {
   const key = getKeyPrefix(accountId) + appealId;
   return enqueueAccess(async () => {
-    const replacement = getReplacement(
-      parseJson(await AsyncStorage.getItem(key), localAppealSchema),
-    );
+    const replacement = getReplacement(await readStoredValue(key, localAppealSchema));
     if (!replacement) return;
-    await AsyncStorage.setItem(key, JSON.stringify(localAppealSchema.parse(replacement)));
+    await writeStoredValue(key, localAppealSchema.parse(replacement));
     localAppealsChanged.emit();
   });
 }

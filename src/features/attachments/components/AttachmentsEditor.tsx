@@ -29,7 +29,7 @@ export function AttachmentsEditor({
 }: AttachmentsEditorProps): ReactElement {
   const { t } = useTranslation('attachments');
   const { formatByteSize } = useFormatters();
-  const { previewedFile, openPreview, closePreview } = useFilePreview();
+  const { openPreview, previewProps } = useFilePreview();
   const [attachmentToRemove, setAttachmentToRemove] = useState<LocalAttachment | null>(null);
 
   function confirmRemoval(): void {
@@ -71,7 +71,7 @@ export function AttachmentsEditor({
           onPick={(pickedAttachments) => onChange([...attachments, ...pickedAttachments])}
         />
       </Column>
-      <FilePreviewSheet file={previewedFile} onClose={closePreview} />
+      <FilePreviewSheet {...previewProps} />
       <Dialog
         isVisible={attachmentToRemove !== null}
         title={t('removal.title')}

@@ -7,11 +7,10 @@ import type { DocumentFile } from '@/src/services';
 
 import { isImageType } from '../rules/attachmentType';
 
-interface FilePreview {
-  /** The file for `FilePreviewSheet`. */
-  previewedFile: DocumentFile | null;
+export interface FilePreview {
   openPreview: (file: DocumentFile) => void;
-  closePreview: () => void;
+  /** The props of `FilePreviewSheet`. */
+  previewProps: { file: DocumentFile | null; onClose: () => void };
 }
 
 /** Opens a local file in a sheet, or in another app where the phone cannot draw it. */
@@ -29,5 +28,8 @@ export function useFilePreview(): FilePreview {
     }
   }
 
-  return { previewedFile, openPreview, closePreview: () => setPreviewedFile(null) };
+  return {
+    openPreview,
+    previewProps: { file: previewedFile, onClose: () => setPreviewedFile(null) },
+  };
 }

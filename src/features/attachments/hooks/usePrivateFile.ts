@@ -9,7 +9,7 @@ import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 import { useServices } from '@/src/hooks/useServices';
 import type { DocumentFile } from '@/src/services';
 
-import { useFilePreview } from './useFilePreview';
+import { type FilePreview, useFilePreview } from './useFilePreview';
 
 type FileAction = 'open' | 'save' | 'share';
 
@@ -19,8 +19,7 @@ interface PrivateFile {
   pendingAction: FileAction | undefined;
   downloadFraction: number;
   errorMessage: string | undefined;
-  /** The props of `FilePreviewSheet`. */
-  previewProps: { file: DocumentFile | null; onClose: () => void };
+  previewProps: FilePreview['previewProps'];
 }
 
 /** Downloads `url` with the session's credentials unless `file.path` exists, and acts on the file. */
@@ -30,7 +29,7 @@ export function usePrivateFile(url: string, file: DocumentFile): PrivateFile {
   const { fileStorage, sharing } = useServices();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
-  const { previewedFile, openPreview, closePreview } = useFilePreview();
+  const { openPreview, previewProps } = useFilePreview();
   const [downloadFraction, setDownloadFraction] = useState(0);
 
   const download = useMutation<void, Error, FileAction>({
@@ -70,6 +69,6 @@ export function usePrivateFile(url: string, file: DocumentFile): PrivateFile {
     pendingAction: download.isPending ? download.variables : undefined,
     downloadFraction,
     errorMessage: download.error ? getErrorMessage(download.error) : undefined,
-    previewProps: { file: previewedFile, onClose: closePreview },
+    previewProps,
   };
 }

@@ -1,6 +1,6 @@
 import { listZipEntryNames } from './zipEntries';
 
-export interface AttachmentType {
+interface AttachmentType {
   mime: string;
   extension: string;
   isMatch: (bytes: Uint8Array) => boolean;

@@ -1,7 +1,7 @@
 import type { Attachment } from '@/src/api/generated/sdk';
 import { type FilePath, sanitizeFileName } from '@/src/services';
+import { splitFileName } from '@/src/utils/fileName';
 
-import { removeExtension } from '../rules/attachmentLimits';
 import { getExtension } from '../rules/attachmentType';
 
 /** Document viewers choose the format by the extension, so the path's agrees with `mime`. */
@@ -9,6 +9,7 @@ export function getAttachmentPath(
   directoryPath: FilePath,
   { id, fileName, mime }: Pick<Attachment, 'id' | 'fileName' | 'mime'>,
 ): FilePath {
-  const storedName = sanitizeFileName(`${removeExtension(fileName)}.${getExtension(mime)}`);
+  const { baseName } = splitFileName(fileName);
+  const storedName = sanitizeFileName(`${baseName}.${getExtension(mime)}`);
   return `${directoryPath}/${id}/${storedName}`;
 }

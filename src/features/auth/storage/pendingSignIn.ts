@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { parseJson } from '@/src/storage/parseJson';
+import { readStoredValue, writeStoredValue } from '@/src/storage/keyValueStore';
 
 const PENDING_SIGN_IN_KEY = 'pendingSignIn';
 
@@ -19,17 +19,16 @@ const pendingSignInSchema = z.object({
 });
 
 /** A code that was sent and not yet entered. Android may close the app while the mail is read. */
-export type PendingSignIn = z.infer<typeof pendingSignInSchema>;
+type PendingSignIn = z.infer<typeof pendingSignInSchema>;
 
 /** Resolves to null if there is none, or its code has expired. */
 export async function readPendingSignIn(): Promise<PendingSignIn | null> {
-  const text = await AsyncStorage.getItem(PENDING_SIGN_IN_KEY);
-  const pendingSignIn = parseJson(text, pendingSignInSchema);
+  const pendingSignIn = await readStoredValue(PENDING_SIGN_IN_KEY, pendingSignInSchema);
   return pendingSignIn && pendingSignIn.expiresAtMs > Date.now() ? pendingSignIn : null;
 }
 
 export function writePendingSignIn(pendingSignIn: PendingSignIn): Promise<void> {
-  return AsyncStorage.setItem(PENDING_SIGN_IN_KEY, JSON.stringify(pendingSignIn));
+  return writeStoredValue(PENDING_SIGN_IN_KEY, pendingSignIn);
 }
 
 export function deletePendingSignIn(): Promise<void> {

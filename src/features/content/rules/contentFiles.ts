@@ -5,7 +5,7 @@ import { type ContentItem, isDocument } from './contentItem';
 
 export const SAVED_FILES_DIRECTORY = 'durable/favorites/files';
 
-export interface ContentFile {
+interface ContentFile {
   /** A path on the server's origin. Its bytes never change: a replacement has another URL. */
   url: string;
   fileName: string;

@@ -35,7 +35,7 @@ export function DocumentPage({ document, query }: DocumentPageProps): ReactEleme
   const { sharing } = useServices();
   const showToast = useToast();
   const { download, loadFile } = useDocumentFile(document);
-  const { previewedFile, openPreview, closePreview } = useFilePreview();
+  const { openPreview, previewProps } = useFilePreview();
 
   async function exportFile(file: DocumentFile): Promise<void> {
     if (await sharing.exportFile(file)) {
@@ -85,7 +85,7 @@ export function DocumentPage({ document, query }: DocumentPageProps): ReactEleme
         </RowGroup>
       </ScrollScreen>
       <DownloadProgress download={download} />
-      <FilePreviewSheet file={previewedFile} onClose={closePreview} />
+      <FilePreviewSheet {...previewProps} />
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 
 import { getDocument } from '@/src/api/generated/sdk';
-import { ScrollScreen } from '@/src/components/layout';
-import { QueryErrorState } from '@/src/components/query';
-import { SkeletonCards } from '@/src/components/ui';
+import { QueryPlaceholder } from '@/src/components/query';
 import { isDocument } from '@/src/features/content';
 import { FavoriteButton, useContentQuery } from '@/src/features/favorites';
 import { useApiClient } from '@/src/hooks/useApiClient';
@@ -28,16 +26,9 @@ export function DocumentDetailScreen({
     });
   }, [navigation, document, dataUpdatedAt]);
 
-  if (document) {
-    return <DocumentPage document={document} query={query} />;
-  }
-  return (
-    <ScrollScreen>
-      {error ? (
-        <QueryErrorState error={error} onRetry={query.refetch} />
-      ) : (
-        <SkeletonCards count={2} />
-      )}
-    </ScrollScreen>
+  return document ? (
+    <DocumentPage document={document} query={query} />
+  ) : (
+    <QueryPlaceholder query={query} />
   );
 }

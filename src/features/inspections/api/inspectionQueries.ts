@@ -5,7 +5,7 @@ import type {
   UseQueryOptions,
 } from '@tanstack/react-query';
 
-import type { ApiClient } from '@/src/api';
+import { type ApiClient, PAGE_NUMBER_OPTIONS } from '@/src/api';
 import {
   getInspection,
   getRegisterCoverage,
@@ -33,8 +33,7 @@ export function getSearchQueryOptions(
     queryKey: ['inspections', 'search', criteria],
     queryFn: async ({ pageParam: page, signal }) =>
       (await sendSearch({ client: apiClient, query: { ...parameters, page }, signal })).data,
-    initialPageParam: 1,
-    getNextPageParam: ({ page, hasMore }) => (hasMore ? page + 1 : undefined),
+    ...PAGE_NUMBER_OPTIONS,
   };
 }
 

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { joinPages } from '@/src/api';
 import { zInspectionQuery } from '@/src/api/generated/schemas/zod.gen';
 import { ListScreen } from '@/src/components/layout';
 import { StaleDataBanner, usePagingProps } from '@/src/components/query';
 import { Column, IconText, SearchField } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
-import { joinPages } from '@/src/utils/joinPages';
 
 import type { InspectionSearch } from '../hooks/useInspectionSearch';
 import { parseTaxId } from '../rules/parseTaxId';
@@ -35,7 +35,7 @@ export function InspectionSearchList({
 
   return (
     <ListScreen
-      data={joinPages(results.data?.pages ?? [])}
+      data={joinPages(results.data?.pages)}
       keyExtractor={(inspection) => inspection.id}
       renderItem={({ item }) => <InspectionCard inspection={item} onOpen={openInspection} />}
       onRefresh={() => Promise.all([results.refetch(), coverage.refetch()])}

@@ -1,10 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { getAccountKeyPrefix } from '@/src/api';
 import { useSession } from '@/src/hooks/useSession';
-import { parseJson } from '@/src/storage/parseJson';
+import { readStoredValue, writeStoredValue } from '@/src/storage/keyValueStore';
 
 const searchesSchema = z.array(z.string());
 
@@ -22,13 +21,13 @@ export function useRecentSearches(): RecentSearches {
 
   const { data: searches = [] } = useQuery({
     queryKey,
-    queryFn: async () => parseJson(await AsyncStorage.getItem(storageKey), searchesSchema) ?? [],
+    queryFn: async () => (await readStoredValue(storageKey, searchesSchema)) ?? [],
     persister: undefined,
     // A refetch could overtake a pending write and restore the previous list.
     staleTime: Infinity,
   });
   const { mutate: saveSearches } = useMutation({
-    mutationFn: (updated: string[]) => AsyncStorage.setItem(storageKey, JSON.stringify(updated)),
+    mutationFn: (updated: string[]) => writeStoredValue(storageKey, updated),
     onMutate: (updated) => queryClient.setQueryData(queryKey, updated),
   });
 

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { normalizeSingleLineText } from '@/src/utils/text';
 
 const TYPING_DELAY_MS = 300;
 
-export interface SearchText {
+interface SearchText {
   /** The field's content. */
   text: string;
   /** The text to search for. It follows `text` after a pause in typing. */
@@ -16,21 +17,16 @@ export interface SearchText {
 
 export function useSearchText(initialText: string): SearchText {
   const [text, setText] = useState(initialText);
-  const [settledText, setSettledText] = useState(initialText);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), TYPING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const [debouncedText, setDebouncedText] = useDebouncedValue(text, TYPING_DELAY_MS);
 
   function submitText(submittedText: string): void {
     setText(submittedText);
-    setSettledText(submittedText);
+    setDebouncedText(submittedText);
   }
 
   return {
     text,
-    query: normalizeSingleLineText(settledText),
+    query: normalizeSingleLineText(debouncedText),
     typeText: (typedText) => (typedText === '' ? submitText('') : setText(typedText)),
     submitText,
   };

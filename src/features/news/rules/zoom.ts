@@ -4,13 +4,13 @@ export interface Size {
 }
 
 /** A position relative to the centre of the frame. */
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** The photo's scale, and the position of its centre. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

@@ -3,12 +3,12 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
+import { joinPages } from '@/src/api';
 import type { NewsItem } from '@/src/api/generated/sdk';
 import { ListScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner, usePagingProps } from '@/src/components/query';
 import { AppText, Column, EmptyState, Row, SelectPill } from '@/src/components/ui';
 import { StoryStrip } from '@/src/features/stories';
-import { joinPages } from '@/src/utils/joinPages';
 
 import { NewsCard } from '../components/NewsCard';
 import { FeedSkeleton } from '../components/NewsSkeletons';
@@ -27,7 +27,7 @@ export function NewsFeedScreen(): ReactElement {
   return (
     <ListScreen
       ref={listRef}
-      data={joinPages(feed.data?.pages ?? [])}
+      data={joinPages(feed.data?.pages)}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <NewsCard

@@ -6,8 +6,7 @@ import { SettingsScreen } from '@/src/features/settings';
 import { trackingScreens } from '@/src/features/tracking';
 import type { ScreenDefinition } from '@/src/types/routes';
 import { installFakeApi, renderScreens, TEST_API_URL, TEST_USER } from '@/testing';
-import { createFakeServices } from '@/testing/fakes';
-import { FAKE_PUSH_TOKEN } from '@/testing/fakes/fakePushService';
+import { createFakeServices, FAKE_PUSH_TOKEN } from '@/testing/fakes';
 import { createNotificationHandlers, createTestNotification } from '@/testing/testNotifications';
 
 import { createPushMessage } from '../rules/pushMessage';

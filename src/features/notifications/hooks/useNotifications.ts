@@ -5,14 +5,13 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { createPrivateKey } from '@/src/api';
+import { createPrivateKey, joinPages, PAGE_NUMBER_OPTIONS } from '@/src/api';
 import {
   listNotifications,
   type Notification,
   type NotificationPage,
 } from '@/src/api/generated/sdk';
 import { useSession } from '@/src/hooks/useSession';
-import { joinPages } from '@/src/utils/joinPages';
 
 interface NotificationList {
   notifications: Notification[];
@@ -31,13 +30,12 @@ export function useNotifications(): NotificationList {
     queryKey: createNotificationsKey(user?.id),
     queryFn: async ({ pageParam: page, signal }) =>
       (await listNotifications({ client, query: { page }, signal })).data,
-    initialPageParam: 1,
-    getNextPageParam: ({ page, hasMore }) => (hasMore ? page + 1 : undefined),
+    ...PAGE_NUMBER_OPTIONS,
     enabled: user !== null,
   });
 
   return {
-    notifications: joinPages(query.data?.pages ?? []),
+    notifications: joinPages(query.data?.pages),
     unreadCount: query.data?.pages[0]?.unreadCount ?? 0,
     query,
   };

@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import { getAccountKeyPrefix } from '@/src/api';
-import { parseJson } from '@/src/storage/parseJson';
+import { readStoredValue, writeStoredValue } from '@/src/storage/keyValueStore';
 import { createTaskQueue } from '@/src/utils/taskQueue';
 
 /** Only the first page of notifications, 20 of them, is ever compared with the stored ids. */
@@ -15,15 +14,12 @@ function getStorageKey(accountId: string): string {
 }
 
 export async function readDeliveredIds(accountId: string): Promise<string[]> {
-  return parseJson(await AsyncStorage.getItem(getStorageKey(accountId)), z.array(z.string())) ?? [];
+  return (await readStoredValue(getStorageKey(accountId), z.array(z.string()))) ?? [];
 }
 
 export function addDeliveredIds(accountId: string, ids: string[]): Promise<void> {
   return enqueueWrite(async () => {
     const allIds = [...new Set([...ids, ...(await readDeliveredIds(accountId))])];
-    await AsyncStorage.setItem(
-      getStorageKey(accountId),
-      JSON.stringify(allIds.slice(0, MAX_ID_COUNT)),
-    );
+    await writeStoredValue(getStorageKey(accountId), allIds.slice(0, MAX_ID_COUNT));
   });
 }

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import type { Office } from '@/src/api/generated/sdk';
 import { Column, IconButton, PillRow, Row, SearchField, SelectPill } from '@/src/components/ui';
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue';
 import { useServices } from '@/src/hooks/useServices';
 
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useNearMe } from '../hooks/useNearMe';
 import { listRegions } from '../rules/officeSearch';
 import { useStyles } from '../styles/OfficeDirectory.styles';
@@ -27,7 +27,7 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
   // The field shows a keystroke first, and the next one interrupts the rendering of its results.
   const deferredQuery = useDeferredValue(query);
   // Each query makes the map cluster again and move its camera, and neither can be interrupted.
-  const debouncedQuery = useDebouncedValue(query, isMapShown ? MAP_SEARCH_DELAY_MS : 0);
+  const [debouncedQuery] = useDebouncedValue(query, isMapShown ? MAP_SEARCH_DELAY_MS : 0);
   const regionOptions = listRegions(directory).map((name) => ({ value: name, label: name }));
 
   function resetFilters(): void {

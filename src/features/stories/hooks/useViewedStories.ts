@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { parseJson } from '@/src/storage/parseJson';
+import { readStoredValue, writeStoredValue } from '@/src/storage/keyValueStore';
 
 const STORAGE_KEY = 'viewedStories';
 // Well above the 30 stories that the server lists.
@@ -10,8 +9,7 @@ const MAX_VIEWED_COUNT = 200;
 
 const viewedIdsOptions = queryOptions({
   queryKey: [STORAGE_KEY],
-  queryFn: async () =>
-    parseJson(await AsyncStorage.getItem(STORAGE_KEY), z.array(z.string())) ?? [],
+  queryFn: async () => (await readStoredValue(STORAGE_KEY, z.array(z.string()))) ?? [],
   staleTime: Infinity,
   persister: undefined,
 });
@@ -31,7 +29,7 @@ export function useViewedStories(): ViewedStories {
       const storedIds = await queryClient.ensureQueryData(viewedIdsOptions);
       const updatedIds = [...new Set([storyId, ...storedIds])].slice(0, MAX_VIEWED_COUNT);
       queryClient.setQueryData(viewedIdsOptions.queryKey, updatedIds);
-      await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(updatedIds));
+      await writeStoredValue(STORAGE_KEY, updatedIds);
     },
   });
 

@@ -4,7 +4,7 @@ import type { ApiClient } from '@/src/api';
 import { type Appeal, type AppealEvent, listAppealEvents } from '@/src/api/generated/sdk';
 import { createAppealKey } from '@/src/features/appeals';
 
-export interface Timeline {
+interface Timeline {
   events: AppealEvent[];
   /** The appeal's `updatedAt` when the events were requested. */
   appealUpdatedAt: string;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Appeal } from '@/src/api/generated/sdk';
 import { FormScreen } from '@/src/components/layout';
+import { QueryPlaceholder } from '@/src/components/query';
 import { AppText, Column } from '@/src/components/ui';
 import { SaveFailureNotice } from '@/src/features/appeals';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
@@ -15,7 +16,6 @@ import { isDraftEmpty } from '../../rules/additionDraft';
 import { AdditionForm } from './AdditionForm';
 import { AdditionProgress } from './AdditionProgress';
 import { DeleteAdditionButton } from './DeleteAdditionButton';
-import { QueryPlaceholder } from './QueryPlaceholder';
 
 export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
   const { t } = useTranslation(['tracking', 'appeals']);
@@ -33,7 +33,7 @@ export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
       : getErrorMessage(error);
   }
 
-  if (!draft) return <QueryPlaceholder error={draftQuery.error} onRetry={draftQuery.refetch} />;
+  if (!draft) return <QueryPlaceholder query={draftQuery} />;
 
   return (
     <>

@@ -13,7 +13,7 @@ test('useDebouncedValue skips values that change within the delay', () => {
   const results = ['о', 'ом', 'омс', 'омс'].map((value) => {
     rerender(value);
     act(() => jest.advanceTimersByTime(200));
-    return result.current;
+    return result.current[0];
   });
 
   expect(results).toEqual(['', '', '', 'омс']);

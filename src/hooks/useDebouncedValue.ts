@@ -1,7 +1,10 @@
 import { useEffect, useState } from 'react';
 
-/** Returns the last `value` that stayed unchanged for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+/** Returns the last `value` that stayed unchanged for `delayMs`, and a setter with no delay. */
+export function useDebouncedValue<Value>(
+  value: Value,
+  delayMs: number,
+): [Value, (value: Value) => void] {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
@@ -9,5 +12,5 @@ export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
     return () => clearTimeout(timeoutId);
   }, [value, delayMs]);
 
-  return debouncedValue;
+  return [debouncedValue, setDebouncedValue];
 }

@@ -1,4 +1,4 @@
-import { joinPages } from './joinPages';
+import { joinPages } from './pagination';
 
 test('joinPages lists an item that is on two pages once', () => {
   const pages = [{ items: [{ id: 'a' }, { id: 'b' }] }, { items: [{ id: 'b' }, { id: 'c' }] }];

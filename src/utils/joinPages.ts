@@ -1,7 +1,0 @@
-/** Lists each item once: a change between two requests can move one to the next page. */
-export function joinPages<Item extends { id: string }>(
-  pages: readonly { items: Item[] }[],
-): Item[] {
-  const items = pages.flatMap((page) => page.items);
-  return [...new Map(items.map((item) => [item.id, item])).values()];
-}
