@@ -14,7 +14,7 @@ export function AccountSync(): null {
   const language = useLanguage();
 
   useQuery({
-    queryKey: createPrivateKey(user?.id ?? 'guest', 'accountSync', language),
+    queryKey: createPrivateKey(user?.id, 'accountSync', language),
     queryFn: async ({ signal }) => {
       let response = await getCurrentUser({ client, signal });
       if (response.data.language !== language) {

@@ -1,24 +1,18 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 
-import { getDocument } from '@/src/api/generated/sdk';
 import { QueryPlaceholder } from '@/src/components/query';
-import { isDocument } from '@/src/features/content';
-import { FavoriteButton, useContentQuery } from '@/src/features/favorites';
-import { useApiClient } from '@/src/hooks/useApiClient';
+import { FavoriteButton } from '@/src/features/favorites';
 import type { ScreenProps } from '@/src/types/routes';
 
 import { DocumentPage } from '../components/DocumentPage';
+import { useDocument } from '../hooks/useDocument';
 
 export function DocumentDetailScreen({
   navigation,
   route,
 }: ScreenProps<'DocumentDetail'>): ReactElement {
-  const { documentId } = route.params;
-  const apiClient = useApiClient();
-  const query = useContentQuery(documentId, isDocument, (signal) =>
-    getDocument({ client: apiClient, path: { id: documentId }, signal }),
-  );
-  const { data: document, dataUpdatedAt, error } = query;
+  const query = useDocument(route.params.documentId);
+  const { data: document, dataUpdatedAt } = query;
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -3,7 +3,7 @@ import { type QueryKey, skipToken, type UseQueryOptions } from '@tanstack/react-
 import { type ApiClient, createPrivateKey } from '@/src/api';
 import { listSubscriptions, type Subscription } from '@/src/api/generated/sdk';
 
-export function createSubscriptionsKey(accountId = ''): QueryKey {
+export function createSubscriptionsKey(accountId: string | undefined): QueryKey {
   return createPrivateKey(accountId, 'subscriptions');
 }
 

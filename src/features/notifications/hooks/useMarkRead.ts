@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/r
 import { markNotificationsRead, type NotificationSelection } from '@/src/api/generated/sdk';
 import { useSession } from '@/src/hooks/useSession';
 
-import { createNotificationsKey } from './useNotifications';
+import { createNotificationsKey } from '../api/notificationQueries';
 
 export function useMarkRead(): UseMutationResult<unknown, Error, NotificationSelection> {
   const { user, apiClient: client } = useSession();

@@ -1,38 +1,23 @@
-import {
-  type InfiniteData,
-  type QueryKey,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { createPrivateKey, joinPages, PAGE_NUMBER_OPTIONS } from '@/src/api';
-import {
-  listNotifications,
-  type Notification,
-  type NotificationPage,
-} from '@/src/api/generated/sdk';
+import { joinPages } from '@/src/api';
+import type { Notification } from '@/src/api/generated/sdk';
+import { useApiClient } from '@/src/hooks/useApiClient';
 import { useSession } from '@/src/hooks/useSession';
+
+import { getNotificationsQueryOptions, type NotificationPages } from '../api/notificationQueries';
 
 interface NotificationList {
   notifications: Notification[];
   unreadCount: number;
-  query: UseInfiniteQueryResult<InfiniteData<NotificationPage>>;
-}
-
-export function createNotificationsKey(accountId = 'guest'): QueryKey {
-  return createPrivateKey(accountId, 'notifications');
+  query: UseInfiniteQueryResult<NotificationPages>;
 }
 
 /** Returns the loaded notifications, newest first. A guest has none. */
 export function useNotifications(): NotificationList {
-  const { user, apiClient: client } = useSession();
-  const query = useInfiniteQuery({
-    queryKey: createNotificationsKey(user?.id),
-    queryFn: async ({ pageParam: page, signal }) =>
-      (await listNotifications({ client, query: { page }, signal })).data,
-    ...PAGE_NUMBER_OPTIONS,
-    enabled: user !== null,
-  });
+  const query = useInfiniteQuery(
+    getNotificationsQueryOptions(useApiClient(), useSession().user?.id),
+  );
 
   return {
     notifications: joinPages(query.data?.pages),

@@ -5,9 +5,9 @@ import { ListScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
 import { AppText, Column, EmptyState, SectionTitle, SkeletonCards } from '@/src/components/ui';
 
-import { useLeaderboard } from '../api/quizQueries';
 import { LeaderboardRow } from '../components/LeaderboardRow';
 import { OwnRankSection } from '../components/OwnRankSection';
+import { useLeaderboard } from '../hooks/useLeaderboard';
 
 export function LeaderboardScreen(): ReactElement {
   const { t } = useTranslation('quiz');

@@ -7,10 +7,10 @@ import { QueryContent, StaleDataBanner } from '@/src/components/query';
 import { SkeletonCards } from '@/src/components/ui';
 import type { ScreenProps } from '@/src/types/routes';
 
-import { useQuizSet } from '../api/quizQueries';
 import { QuestionSequence } from '../components/QuestionSequence';
 import { SetIntroduction } from '../components/SetIntroduction';
 import { SetUnavailableNotice } from '../components/SetUnavailableNotice';
+import { useQuizSet } from '../hooks/useQuizSet';
 
 export function QuizPlayScreen({ navigation, route }: ScreenProps<'QuizPlay'>): ReactElement {
   const setQuery = useQuizSet(route.params.setId);

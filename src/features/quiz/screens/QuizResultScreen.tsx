@@ -7,10 +7,10 @@ import { useGuardedNavigate } from '@/src/hooks/useGuardedNavigate';
 import { useSession } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/types/routes';
 
-import { useQuizResult } from '../api/quizQueries';
 import { ReviewCard } from '../components/ReviewCard';
 import { ScoreCard } from '../components/ScoreCard';
 import { SubmissionStatus } from '../components/SubmissionStatus';
+import { useQuizResult } from '../hooks/useQuizResult';
 
 export function QuizResultScreen({ navigation, route }: ScreenProps<'QuizResult'>): ReactElement {
   const { t } = useTranslation('quiz');

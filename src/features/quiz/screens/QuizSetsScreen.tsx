@@ -6,8 +6,9 @@ import { ListScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
 import { ActionCard, Column, EmptyState, SectionTitle, SkeletonCards } from '@/src/components/ui';
 
-import { useLeaderboard, useQuizSets } from '../api/quizQueries';
 import { SetCard } from '../components/SetCard';
+import { useLeaderboard } from '../hooks/useLeaderboard';
+import { useQuizSets } from '../hooks/useQuizSets';
 
 export function QuizSetsScreen(): ReactElement {
   const { t } = useTranslation('quiz');

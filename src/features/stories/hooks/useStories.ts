@@ -1,12 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { listStories, type Story } from '@/src/api/generated/sdk';
+import type { Story } from '@/src/api/generated/sdk';
 import { useApiClient } from '@/src/hooks/useApiClient';
 
+import { getStoriesQueryOptions } from '../api/storyQueries';
+
 export function useStories(): UseQueryResult<Story[]> {
-  const apiClient = useApiClient();
-  return useQuery({
-    queryKey: ['stories'],
-    queryFn: async ({ signal }) => (await listStories({ client: apiClient, signal })).data.items,
-  });
+  return useQuery(getStoriesQueryOptions(useApiClient()));
 }
