@@ -13,7 +13,6 @@ export const common = {
   nothingFound: 'Nothing found',
   save: 'Save',
   delete: 'Delete',
-  copy: 'Copy',
   copied: 'Copied',
   done: 'Done',
   signIn: 'Sign in',

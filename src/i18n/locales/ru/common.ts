@@ -13,7 +13,6 @@ export const common = {
   nothingFound: 'Ничего не найдено',
   save: 'Сохранить',
   delete: 'Удалить',
-  copy: 'Скопировать',
   copied: 'Скопировано',
   done: 'Готово',
   signIn: 'Войти',
