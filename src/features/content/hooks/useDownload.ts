@@ -24,7 +24,8 @@ export function useDownload(): Download {
   const [fraction, setFraction] = useState<number | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
-  function startDownload(runTask: DownloadTask): void {
+  // React Compiler cannot compile a function declaration that refers to itself.
+  const startDownload = (runTask: DownloadTask): void => {
     if (controllerRef.current) {
       return;
     }
@@ -43,7 +44,7 @@ export function useDownload(): Download {
         controllerRef.current = null;
         setFraction(null);
       });
-  }
+  };
 
   return { fraction, startDownload, cancelDownload: () => controllerRef.current?.abort() };
 }

@@ -30,16 +30,16 @@ export function OfficeAndTimeSections({ booking }: { booking: BookingMutation })
       ? undefined
       : findFutureBooking(appointments, officeId, nowMs);
 
+  function selectSlot(selectedSlotStart: string): void {
+    setValue('slotStart', selectedSlotStart);
+    if (booking.isError) booking.reset();
+  }
+
   function selectOffice(selectedOfficeId: string): void {
     if (selectedOfficeId !== officeId) {
       setValue('officeId', selectedOfficeId);
       selectSlot('');
     }
-  }
-
-  function selectSlot(selectedSlotStart: string): void {
-    setValue('slotStart', selectedSlotStart);
-    if (booking.isError) booking.reset();
   }
 
   return (
