@@ -1,16 +1,2 @@
-import type { ScreenDefinition } from '@/src/types/routes';
-
-import { AboutScreen } from './screens/AboutScreen';
-import { TabEditorScreen } from './screens/TabEditorScreen';
-
 export { SettingsScreen } from './screens/SettingsScreen';
-
-export const settingsScreens: ScreenDefinition[] = [
-  {
-    name: 'TabEditor',
-    component: TabEditorScreen,
-    titleKey: 'settings:tabs.title',
-    path: 'settings/tabs',
-  },
-  { name: 'About', component: AboutScreen, titleKey: 'settings:about.title', path: 'about' },
-];
+export { settingsScreens } from './screens/settingsScreens';

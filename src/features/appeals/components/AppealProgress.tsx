@@ -8,7 +8,7 @@ import { usePalette } from '@/src/context/PaletteContext';
 
 import { getAppealState, getProgressStepIndex } from '../rules/appealStatus';
 import { useStyles } from '../styles/AppealProgress.styles';
-import { STATUS_TONES } from './StatusChip';
+import { STATUS_TONES } from './statusAppearances';
 
 const STEPS = ['filed', 'review', 'outcome'] as const;
 

@@ -1,34 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppealStatus } from '@/src/api/generated/sdk';
-import { Chip, type IconName } from '@/src/components/ui';
-import type { Tone } from '@/src/constants/theme';
+import { Chip } from '@/src/components/ui';
 
 import type { AppealRow } from '../rules/appealRows';
-
-export const STATUS_TONES: Record<AppealRow['status'], Tone> = {
-  draft: 'neutral',
-  sending: 'warning',
-  refused: 'danger',
-  submitted: 'info',
-  registered: 'info',
-  inReview: 'info',
-  answered: 'success',
-  redirected: 'warning',
-  rejected: 'danger',
-  withdrawn: 'neutral',
-};
-
-export const STATUS_ICONS: Record<AppealStatus, IconName> = {
-  submitted: 'send',
-  registered: 'assignment',
-  inReview: 'manage-search',
-  answered: 'task-alt',
-  redirected: 'redo',
-  rejected: 'block',
-  withdrawn: 'close',
-};
+import { STATUS_TONES } from './statusAppearances';
 
 export function StatusChip({ status }: { status: AppealRow['status'] }): ReactElement {
   const { t } = useTranslation('appeals');

@@ -5,7 +5,7 @@ import type { Inspection } from '@/src/api/generated/sdk';
 import { AppText, Card, Column, Icon, IconText, Row } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
-import { abbreviateLegalForm } from '../rules/presentation';
+import { abbreviateLegalForm } from '../rules/legalForm';
 import { InspectionChips } from './InspectionChips';
 
 interface InspectionCardProps {

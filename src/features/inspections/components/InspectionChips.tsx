@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Inspection } from '@/src/api/generated/sdk';
 import { Chip, Row } from '@/src/components/ui';
 
-import { getStatusTone } from '../rules/presentation';
+import { getStatusTone } from '../rules/statusTone';
 
 export function InspectionChips({ inspection }: { inspection: Inspection }): ReactElement {
   const { t } = useTranslation('inspections');

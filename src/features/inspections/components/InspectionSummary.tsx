@@ -5,7 +5,7 @@ import type { Inspection } from '@/src/api/generated/sdk';
 import { AppText, Button, Card, Divider, IconText } from '@/src/components/ui';
 import { useGuardedNavigate } from '@/src/hooks/useGuardedNavigate';
 
-import { abbreviateLegalForm } from '../rules/presentation';
+import { abbreviateLegalForm } from '../rules/legalForm';
 import { InspectionChips } from './InspectionChips';
 
 /** Names the subject, and offers the entrepreneur direct line. */

@@ -6,7 +6,7 @@ import type { Subscription } from '@/src/api/generated/sdk';
 import { Card, Column, IconButton, ListRow, Row } from '@/src/components/ui';
 
 import { useSubscriptionChange } from '../hooks/useSubscriptionChange';
-import { abbreviateLegalForm } from '../rules/presentation';
+import { abbreviateLegalForm } from '../rules/legalForm';
 import { useStyles } from '../styles/SubscriptionRow.styles';
 
 export function SubscriptionRow({ subscription }: { subscription: Subscription }): ReactElement {

@@ -1,5 +1,3 @@
-import type { Tone } from '@/src/constants/theme';
-
 const LEGAL_FORM_ABBREVIATIONS: readonly [RegExp, string][] = [
   [/^общество\s+с\s+ограниченной\s+ответственностью\s*/i, 'ООО '],
   [/^публичное\s+акционерное\s+общество\s*/i, 'ПАО '],
@@ -9,21 +7,10 @@ const LEGAL_FORM_ABBREVIATIONS: readonly [RegExp, string][] = [
   [/^индивидуальный\s+предприниматель\s*/i, 'ИП '],
 ];
 
-// The register publishes a status as free Russian text.
-const STATUS_TONES: readonly [RegExp, Tone][] = [
-  [/^заверш/i, 'success'],
-  [/^ожидает|^в процессе/i, 'info'],
-  [/предостережение|возражение|обжалован/i, 'warning'],
-];
-
 /** Abbreviates a leading legal form, which would otherwise fill the first lines of each card. */
 export function abbreviateLegalForm(name: string): string {
   return LEGAL_FORM_ABBREVIATIONS.reduce(
     (result, [pattern, abbreviation]) => result.replace(pattern, abbreviation),
     name,
   );
-}
-
-export function getStatusTone(status: string): Tone {
-  return STATUS_TONES.find(([pattern]) => pattern.test(status))?.[1] ?? 'neutral';
 }
