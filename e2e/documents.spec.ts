@@ -9,7 +9,7 @@ test('a document opens from the category tree', async ({ page, app, device }) =>
   await app.getButton('Памятки').click();
   await app.getButton('Труд и зарплата').click();
   await page.getByRole('button', { name: SEED_DOCUMENT_TITLE }).click();
-  await app.getButton('Open the document').click();
+  await app.getButton('Open document').click();
 
   await expect
     .poll(() => device.getActivity())

@@ -46,7 +46,7 @@ test("a favorite's photo is saved to the gallery offline", async ({ page, app, d
   await device.setOffline(true);
 
   await app.getButton('Photo 1 of 4').click();
-  await app.getButton('Download to the gallery').click();
+  await app.getButton('Download to gallery').click();
 
   await expect(page.getByText('1 file saved to the gallery')).toBeVisible();
 });
@@ -63,7 +63,7 @@ test('a starred sample opens offline after Clear cache', async ({ page, app, dev
   await app.open('/favorites');
   await page.getByText('Samples', { exact: true }).click();
   await page.getByRole('button', { name: SEED_SAMPLE_TITLE }).click();
-  await app.getButton('Open the document').click();
+  await app.getButton('Open document').click();
 
   await expect
     .poll(() => device.getActivity())

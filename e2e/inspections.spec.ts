@@ -11,7 +11,7 @@ test('Acceptance check 11: a name with no matches suggests broadening the filter
 
   await page.getByRole('searchbox').fill('Несуществующая фирма');
 
-  await expect(page.getByText('Try to broaden the filters')).toBeVisible();
+  await expect(page.getByText('Try broadening the filters')).toBeVisible();
 });
 
 test('an abbreviation finds the inspections published under the full name', async ({
@@ -72,7 +72,7 @@ test('a recent search opens its inspection after a restart with no network', asy
   await page.getByRole('searchbox').fill('теплый колос');
   await page.getByRole('searchbox').press('Enter');
   await app.getButton(BAKERY.name).first().click();
-  await app.getHeading('The measure').waitFor();
+  await app.getHeading('Details').waitFor();
 
   await device.setOffline(true);
   await app.open('/register');

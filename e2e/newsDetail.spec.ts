@@ -8,7 +8,7 @@ test('Acceptance check 7: with photo access denied, a download explains and save
   await device.configure({ permissionPromptAnswer: 'denied' });
   await app.open(`/news/${(await getSeedNewsItem()).id}`);
 
-  await app.getButton('Download to the gallery').click();
+  await app.getButton('Download to gallery').click();
 
   await expect(app.getHeading('No access to the gallery')).toBeVisible();
   await app.getButton('Open settings').click();
@@ -34,7 +34,7 @@ test('a photo and a video published in the back office open in the app', async (
 test('a download saves each photo and the video to the gallery', async ({ page, app, device }) => {
   await app.open(`/news/${(await getSeedNewsItem()).id}`);
 
-  await app.getButton('Download to the gallery').click();
+  await app.getButton('Download to gallery').click();
 
   await expect(page.getByText('4 files saved to the gallery')).toBeVisible();
   const { savedMediaPaths } = await device.getActivity();
@@ -46,7 +46,7 @@ test('an interrupted download says so and leaves no file', async ({ page, app, d
   await page.route(`**${media.at(-1)?.url}`, (route) => route.abort('connectionreset'));
   await app.open(`/news/${id}`);
 
-  await app.getButton('Download to the gallery').click();
+  await app.getButton('Download to gallery').click();
 
   await expect(page.getByText('Not downloaded. Check your internet connection')).toBeVisible();
   expect((await device.getActivity()).savedMediaPaths).toEqual([]);
@@ -57,7 +57,7 @@ test('a download to a full disk says so and saves nothing', async ({ page, app, 
   await app.open(`/news/${(await getSeedNewsItem()).id}`);
   await device.configure({ isDiskFull: true });
 
-  await app.getButton('Download to the gallery').click();
+  await app.getButton('Download to gallery').click();
 
   await expect(page.getByText('Not downloaded. There is no space left')).toBeVisible();
   expect((await device.getActivity()).savedMediaPaths).toEqual([]);

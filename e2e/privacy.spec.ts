@@ -31,7 +31,7 @@ async function confirmDeletion({ page, app }: Phone) {
   await app.getHeading('What stays').waitFor();
   await app.getButton('Delete account').click();
   await app.getButton('Delete permanently').click();
-  await page.getByText('The account has been deleted').waitFor();
+  await page.getByText('Account deleted').waitFor();
 }
 
 test('the export saves an archive with the appeal and its file', async ({

@@ -24,7 +24,7 @@ test('Acceptance check 10: 7 right answers score 70 plus the time bonus, and are
   expect(timeBonus).toBeLessThanOrEqual(7 * Math.floor((30 - 4) / 3));
   const scoreText = `${70 + timeBonus} points`;
   await expect(app.getHeading(scoreText)).toBeVisible();
-  await app.getButton('Open the leaderboard').click();
+  await app.getButton('Open leaderboard').click();
   const { me } = (await getLeaderboard({ client })).data;
   const name = `Your rank: ${me?.rank}, ${user.displayName}, ${scoreText}`;
   await expect(page.getByRole('group', { name })).toBeVisible();
@@ -55,7 +55,7 @@ test('a guest signs in and keeps the score', async ({ page, app, t }) => {
   await app.getButton('Sign in to keep this score').click();
   await app.completeSignIn();
 
-  await app.getButton('Open the leaderboard').waitFor();
+  await app.getButton('Open leaderboard').waitFor();
   await app.getButton('Back').click();
   await expect(app.getButton(`${QUIZ_SET.title}, Your best: ${score} of 200`)).toBeVisible();
 });
@@ -75,7 +75,7 @@ test('a changed display name reaches the leaderboard', async ({ page, app, t }) 
   await app.signIn();
   await startQuiz({ page, app, t });
   await answerQuestions({ page, app, t }, 1);
-  await app.getButton('Open the leaderboard').click();
+  await app.getButton('Open leaderboard').click();
 
   await app.getButton('Change name').click();
   await app.getField('Display name').fill('  Анна   из Пскова ');

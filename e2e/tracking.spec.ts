@@ -112,7 +112,7 @@ test('an escalation needs only consent, and goes to the higher office', async ({
 test('the receipt is shared as a PDF named after the appeal', async ({ app, device }) => {
   const { appeal } = await openNewAppeal(app);
 
-  await app.getButton('Share the receipt').click();
+  await app.getButton('Share receipt').click();
 
   await expect
     .poll(() => device.getActivity())

@@ -64,7 +64,7 @@ test('an export hands the archive over and keeps no copy', async () => {
 
   pressButton(/^Export my data/);
 
-  await screen.findByText('The archive has been saved');
+  await screen.findByText('Archive saved');
   expect(device.activity.exportedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
   expect(await fileStorage.listFiles('cache/')).toEqual([]);
 });

@@ -225,6 +225,6 @@ describe('autosave', () => {
   test('says that a draft no longer exists', async () => {
     await renderAppealScreens('AppealForm', { type: 'general', draftId: 'deleted-id' });
 
-    expect(await screen.findByText('This draft is gone')).toBeOnTheScreen();
+    expect(await screen.findByText('This draft no longer exists')).toBeOnTheScreen();
   });
 });

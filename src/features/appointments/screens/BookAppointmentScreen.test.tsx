@@ -161,7 +161,7 @@ test.each([
     'This office takes no bookings in the app',
     { office: createTestOffice({ acceptsBookings: false }) },
   ],
-  ['No free time in the next 30 days', { slotStarts: [] }],
+  ['No free slots in the next 30 days', { slotStarts: [] }],
   ['You are already booked here', { appointments: [createTestAppointment({ office: OFFICE })] }],
 ])('says "%s" in place of the slots', async (expectedText, options) => {
   await renderForm(options);

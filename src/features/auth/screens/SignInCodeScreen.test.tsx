@@ -72,6 +72,6 @@ test('asking for a new code restarts the countdown', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
-  await screen.findByText('A new code has been sent');
+  await screen.findByText('New code sent');
   expect(screen.getByRole('button', { name: /^New code in \d+ s$/ })).toBeDisabled();
 });

@@ -31,7 +31,7 @@ test('without an inline viewer, the document opens in another app', async () => 
   const openDocument = jest.fn().mockResolvedValue(undefined);
   await renderDocument({ documentViewer: { kind: 'external', openDocument } });
 
-  await pressButton('Open the document');
+  await pressButton('Open document');
 
   await waitFor(() =>
     expect(openDocument).toHaveBeenCalledWith(
@@ -49,10 +49,10 @@ test('a download shows its progress until it is cancelled', async () => {
         signal?.addEventListener('abort', () => reject(new FileStorageError('cancelled', '')));
       }),
   );
-  await pressButton('Open the document');
+  await pressButton('Open document');
   await screen.findByText('Downloading: 40%');
 
-  await pressButton('Cancel the download');
+  await pressButton('Cancel download');
 
   await waitFor(() => expect(screen.queryAllByText(/Downloading|Not downloaded/).length).toBe(0));
 });

@@ -176,16 +176,16 @@ test('the receipt is downloaded again after the appeal has changed', async () =>
   const { exportedFiles, sharedFiles } = services.device.activity;
   const url = `${TEST_API_URL}/api/v1/appeals/${appeal.id}/receipt?language=en`;
   services.sourceFiles.setContent(url, 'without the reply');
-  pressButton('Share the receipt');
+  pressButton('Share receipt');
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
   services.sourceFiles.setContent(url, 'with the reply');
   Object.assign(appeal, { status: 'answered', reply: REPLY, updatedAt: REPLY.at });
   await act(() => queryClient.invalidateQueries());
   await screen.findByText(REPLY.text);
 
-  pressButton('Save the receipt');
+  pressButton('Save receipt');
 
-  await screen.findByText('The file is saved');
+  await screen.findByText('File saved');
   expect(await services.fileStorage.readText(exportedFiles[0]!.path)).toBe('with the reply');
 });
 

@@ -12,7 +12,7 @@ export const account = {
     title: 'Export my data',
     description:
       'One archive with your profile, appeals, files, replies, appointments and quiz results',
-    saved: 'The archive has been saved',
+    saved: 'Archive saved',
     failed: 'The archive was not saved',
   },
   signOut: {

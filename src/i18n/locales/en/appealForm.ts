@@ -64,5 +64,5 @@ export const appealForm = {
     leaveMessage: 'Your latest changes will be lost.',
     leave: 'Leave',
   },
-  missingDraft: { title: 'This draft is gone', hint: 'It has been submitted or deleted.' },
+  missingDraft: { title: 'This draft no longer exists', hint: 'It has been submitted or deleted.' },
 };

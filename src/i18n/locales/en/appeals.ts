@@ -49,7 +49,7 @@ export const appeals = {
   filters: { all: 'All', unsent: 'Unsent', open: 'Open', closed: 'Closed' },
   hub: {
     title: 'Stand up for your rights',
-    subtitle: 'No queues and no paper, even on a weak network',
+    subtitle: 'No queues or paperwork, even on a weak network',
     refused: 'One of your appeals was not sent.',
     showRefused: 'See why',
   },
@@ -108,7 +108,7 @@ export const appeals = {
     },
     submitted: {
       title: 'Appeal submitted',
-      message: 'You will hear of each change here and by e-mail.',
+      message: 'We will tell you about each change, here and by e-mail.',
     },
   },
 };

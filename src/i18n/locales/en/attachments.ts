@@ -5,7 +5,7 @@ export const attachments = {
   open: 'Open {{fileName}}',
   share: 'Share {{fileName}}',
   downloading: 'Downloading {{fileName}}',
-  saved: 'The file is saved',
+  saved: 'File saved',
   previewFailed: 'This file could not be opened',
   cameraDenied: 'To take a photo, allow Otklik to use the camera in the phone’s settings.',
   sources: {

@@ -10,19 +10,19 @@ export const auth = {
   },
   code: {
     title: 'Confirmation',
-    heading: 'Check your mail',
+    heading: 'Check your e-mail',
     description: 'We sent a 6-digit code to',
     label: 'Code from the e-mail',
     incomplete: 'Enter all 6 digits.',
     submit: 'Confirm',
     resend: 'Send a new code',
     resendCountdown: 'New code in {{seconds}} s',
-    resent: 'A new code has been sent',
+    resent: 'New code sent',
     hint: 'The code works for 10 minutes. If there is no message, look in your spam folder.',
   },
   sessionEnd: {
     expired: 'Your session has ended. Sign in again: your drafts and unsent appeals are kept.',
     signedOut: 'You have signed out',
-    accountDeleted: 'The account has been deleted',
+    accountDeleted: 'Account deleted',
   },
 };

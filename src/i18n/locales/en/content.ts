@@ -3,7 +3,7 @@ export const content = {
   download: {
     progress: 'Downloading',
     percent: 'Downloading: {{percent}}%',
-    cancel: 'Cancel the download',
+    cancel: 'Cancel download',
     failed: 'Not downloaded. {{reason}}',
   },
 };

@@ -12,9 +12,9 @@ export const documents = {
   detail: {
     title: 'Document',
     updatedAt: 'Updated {{date}}',
-    open: 'Open the document',
+    open: 'Open document',
     download: 'Download',
-    downloaded: 'The file is saved',
+    downloaded: 'File saved',
     share: 'Send or print',
   },
   sample: {

@@ -6,6 +6,7 @@ export const favorites = {
   saveFailed: 'Not saved for offline reading. {{reason}}',
   unpublished:
     'This is no longer published and may be out of date. You are reading your saved copy.',
+  kindLabel: 'Which favorites to show',
   kinds: { news: 'News', library: 'Library', samples: 'Samples' },
   status: { saved: 'Saved offline', saving: 'Saving…', notSaved: 'Not saved offline' },
   unsaved: {

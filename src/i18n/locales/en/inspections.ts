@@ -57,11 +57,11 @@ export const inspections = {
     },
     noNumberMatches: {
       title: 'Nothing found',
-      hint: 'Check the digits, or try to broaden the filters.',
+      hint: 'Check the digits, or try broadening the filters.',
     },
     noMatches: {
       title: 'Nothing found',
-      hint: 'Try to broaden the filters, use fewer words, or search by tax ID.',
+      hint: 'Try broadening the filters, use fewer words, or search by tax ID.',
     },
     loadedYears: 'Loaded years: {{years}}.',
   },
@@ -70,7 +70,7 @@ export const inspections = {
   detail: {
     title: 'Register entry',
     subject: 'Who is inspected',
-    measure: 'The measure',
+    measure: 'Details',
     name: 'Full name',
     taxId: 'Tax ID',
     subjectType: 'Category',
@@ -81,7 +81,7 @@ export const inspections = {
     endDate: 'End date',
     legalBasis: 'Legal basis',
     planYear: 'In the consolidated plan for {{year}}',
-    allInspections: 'All inspections on this tax ID',
+    allInspections: 'All inspections for this tax ID',
     directLine: 'Write to the direct line',
     directLineHint:
       'Does this infringe your rights? Tell a prosecutor on the entrepreneur direct line.',
@@ -89,8 +89,8 @@ export const inspections = {
   subscriptions: {
     title: 'Subscriptions',
     description: 'Alerts about new inspections',
-    offer: 'Get a notification when an inspection on tax ID {{taxId}} is added or changed.',
-    active: 'You will be notified of new and changed inspections on tax ID {{taxId}}.',
+    offer: 'Get a notification when an inspection for tax ID {{taxId}} is added or changed.',
+    active: 'You will be notified of new and changed inspections for tax ID {{taxId}}.',
     subscribe: 'Subscribe',
     unsubscribe: 'Unsubscribe',
     unsubscribeFrom: 'Unsubscribe from tax ID {{taxId}}',

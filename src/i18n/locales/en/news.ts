@@ -22,7 +22,7 @@ export const news = {
     videoFailed: 'The video could not be played. It needs an internet connection.',
   },
   download: {
-    action: 'Download to the gallery',
+    action: 'Download to gallery',
     saved_one: '{{count}} file saved to the gallery',
     saved_other: '{{count}} files saved to the gallery',
     deniedTitle: 'No access to the gallery',

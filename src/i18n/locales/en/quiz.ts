@@ -45,7 +45,7 @@ export const quiz = {
     ratio: '{{correctCount}} of {{questionCount}}',
     timeBonus: 'Time bonus',
     duration: 'Time',
-    openLeaderboard: 'Open the leaderboard',
+    openLeaderboard: 'Open leaderboard',
     signIn: 'Sign in to keep this score',
     replay: 'Play again',
     notScored: 'Your answers could not be scored',

@@ -23,7 +23,7 @@ export const settings = {
     question: 'Clear the cache?',
     explanation:
       'News and documents will load again when you are online. Drafts, unsent appeals and favorites stay.',
-    cleared: 'The cache has been cleared',
+    cleared: 'Cache cleared',
   },
   about: {
     title: 'About',

@@ -46,9 +46,9 @@ export const tracking = {
     title: 'PDF receipt',
     description: 'A record of what you filed and when, with the reply once there is one',
     fileName: 'Appeal {{registrationNo}}.pdf',
-    open: 'Open the receipt',
-    save: 'Save the receipt',
-    share: 'Share the receipt',
+    open: 'Open receipt',
+    save: 'Save receipt',
+    share: 'Share receipt',
   },
   withdrawal: {
     label: 'Withdraw appeal',
@@ -56,7 +56,7 @@ export const tracking = {
     message:
       'The office will stop reviewing it, and you will get no answer. This cannot be undone.',
     confirm: 'Withdraw',
-    done: 'The appeal is withdrawn',
+    done: 'Appeal withdrawn',
   },
   escalation: {
     label: 'Escalate to a higher office',

@@ -94,7 +94,7 @@ export const appeals = {
   },
   outbox: {
     waitingTitle: 'Ожидание сети',
-    waitingMessage: 'Обращение отправится само. Подавать его заново не нужно.',
+    waitingMessage: 'Обращение отправится автоматически. Подавать его заново не нужно.',
     progressLabel: 'Ход отправки',
     uploading: 'Отправляем файлы: {{percent}}%',
     confirming: 'Получаем регистрационный номер',

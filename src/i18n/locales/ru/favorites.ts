@@ -5,6 +5,7 @@ export const favorites = {
   removed: 'Убрано из избранного',
   saveFailed: 'Не сохранено для чтения без сети. {{reason}}',
   unpublished: 'Материал сняли с публикации, он мог устареть. Перед вами сохранённая копия.',
+  kindLabel: 'Раздел избранного',
   kinds: { news: 'Новости', library: 'Библиотека', samples: 'Образцы' },
   status: { saved: 'Доступно без сети', saving: 'Сохраняем…', notSaved: 'Не сохранено' },
   unsaved: {

@@ -2,7 +2,7 @@ export const navigation = {
   tabBar: 'Разделы',
   sections: {
     News: { tab: 'Новости', title: 'Новости', description: 'О работе прокуратуры' },
-    Appeals: { tab: 'Обращения', title: 'Обращения', description: 'Подать и следить за ответом' },
+    Appeals: { tab: 'Обращения', title: 'Обращения', description: 'Подача и ход рассмотрения' },
     Contacts: { tab: 'Контакты', title: 'Контакты', description: 'Адреса, часы и маршруты' },
     Register: { tab: 'Реестр', title: 'Реестр проверок', description: 'Проверки и сводный план' },
     Library: {

@@ -59,15 +59,15 @@
     --on-accent: #0b132b;
     --tint: #0f2942;
     --error: #f87171;
-    --success: #86efac;
-    --success-fill: #123524;
-    --warning: #fcd34d;
-    --warning-fill: #3d2c0c;
-    --danger: #fca5a5;
-    --danger-fill: #45191f;
+    --success: #4ade80;
+    --success-fill: #0f3527;
+    --warning: #fbbf24;
+    --warning-fill: #3b2a0c;
+    --danger: #f87171;
+    --danger-fill: #3f1720;
     --info: #93c5fd;
-    --info-fill: #172f5e;
+    --info-fill: #172f63;
     --neutral: #cbd5e1;
-    --neutral-fill: #2b3757;
+    --neutral-fill: #263252;
   }
 }
