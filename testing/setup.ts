@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { setFontScale } from './setFontScale';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -37,3 +39,6 @@ jest.mock('expo-video', () => ({}));
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
 beforeEach(() => AsyncStorage.clear());
+
+// React Native's preset sets a scale of 2.
+beforeEach(() => setFontScale(1));

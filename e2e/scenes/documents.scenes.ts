@@ -12,6 +12,10 @@ defineScenes('documents', {
     await app.getButton('Памятки').waitFor();
   },
 
+  samples: async ({ app, t }) => {
+    await app.open('/samples');
+    await app.getHeading(t('documents:headings.recent')).waitFor();
+  },
   'category-offline': async ({ page, app, device, t }) => {
     await app.open('/library');
     await app.getButton('Памятки').click();

@@ -73,6 +73,13 @@ defineScenes('inspections', {
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
   },
 
+  'by-tax-id': async ({ app }) => {
+    await app.open('/register/tax-id/0077001014');
+    await app
+      .getButton(/Малахитовский завод/)
+      .first()
+      .waitFor();
+  },
   detail: async ({ app, t }) => {
     await app.open('/register/tax-id/0077001014');
     await app

@@ -141,5 +141,12 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** Headings grow less than body text, as the platforms' own do, so that a long word fits a line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  title: 1.5,
+  heading: 1.75,
+};
+
 // No `lineHeight`: iOS misplaces the text of a single-line input that has one.
 export const inputTypography: TextStyle = { fontFamily: fontFamilies.regular, fontSize: 16 };

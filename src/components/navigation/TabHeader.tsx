@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Logo, Row } from '@/src/components/ui';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import type { TabName } from '@/src/types/sections';
 
 import { HEADER_MAX_FONT_SCALE, useStyles } from './styles/Header.styles';
@@ -17,6 +18,7 @@ interface TabHeaderProps {
 export function TabHeader({ tabName, children }: TabHeaderProps): ReactElement {
   const { t } = useTranslation('navigation');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const insets = useSafeAreaInsets();
 
   return (
@@ -32,9 +34,9 @@ export function TabHeader({ tabName, children }: TabHeaderProps): ReactElement {
           >
             {t(`sections.${tabName}.title`)}
           </AppText>
-          <AppText variant="caption" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
-            {t(`sections.${tabName}.description`)}
-          </AppText>
+          {!isTextLarge && (
+            <AppText variant="caption">{t(`sections.${tabName}.description`)}</AppText>
+          )}
         </View>
         {children}
       </Row>

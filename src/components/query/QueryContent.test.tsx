@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { AccessibilityInfo, Text } from 'react-native';
 
 import { listNewsRegions } from '@/src/api/generated/sdk';
 import { useApiClient } from '@/src/hooks/useApiClient';
@@ -34,6 +34,15 @@ test('the skeleton shows until the first response', async () => {
   await renderWithProviders(<Regions />);
 
   expect(screen.getByText('Skeleton')).toBeOnTheScreen();
+});
+
+test('a failed load is announced', async () => {
+  installFakeApi({ [ROUTE]: () => createProblem(500, 'internal_error') });
+
+  await renderWithProviders(<Regions />);
+  await screen.findByRole('button', { name: 'Try again' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Could not load');
 });
 
 test('Try again loads the content after a server error', async () => {

@@ -4,8 +4,9 @@ import type { Tone } from '@/src/constants/theme';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Chevron } from './Chevron';
 import { Chip } from './Chip';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column, Row } from './Stack';
 
@@ -40,7 +41,7 @@ export function ActionCard({
           {description ? <AppText variant="caption">{description}</AppText> : null}
           {badge ? <Chip label={badge} tone={tone} /> : null}
         </Column>
-        <Icon name="chevron-right" />
+        <Chevron />
       </Row>
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { typography, type ColorName, type TextVariant } from '@/src/constants/theme';
+import { maxFontScales, typography, type ColorName, type TextVariant } from '@/src/constants/theme';
 import { usePalette } from '@/src/context/PaletteContext';
 
 const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
@@ -34,6 +34,7 @@ export function AppText({
   const textColor = palette[color ?? DEFAULT_COLORS[variant]];
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
       {...textProps}
     />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/src/constants/theme';
 import { usePalette } from '@/src/context/PaletteContext';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -32,13 +33,17 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const backgroundColor = usePalette()[`${tone}Tint`];
   const isAlert = tone === 'warning' || tone === 'danger';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
-    <View role={isAlert ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.banner, !isTextLarge && styles.horizontal, { backgroundColor }]}
+    >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={tone} size={20} />
-      <Column gap="xxs" isFlexible>
+      <Column gap="xxs" isFlexible={!isTextLarge}>
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         <AppText color="heading" style={styles.message}>
           {message}

@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native'
 
 import type { ColorName } from '@/src/constants/theme';
 import { usePalette } from '@/src/context/PaletteContext';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -47,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const palette = usePalette();
   const color = isDisabled ? 'neutral' : LABEL_COLORS[variant];
   return (
@@ -59,12 +61,13 @@ export function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
+        isTextLarge && styles.narrowPadding,
         isDisabled && variant !== 'text' && styles.disabled,
         style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={palette[color]} />}
-      {icon && !isLoading && <Icon name={icon} color={color} size={20} />}
+      {icon && !isLoading && !isTextLarge && <Icon name={icon} color={color} size={20} />}
       <AppText variant="bodyStrong" color={color} align="center">
         {label}
       </AppText>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { Tone } from '@/src/constants/theme';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
@@ -35,13 +36,14 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <ModalLayer position="center" {...modalProps}>
       <View style={styles.dialog}>
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isTextLarge && styles.narrowPadding]}
         >
           {icon && (
             <View style={styles.icon}>

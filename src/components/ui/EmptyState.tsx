@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Tone } from '@/src/constants/theme';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
@@ -18,10 +20,13 @@ interface EmptyStateProps {
   action?: Action;
 }
 
+/** Stands in for an empty list or failed content. A screen reader announces `title`. */
 export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  useAnnouncement(title);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isTextLarge && styles.narrowPadding]}>
       <IconCircle icon={icon} tone={tone} size="large" />
       <AppText role="heading" variant="heading" align="center" style={styles.text}>
         {title}
@@ -31,7 +36,13 @@ export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps)
           {hint}
         </AppText>
       ) : null}
-      {action && <Button isCompact style={styles.action} {...action} />}
+      {action && (
+        <Button
+          isCompact
+          style={[styles.action, isTextLarge && styles.narrowPadding]}
+          {...action}
+        />
+      )}
     </Card>
   );
 }

@@ -31,7 +31,7 @@ export function FieldFrame({
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <Row isSpread>
+      <Row gap="xxs" isSpread isWrapping>
         <AppText variant="label">
           {label}
           {isOptional && <AppText variant="caption">{` · ${t('optional')}`}</AppText>}

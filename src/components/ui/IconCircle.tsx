@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '@/src/constants/theme';
 import { usePalette } from '@/src/context/PaletteContext';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { Icon, type IconName } from './Icon';
 import { useStyles } from './styles/IconCircle.styles';
@@ -16,14 +17,19 @@ interface IconCircleProps {
   size?: keyof typeof DIAMETERS;
 }
 
+/** A small or medium circle stands beside text, so it renders nothing when the text is large. */
 export function IconCircle({
   icon,
   tone = 'accent',
   size = 'medium',
-}: IconCircleProps): ReactElement {
+}: IconCircleProps): ReactElement | null {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const backgroundColor = usePalette()[`${tone}Tint`];
   const diameter = DIAMETERS[size];
+  if (isTextLarge && size !== 'large') {
+    return null;
+  }
   return (
     <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
       <Icon name={icon} color={tone} size={ICON_SIZES[size]} />

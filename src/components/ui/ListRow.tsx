@@ -5,7 +5,8 @@ import type { Tone } from '@/src/constants/theme';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Chevron } from './Chevron';
+import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Column } from './Stack';
 import { useStyles } from './styles/ListRow.styles';
@@ -58,7 +59,7 @@ export function ListRow({
       {...accessibilityProps}
     >
       {content}
-      {trailing === undefined ? <Icon name="chevron-right" /> : trailing}
+      {trailing === undefined ? <Chevron /> : trailing}
     </AppPressable>
   );
 }

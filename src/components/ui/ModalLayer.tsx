@@ -29,6 +29,8 @@ export function ModalLayer({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A sheet extends under the home bar, and pads its own content.
+  const marginBottom = position === 'center' ? insets.bottom : 0;
   return (
     <Modal
       aria-label={title}
@@ -47,7 +49,7 @@ export function ModalLayer({
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.frame, styles[position], { marginTop: insets.top }]}
+          style={[styles.frame, styles[position], { marginTop: insets.top, marginBottom }]}
         >
           {children}
         </View>

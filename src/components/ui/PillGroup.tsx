@@ -4,7 +4,7 @@ import type { SingleChoiceProps } from './Option';
 import { Pill } from './Pill';
 import { PillRow } from './PillRow';
 
-interface PillGroupProps<Value> extends SingleChoiceProps<Value> {
+export interface PillGroupProps<Value> extends SingleChoiceProps<Value> {
   /** Names the group for a screen reader. */
   label: string;
 }

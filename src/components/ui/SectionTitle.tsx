@@ -13,7 +13,7 @@ interface SectionTitleProps {
 export function SectionTitle({ title, action }: SectionTitleProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row isSpread style={styles.row}>
+    <Row isSpread isWrapping style={styles.row}>
       <AppText role="heading" variant="subheading">
         {title}
       </AppText>

@@ -1,22 +1,20 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { radii, sizes, typography } from '@/src/constants/theme';
 import { usePalette, usePaletteScheme } from '@/src/context/PaletteContext';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
-import type { SingleChoiceProps } from './Option';
+import { PillGroup, type PillGroupProps } from './PillGroup';
 
 const { fontFamily, fontSize } = typography.label;
 
-export function Segments<Value>({
-  options,
-  value,
-  onChange,
-}: SingleChoiceProps<Value>): ReactElement {
+/** Large text gets pills instead: a segment cannot wrap, and on iOS its text does not scale. */
+export function Segments<Value>(props: PillGroupProps<Value>): ReactElement {
+  const { options, value, onChange } = props;
   const palette = usePalette();
   const scheme = usePaletteScheme();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const labels = options.map((option) => option.label);
 
   function selectSegment(index: number): void {
@@ -26,6 +24,9 @@ export function Segments<Value>({
     }
   }
 
+  if (isTextLarge) {
+    return <PillGroup {...props} />;
+  }
   return (
     <SegmentedControl
       values={labels}
@@ -38,7 +39,7 @@ export function Segments<Value>({
       tintColor={palette.segmentThumb}
       fontStyle={{ fontFamily, fontSize, color: palette.body }}
       activeFontStyle={{ fontFamily, fontSize, fontWeight: 'normal', color: palette.heading }}
-      style={{ height: sizes.touchTarget * Math.max(1, fontScale), borderRadius: radii.field }}
+      style={{ height: sizes.touchTarget, borderRadius: radii.field }}
     />
   );
 }

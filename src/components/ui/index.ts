@@ -5,6 +5,7 @@ export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';
+export { Chevron } from './Chevron';
 export { Chip } from './Chip';
 export { DetailRow } from './DetailRow';
 export { Dialog } from './Dialog';

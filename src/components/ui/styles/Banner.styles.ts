@@ -2,12 +2,8 @@ import { radii, sizes, spacing } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/createThemedStyles';
 
 export const useStyles = createThemedStyles(() => ({
-  banner: {
-    flexDirection: 'row',
-    gap: spacing.lg,
-    padding: spacing.xl,
-    borderRadius: radii.control,
-  },
+  banner: { gap: spacing.lg, padding: spacing.xl, borderRadius: radii.control },
+  horizontal: { flexDirection: 'row' },
   message: { fontSize: 14, lineHeight: 20 },
   action: {
     alignSelf: 'flex-start',

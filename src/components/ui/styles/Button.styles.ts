@@ -21,5 +21,6 @@ export const useStyles = createThemedStyles((palette) => ({
   danger: { backgroundColor: palette.danger },
   dangerOutline: { borderColor: palette.danger },
   compact: { minHeight: sizes.touchTarget },
+  narrowPadding: { paddingHorizontal: spacing.sm },
   disabled: { backgroundColor: palette.neutralTint, borderColor: palette.cardBorder },
 }));

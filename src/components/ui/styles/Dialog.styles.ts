@@ -12,6 +12,7 @@ export const useStyles = createThemedStyles((palette) => ({
     boxShadow: shadows.floating,
   },
   content: { gap: spacing.xl, padding: spacing.section },
+  narrowPadding: { paddingHorizontal: spacing.xl },
   icon: { alignItems: 'center' },
   buttons: { marginTop: spacing.sm },
 }));

@@ -10,4 +10,5 @@ export const useStyles = createThemedStyles(() => ({
   },
   text: { alignSelf: 'stretch' },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.section },
+  narrowPadding: { paddingHorizontal: spacing.xl },
 }));

@@ -11,7 +11,7 @@ export const useStyles = createThemedStyles((palette) => ({
     backgroundColor: palette.toast,
     boxShadow: shadows.floating,
   },
-  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.page },
+  content: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.page },
   message: { ...typography.body, flexShrink: 1, color: palette.onToast },
   action: { ...typography.bodyStrong, color: palette.toastAction },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Appointment } from '@/src/api/generated/sdk';
-import { AppText, Card, Chip, Column, Excerpt, Icon, IconText, Row } from '@/src/components/ui';
+import { AppText, Card, Chevron, Chip, Column, Excerpt, IconText, Row } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
 import { AppointmentChip } from './AppointmentChip';
@@ -29,7 +29,7 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
       </Column>
       <Row isSpread>
         <IconText icon="place" text={appointment.office.name} />
-        <Icon name="chevron-right" color="accent" />
+        <Chevron />
       </Row>
     </Card>
   );

@@ -9,6 +9,7 @@ import {
   useOpenContent,
 } from '@/src/features/content';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { useStyles } from '../styles/ContentRow.styles';
 import { FavoriteButton } from './FavoriteButton';
@@ -23,9 +24,15 @@ interface ContentRowProps {
 /** A news item or document in a list, with its star. */
 export function ContentRow({ item, fetchedAtMs, isDisabled }: ContentRowProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { formatDate, formatByteSize } = useFormatters();
   const openContent = useOpenContent();
 
+  const thumbnail = isDocument(item) ? (
+    <DocumentIcon document={item} />
+  ) : (
+    <ContentImage url={item.coverUrl} style={styles.cover} />
+  );
   return (
     <Card isEdgeToEdge style={styles.card}>
       <AppPressable
@@ -33,11 +40,7 @@ export function ContentRow({ item, fetchedAtMs, isDisabled }: ContentRowProps): 
         onPress={() => openContent(item, fetchedAtMs)}
         style={styles.summary}
       >
-        {isDocument(item) ? (
-          <DocumentIcon document={item} />
-        ) : (
-          <ContentImage url={item.coverUrl} style={styles.cover} />
-        )}
+        {!isTextLarge && thumbnail}
         <Column gap="xs" isFlexible>
           <AppText variant="bodyStrong">{item.title}</AppText>
           <AppText variant="caption">

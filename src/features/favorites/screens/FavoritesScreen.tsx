@@ -43,6 +43,7 @@ export function FavoritesScreen(): ReactElement {
       ListHeaderComponent={
         <Column gap="xl">
           <Segments
+            label={t('kindLabel')}
             options={FAVORITE_KINDS.map((value) => ({ value, label: t(`kinds.${value}`) }))}
             value={kind}
             onChange={setKind}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Inspection } from '@/src/api/generated/sdk';
-import { AppText, Card, Column, Icon, IconText, Row } from '@/src/components/ui';
+import { AppText, Card, Chevron, Column, IconText, Row } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 
 import { abbreviateLegalForm } from '../rules/legalForm';
@@ -31,7 +31,7 @@ export function InspectionCard({ inspection, onOpen }: InspectionCardProps): Rea
       {legalBasis ? <AppText numberOfLines={3}>{legalBasis}</AppText> : null}
       <Row isSpread>
         <IconText icon="event" text={formatDate(startDate)} />
-        <Icon name="chevron-right" color="accent" />
+        <Chevron />
       </Row>
     </Card>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { RegisterCoverage } from '@/src/api/generated/sdk';
 import { EmptyState, type IconName } from '@/src/components/ui';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 
 import type { InspectionSearch } from '../hooks/useInspectionSearch';
 import { type EmptyReason, getEmptyReason, getLoadedYears } from '../rules/coverage';
@@ -34,7 +33,6 @@ export function NoResultsNotice({ search, coverage }: NoResultsNoticeProps): Rea
     label: t('filters.clear'),
     onPress: () => setFilters(clearFilters(criteria)),
   };
-  useAnnouncement(title);
 
   return (
     <EmptyState

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { NewsItem } from '@/src/api/generated/sdk';
 import { Card, Column } from '@/src/components/ui';
 import { ContentImage, useOpenContent } from '@/src/features/content';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { useStyles } from '../styles/NewsCard.styles';
 import { NewsHeadline } from './NewsHeadline';
 import { PlayBadge } from './PlayBadge';
-
-/** Above this scale, a long word no longer fits beside a thumbnail. */
-const MAX_COMPACT_FONT_SCALE = 1.2;
 
 interface NewsCardProps {
   item: NewsItem;
@@ -22,8 +19,8 @@ interface NewsCardProps {
 export function NewsCard({ item, fetchedAtMs, isFeatured }: NewsCardProps): ReactElement {
   const styles = useStyles();
   const openContent = useOpenContent();
-  const { fontScale } = useWindowDimensions();
-  const isCompact = !isFeatured && fontScale <= MAX_COMPACT_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
+  const isCompact = !isFeatured && !isTextLarge;
 
   return (
     <Card

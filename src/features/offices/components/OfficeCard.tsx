@@ -2,7 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Office } from '@/src/api/generated/sdk';
-import { AppText, Card, Chip, Column, Icon, IconCircle, IconText, Row } from '@/src/components/ui';
+import {
+  AppText,
+  Card,
+  Chevron,
+  Chip,
+  Column,
+  IconCircle,
+  IconText,
+  Row,
+} from '@/src/components/ui';
 import { useLanguage } from '@/src/hooks/useLanguage';
 import type { Coordinates } from '@/src/services';
 
@@ -36,7 +45,7 @@ export function OfficeCard({ office, position, onOpen }: OfficeCardProps): React
         {kilometres ? (
           <Chip tone="accent" icon="near-me" label={t('nearMe.distance', { kilometres })} />
         ) : (
-          <Icon name="chevron-right" color="accent" />
+          <Chevron />
         )}
       </Row>
     </Card>

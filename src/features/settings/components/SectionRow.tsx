@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText, Card, Icon, type IconName, Row } from '@/src/components/ui';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { useStyles } from '../styles/TabEditor.styles';
 
@@ -14,13 +15,14 @@ interface SectionRowProps {
 
 export function SectionRow({ icon, title, children }: SectionRowProps): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.cell}>
       <Card isEdgeToEdge>
-        <Row gap="lg" style={styles.row}>
+        <Row gap="lg" isWrapping={isTextLarge} style={styles.row}>
           <Icon name={icon} color="accent" />
-          <AppText variant="bodyStrong" style={styles.title}>
+          <AppText variant="bodyStrong" style={!isTextLarge && styles.title}>
             {title}
           </AppText>
           <View style={styles.controls}>{children}</View>

@@ -14,6 +14,7 @@ export function ThemeSegments(): ReactElement {
     <Column>
       <SectionTitle title={t('theme.title')} />
       <Segments
+        label={t('theme.title')}
         options={THEMES.map((value) => ({ value, label: t(`theme.${value}`) }))}
         value={settings.theme}
         onChange={(theme) => updateSettings({ theme })}

@@ -5,6 +5,7 @@ import { readSettings } from '@/src/storage/settings';
 import { renderScreens } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 import { createFakeImageCache } from '@/testing/fakes/fakeSystemServices';
+import { setFontScale } from '@/testing/setFontScale';
 
 import { SettingsScreen } from './SettingsScreen';
 
@@ -42,6 +43,15 @@ test('Clear cache keeps drafts and favorites', async () => {
   await clearCache();
 
   expect(await fileStorage.listFiles('durable/')).toHaveLength(2);
+});
+
+test('at 200% text the theme is chosen from pills', async () => {
+  setFontScale(2);
+  await renderSettings();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(await screen.findByRole('radio', { name: 'Dark', checked: true })).toBeOnTheScreen();
 });
 
 test('switching notifications off is stored', async () => {

@@ -12,7 +12,7 @@ export const useStyles = createThemedStyles(() => ({
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
-  controls: { flexDirection: 'row' },
+  controls: { flexDirection: 'row', marginLeft: 'auto' },
   iconSlot: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

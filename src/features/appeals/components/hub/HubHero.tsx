@@ -1,22 +1,21 @@
 import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { AppText, Column } from '@/src/components/ui';
 import { usePalette } from '@/src/context/PaletteContext';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { useStyles } from '../../styles/HubHero.styles';
 import { HeroIllustration } from './HeroIllustration';
-
-const MAX_FONT_SCALE_WITH_ILLUSTRATION = 1.3;
 
 export function HubHero(): ReactElement {
   const { t } = useTranslation('appeals');
   const styles = useStyles();
   const palette = usePalette();
   const gradientId = useId();
-  const hasIllustration = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ILLUSTRATION;
+  const hasIllustration = !useIsTextLarge();
 
   return (
     <View style={styles.hero}>

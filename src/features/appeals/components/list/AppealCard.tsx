@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Appeal } from '@/src/api/generated/sdk';
-import { AppText, Card, Chip, Column, Excerpt, Icon, Row } from '@/src/components/ui';
+import { AppText, Card, Chevron, Chip, Column, Excerpt, Row } from '@/src/components/ui';
 
 import { AppealProgress } from '../AppealProgress';
 import { DueDateText } from '../DueDateText';
@@ -26,7 +26,7 @@ export function AppealCard({ appeal }: { appeal: Appeal }): ReactElement {
       <AppealProgress status={appeal.status} />
       <Row isSpread>
         <DueDateText appeal={appeal} />
-        <Icon name="chevron-right" color="accent" />
+        <Chevron />
       </Row>
     </Card>
   );
