@@ -1,14 +1,13 @@
 import { signOutEverywhere } from '@/src/api/generated/sdk';
 import { createZip } from '@/testing/createZip';
 
-import { expect } from './support';
+import { expect, test } from './support';
 import {
   APPEAL_FIELDS,
   createPdfFile,
   expectSingleAppeal,
   fileAppealThroughApi,
 } from './support/appeals';
-import { test } from './support/appealTest';
 
 test('Acceptance check 1: a guest who taps General appeal sees Sign in', async ({ app }) => {
   await app.open();
@@ -23,8 +22,8 @@ test('Acceptance check 2: an appeal with two PDF files gets a number and is list
   page,
   app,
   appeals,
-  account,
 }) => {
+  const account = await appeals.openHub();
   const files = [createPdfFile('Жалоба №1 (копия).PDF'), createPdfFile('scan.pdf')];
   await appeals.openForm();
   await appeals.fillForm(files);
@@ -43,8 +42,8 @@ test('Acceptance check 3: an appeal submitted in airplane mode is sent once afte
   app,
   device,
   appeals,
-  account,
 }) => {
+  const account = await appeals.openHub();
   const files = [createPdfFile('scan.pdf')];
   await appeals.openForm();
   await appeals.fillForm(files);
@@ -65,8 +64,8 @@ test('Acceptance check 4: a 9-digit tax ID shows an error and keeps Submit disab
   page,
   app,
   appeals,
-  account: _account,
 }) => {
+  await appeals.openHub();
   await appeals.openForm('entrepreneur');
   await appeals.fillForm();
   await app.getField('Company name').fill('ООО «Ромашка»');
@@ -90,7 +89,8 @@ test('a guest signs in and files an appeal by roles and labels alone', async ({ 
   await expect(app.getHeading('Appeal submitted')).toBeVisible();
 });
 
-test('an extremism report needs no recipient', async ({ page, app, appeals, account }) => {
+test('an extremism report needs no recipient', async ({ page, app, appeals }) => {
+  const account = await appeals.openHub();
   await appeals.openForm('extremism');
   await app.getField('Link or location').fill('example.org/post?id=1');
   await app.getField('Appeal text').fill(APPEAL_FIELDS.text);
@@ -108,7 +108,8 @@ test('an extremism report needs no recipient', async ({ page, app, appeals, acco
   });
 });
 
-test('a draft and its file survive a restart', async ({ app, appeals, account }) => {
+test('a draft and its file survive a restart', async ({ app, appeals }) => {
+  const account = await appeals.openHub();
   const buffer = createZip(['word/document.xml', '[Content_Types].xml']);
   const files = [{ name: 'Заявление.docx', mimeType: 'application/octet-stream', buffer }];
   await appeals.openForm();
@@ -126,8 +127,8 @@ test('a form whose session expires comes back filled in after signing in', async
   app,
   device,
   appeals,
-  account,
 }) => {
+  const account = await appeals.openHub();
   await appeals.openForm();
   await device.setOffline(true);
   await app.getField('Appeal text').fill(APPEAL_FIELDS.text);
@@ -135,7 +136,7 @@ test('a form whose session expires comes back filled in after signing in', async
 
   await device.setOffline(false);
   await app.getHeading('Sign in').waitFor();
-  await appeals.completeSignIn(account.user.email);
+  await app.completeSignIn(account.user.email);
 
   await expect(app.getField('Appeal text')).toHaveValue(APPEAL_FIELDS.text);
 });
@@ -144,8 +145,8 @@ test('the form is filled in offline from what was cached at sign-in', async ({
   app,
   device,
   appeals,
-  account: _account,
 }) => {
+  await appeals.openHub();
   const countPinnedQueries = async () =>
     (await device.listFilePaths()).filter((path) => path.includes('pinned')).length;
   await expect.poll(countPinnedQueries).toBeGreaterThanOrEqual(3);

@@ -2,11 +2,18 @@ import dayjs from 'dayjs';
 
 import { cancelAppointment, listAppointments } from '@/src/api/generated/sdk';
 
-import { expect, listMail, openStaffPage, signInThroughApi, test } from './support';
+import {
+  expect,
+  getSeedOffice,
+  listMail,
+  openStaffPage,
+  SEED_EMAIL,
+  signInThroughApi,
+  test,
+} from './support';
 import {
   bookThroughApi,
   fillBookingForm,
-  getSeedOffice,
   listSlotStarts,
   VISIT_FIELDS,
 } from './support/appointments';
@@ -14,7 +21,7 @@ import {
 // Tests share one database, so each books at an office of its own.
 
 test('Acceptance check 12: a booking 12 hours away cannot be cancelled', async ({ page, app }) => {
-  const { client } = await app.signIn('citizen@example.org');
+  const { client } = await app.signIn(SEED_EMAIL);
   const { items } = (await listAppointments({ client })).data;
   const { id, office } = items.find(
     ({ slotStart }) => Math.abs(dayjs(slotStart).diff(dayjs(), 'hour', true) - 12) < 2,

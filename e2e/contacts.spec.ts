@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { getSeedOffice } from './support/appointments';
+import { expect, getSeedOffice, test } from './support';
 
 test('Acceptance check 5: "Near me" sorts by distance, and Route offers the map apps', async ({
   page,
@@ -7,6 +6,7 @@ test('Acceptance check 5: "Near me" sorts by distance, and Route offers the map 
   device,
 }) => {
   await device.configure({
+    locationPermission: 'granted',
     position: { latitude: 56.83, longitude: 60.58 },
     installedMapApps: ['yandexMaps', 'twoGis'],
   });

@@ -103,7 +103,7 @@ test('offline, the cached feed says when it was last updated', async ({ page, ap
   await expect(page.getByText(/^Last updated/)).toBeVisible();
 });
 
-test('with no cache, "No connection" gives way to the feed on reconnect', async ({
+test('with no cache, a reconnect replaces "No connection" with the feed', async ({
   page,
   app,
   device,

@@ -1,24 +1,21 @@
 import { signOutEverywhere } from '@/src/api/generated/sdk';
 
-import { expect } from './support';
-import { APPEAL_FIELDS, createPdfFile, expectSingleAppeal } from './support/appeals';
-import { test } from './support/appealTest';
+import { type Account, expect, test } from './support';
+import { createPdfFile, expectSingleAppeal } from './support/appeals';
 
 const FILES = [createPdfFile('Договор.pdf'), createPdfFile('Расчётный лист.pdf')];
 const APPEALS_URL = '**/api/v1/appeals';
 const UPLOAD_URL = '**/api/v1/appeals/*/attachments';
 
-test.beforeEach(async ({ appeals, account: _account }) => {
+let account: Account;
+
+test.beforeEach(async ({ appeals }) => {
+  account = await appeals.openHub();
   await appeals.openForm();
   await appeals.fillForm(FILES);
 });
 
-test('a response lost after the commit leaves one appeal', async ({
-  page,
-  app,
-  appeals,
-  account,
-}) => {
+test('a response lost after the commit leaves one appeal', async ({ page, app, appeals }) => {
   const firstResponseStatus = new Promise<number>((resolve) => {
     void page.route(
       APPEALS_URL,
@@ -44,7 +41,6 @@ test('an app closed between two uploads sends only the second again', async ({
   page,
   app,
   appeals,
-  account,
 }) => {
   let uploadCount = 0;
   await page.route(UPLOAD_URL, async (route) => {
@@ -66,7 +62,6 @@ for (const [requestName, url] of Object.entries({ upload: UPLOAD_URL, appeal: AP
     page,
     app,
     appeals,
-    account,
   }) => {
     const loginPage = { contentType: 'text/html', body: '<h1>Sign in to Wi-Fi</h1>' };
     await page.route(url, (route) => route.fulfill(loginPage), { times: 1 });
@@ -84,49 +79,60 @@ test('an appeal whose session expired while offline is sent after signing in', a
   app,
   device,
   appeals,
-  account,
 }) => {
   await device.setOffline(true);
   await appeals.submitForm();
   await signOutEverywhere({ client: account.client });
 
   await device.setOffline(false);
-  const renewedAccount = await appeals.completeSignIn(account.user.email);
+  const renewedAccount = await app.completeSignIn(account.user.email);
 
   await expect(app.getHeading('Appeal submitted')).toBeVisible();
   await expectSingleAppeal(renewedAccount, FILES);
 });
 
-test('a second account on the phone sees and sends nothing of the first', async ({
-  page,
-  app,
-  device,
-  appeals,
-  account,
-}) => {
-  await device.setOffline(true);
-  await appeals.submitForm();
-  await app.open('/account');
-  await app.getButton('Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await app.getTab('Appeals').click();
-  await device.setOffline(false);
+test.describe('with a second account on the phone', () => {
+  let secondAccount: Account;
 
-  await app.getButton('My Appeals').click();
-  const secondAccount = await appeals.completeSignIn();
+  test.beforeEach(async ({ page, app, device, appeals }) => {
+    await device.setOffline(true);
+    await appeals.submitForm();
+    await app.open('/account');
+    await app.getButton('Sign out').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await app.getTab('Appeals').click();
+    await device.setOffline(false);
+    await app.getButton('My Appeals').click();
+    secondAccount = await app.completeSignIn();
+    await app.getHeading('You have no appeals yet').waitFor();
+  });
 
-  await expect(app.getHeading('You have no appeals yet')).toBeVisible();
-  await app.getButton('New appeal').click();
-  await appeals.openForm();
-  await expect(app.getField('Surname')).not.toHaveValue(APPEAL_FIELDS.surname);
-  await appeals.fillForm();
-  await appeals.submitForm();
-  await expect(app.getHeading('Appeal submitted')).toBeVisible();
-  await expectSingleAppeal(secondAccount, []);
+  test("the form has none of the first account's details", async ({ app, appeals }) => {
+    await app.getButton('New appeal').click();
 
-  await signOutEverywhere({ client: secondAccount.client });
-  const firstAccount = await appeals.completeSignIn(account.user.email);
-  await app.getButton('My Appeals').click();
-  await expect(app.getButton(/Submitted/)).toBeVisible();
-  await expectSingleAppeal(firstAccount, FILES);
+    await appeals.openForm();
+
+    await expect(app.getField('Surname')).toHaveValue('');
+  });
+
+  test("the outbox sends only the second account's appeal", async ({ app, appeals }) => {
+    await app.getButton('New appeal').click();
+    await appeals.openForm();
+    await appeals.fillForm();
+
+    await appeals.submitForm();
+
+    await expect(app.getHeading('Appeal submitted')).toBeVisible();
+    await expectSingleAppeal(secondAccount, []);
+  });
+
+  test("the first account's appeal is sent when it signs in again", async ({ app }) => {
+    await signOutEverywhere({ client: secondAccount.client });
+
+    const firstAccount = await app.completeSignIn(account.user.email);
+
+    await app.getButton('My Appeals').click();
+    await expect(app.getButton(/Submitted/)).toBeVisible();
+    await expectSingleAppeal(firstAccount, FILES);
+  });
 });

@@ -3,13 +3,11 @@ import { readFile } from 'node:fs/promises';
 import { deleteAccount, signOutEverywhere } from '@/src/api/generated/sdk';
 import { listZipEntryNames } from '@/src/features/attachments/rules/zipEntries';
 
-import { type Account, expect } from './support';
-import { signInOnAnotherPhone } from './support/accounts';
-import type { AppealContext, AppealDriver } from './support/AppealDriver';
+import { type Account, type AppContext, expect, signInOnAnotherPhone, test } from './support';
+import type { AppealDriver } from './support/AppealDriver';
 import { createPdfFile, fileAppealThroughApi } from './support/appeals';
-import { test } from './support/appealTest';
 
-type Phone = Omit<AppealContext, 't'>;
+type Phone = Omit<AppContext, 't'>;
 
 /** Returns the stored values and the file paths that name the account. */
 async function listLocalData({ page, device }: Phone, { user }: Account) {
@@ -34,12 +32,8 @@ async function confirmDeletion({ page, app }: Phone) {
   await page.getByText('Account deleted').waitFor();
 }
 
-test('the export saves an archive with the appeal and its file', async ({
-  page,
-  app,
-  appeals,
-  account: _account,
-}) => {
+test('the export saves an archive with the appeal and its file', async ({ page, app, appeals }) => {
+  await appeals.openHub();
   await appeals.openForm();
   await appeals.fillForm([createPdfFile('scan.pdf')]);
   await Promise.all([
@@ -73,7 +67,8 @@ test('signing out on all devices ends the session of another phone', async ({ pa
   await expect(app.getField('E-mail')).toBeVisible();
 });
 
-test("a deletion clears the phone's data", async ({ page, app, device, appeals, account }) => {
+test("a deletion clears the phone's data", async ({ page, app, device, appeals }) => {
+  const account = await appeals.openHub();
   const phone = { page, app, device };
   await createDraftWithFile(phone, appeals);
 
@@ -87,8 +82,8 @@ test("a deletion on another phone clears this one's data", async ({
   app,
   device,
   appeals,
-  account,
 }) => {
+  const account = await appeals.openHub();
   const phone = { page, app, device };
   await createDraftWithFile(phone, appeals);
   expect(await listLocalData(phone, account)).toContainEqual(expect.stringMatching(/^durable\//));
@@ -104,8 +99,9 @@ test('a new account on the address of a deleted one has no appeals', async ({
   page,
   app,
   device,
-  account,
+  appeals,
 }) => {
+  const account = await appeals.openHub();
   await fileAppealThroughApi(account);
   await confirmDeletion({ page, app, device });
 

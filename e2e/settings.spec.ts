@@ -14,6 +14,7 @@ test('Acceptance check 8: Dark persists after a restart, and System follows the 
   await app.open('/settings');
 
   await page.getByText('Dark', { exact: true }).click();
+  await expect(heading).toHaveCSS('color', DARK_HEADING_COLOR);
   await app.open('/settings');
   await expect(heading).toHaveCSS('color', DARK_HEADING_COLOR);
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { type AppDriver, expect } from './support';
+import { type AppDriver, expect, test } from './support';
 import {
   APPEAL_FIELDS,
   createPdfFile,
@@ -8,7 +8,6 @@ import {
   fileAppealThroughApi,
   listFiledAppeals,
 } from './support/appeals';
-import { test } from './support/appealTest';
 import { answerAppeal } from './support/staffAppeals';
 
 const ANSWER = { text: 'Доводы подтвердились, долг выплачен.', file: createPdfFile('Ответ.pdf') };
@@ -30,8 +29,8 @@ test('an answer from the back office arrives with its file, with no refresh', as
   page,
   app,
   appeals,
-  account,
 }) => {
+  const account = await appeals.openHub();
   await appeals.openForm();
   await appeals.fillForm();
   await appeals.submitForm();
@@ -45,7 +44,8 @@ test('an answer from the back office arrives with its file, with no refresh', as
   await expect(page.getByRole('dialog', { name: 'Ответ.pdf' })).toBeVisible();
 });
 
-test('the bell counts a new notification, which opens its appeal', async ({ app, account }) => {
+test('the bell counts a new notification, which opens its appeal', async ({ app, appeals }) => {
+  const account = await appeals.openHub();
   const { registrationNo } = await fileAppealThroughApi(account);
 
   await app.getButton('Notifications, 1 new').click();
@@ -126,8 +126,8 @@ test('an appeal opens offline after a restart, with its timeline and a downloade
   app,
   appeals,
   device,
-  account: _account,
 }) => {
+  await appeals.openHub();
   await appeals.openForm();
   await appeals.fillForm([createPdfFile('Договор.pdf')]);
   await appeals.submitForm();

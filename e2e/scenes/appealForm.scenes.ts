@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import type { AppealType } from '@/src/api/generated/sdk';
 
-import { defineScenes } from '../support';
-import { type AppealContext, AppealDriver } from '../support/AppealDriver';
+import { type AppContext, defineScenes } from '../support';
+import { AppealDriver } from '../support/AppealDriver';
 import { createPdfFile } from '../support/appeals';
 
 const PICTURE = {
@@ -13,7 +13,7 @@ const PICTURE = {
 };
 const FILES = [createPdfFile('Трудовой договор №14 (копия).pdf'), PICTURE];
 
-async function openForm(context: AppealContext, type?: AppealType) {
+async function openForm(context: AppContext, type?: AppealType) {
   const appeals = new AppealDriver(context);
   await context.app.signIn();
   await context.app.open('/appeals');
@@ -21,7 +21,7 @@ async function openForm(context: AppealContext, type?: AppealType) {
   return appeals;
 }
 
-async function fillForm(context: AppealContext) {
+async function fillForm(context: AppContext) {
   const appeals = await openForm(context);
   await appeals.fillForm(FILES);
   return appeals;

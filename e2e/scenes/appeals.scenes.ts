@@ -1,17 +1,15 @@
-import { defineScenes } from '../support';
-import { type AppealContext, AppealDriver } from '../support/AppealDriver';
+import { type AppContext, defineScenes, SEED_EMAIL } from '../support';
+import { AppealDriver } from '../support/AppealDriver';
 import { createPdfFile } from '../support/appeals';
 
-const SEED_EMAIL = 'citizen@example.org';
-
-async function openSeededList({ page, app, t }: AppealContext, path = '/my-appeals') {
+async function openSeededList({ page, app, t }: AppContext, path = '/my-appeals') {
   await app.signIn(SEED_EMAIL);
   await app.open(path);
   await page.getByText(t('appeals:progress.outcome')).first().waitFor();
 }
 
 /** Leaves a refused entry, a waiting one and a draft, and ends on the hub, offline. */
-async function createUnsentAppeals(context: AppealContext) {
+async function createUnsentAppeals(context: AppContext) {
   const { app, device, t } = context;
   const appeals = new AppealDriver(context);
   await app.signIn();

@@ -1,23 +1,21 @@
 import { type Appointment, listAppointments } from '@/src/api/generated/sdk';
 
-import { defineScenes } from '../support';
-import { type BookingContext, fillBookingForm, getSeedOffice } from '../support/appointments';
+import { type AppContext, defineScenes, getSeedOffice, SEED_EMAIL } from '../support';
+import { fillBookingForm } from '../support/appointments';
 
-const SEED_EMAIL = 'citizen@example.org';
-
-async function openForm({ app }: BookingContext, officeCode: string, email?: string) {
+async function openForm({ app }: AppContext, officeCode: string, email?: string) {
   await app.signIn(email);
   await app.open(`/book-appointment?officeId=${(await getSeedOffice(officeCode)).id}`);
 }
 
-async function submitForm(context: BookingContext, officeCode: string) {
+async function submitForm(context: AppContext, officeCode: string) {
   await openForm(context, officeCode);
   await fillBookingForm(context);
   await context.app.getButton(context.t('appointments:form.submit')).click();
 }
 
 async function openSeedAppointment(
-  { page, app }: BookingContext,
+  { page, app }: AppContext,
   isMatch: (appointment: Appointment) => boolean,
 ) {
   const { client } = await app.signIn(SEED_EMAIL);
@@ -26,7 +24,7 @@ async function openSeedAppointment(
   await page.getByText(office.address).waitFor();
 }
 
-async function openCancellation(context: BookingContext, canCancel: boolean) {
+async function openCancellation(context: AppContext, canCancel: boolean) {
   await openSeedAppointment(
     context,
     (item) => item.status === 'booked' && item.canCancel === canCancel,

@@ -1,12 +1,11 @@
-import { defineScenes } from '../support';
-import { type BookingContext, getSeedOffice } from '../support/appointments';
+import { type AppContext, defineScenes, getSeedOffice } from '../support';
 
-async function openContacts({ page, app }: BookingContext) {
+async function openContacts({ page, app }: AppContext) {
   await app.open('/contacts');
   await page.getByRole('switch').waitFor();
 }
 
-async function openOffice({ app, t }: BookingContext, code: string) {
+async function openOffice({ app, t }: AppContext, code: string) {
   await app.open(`/offices/${(await getSeedOffice(code)).id}`);
   await app.getButton(t('offices:route.label')).waitFor();
 }

@@ -1,8 +1,8 @@
-import { defineScenes } from '../support';
+import { defineScenes, SEED_EMAIL } from '../support';
 
 defineScenes('notifications', {
   async list({ app, t }) {
-    await app.signIn('citizen@example.org');
+    await app.signIn(SEED_EMAIL);
     await app.open('/notifications');
     await app.getButton(t('notifications:markAllRead')).waitFor();
   },

@@ -1,29 +1,28 @@
-import { defineScenes, defineStaffScenes, openStaffPage } from '../support';
 import {
-  answerQuestions,
-  openQuizSet,
-  QUIZ_SET,
-  type QuizContext,
-  startQuiz,
-} from '../support/quiz';
+  type AppContext,
+  defineScenes,
+  defineStaffScenes,
+  openStaffPage,
+  SEED_EMAIL,
+} from '../support';
+import { QUIZ_SET, QuizDriver } from '../support/QuizDriver';
 
-const SEED_USER_EMAIL = 'citizen@example.org';
-
-async function openLeaderboard({ app, t }: QuizContext, email?: string) {
+async function openLeaderboard({ app, t }: AppContext, email?: string) {
   await app.signIn(email);
   await app.open('/quiz/leaderboard');
   await app.getButton(t('quiz:displayName.change')).waitFor();
 }
 
-async function openResult(context: QuizContext) {
-  await startQuiz(context);
-  await answerQuestions(context, 9);
+async function openResult(context: AppContext) {
+  const quiz = new QuizDriver(context);
+  await quiz.startAttempt();
+  await quiz.answerQuestions(9);
   await context.app.getHeading(context.t('quiz:review.title')).waitFor();
 }
 
 defineScenes('quiz', {
   sets: async ({ page, app, t }) => {
-    await app.signIn(SEED_USER_EMAIL);
+    await app.signIn(SEED_EMAIL);
     await app.open('/quiz');
     await page.getByText(QUIZ_SET.title).waitFor();
     await page.getByText(t('quiz:leaderboard.ownTitle')).waitFor();
@@ -41,11 +40,12 @@ defineScenes('quiz', {
     await page.getByRole('progressbar').waitFor();
   },
 
-  introduction: openQuizSet,
+  introduction: (context) => new QuizDriver(context).openSet(),
 
   question: async (context) => {
-    await startQuiz(context);
-    await context.page.clock.fastForward(8000);
+    const quiz = new QuizDriver(context);
+    await quiz.startAttempt();
+    await quiz.advanceClock(8);
   },
 
   result: async (context) => {
@@ -61,13 +61,14 @@ defineScenes('quiz', {
   },
 
   'result-offline': async (context) => {
-    await startQuiz(context);
+    const quiz = new QuizDriver(context);
+    await quiz.startAttempt();
     await context.device.setOffline(true);
-    await answerQuestions(context, 9);
+    await quiz.answerQuestions(9);
     await context.app.getButton(context.t('quiz:result.resend')).waitFor();
   },
 
-  leaderboard: (context) => openLeaderboard(context, SEED_USER_EMAIL),
+  leaderboard: (context) => openLeaderboard(context, SEED_EMAIL),
 
   'leaderboard-empty': async ({ page, app, t }) => {
     await page.route('**/api/v1/quiz/leaderboard', (route) =>

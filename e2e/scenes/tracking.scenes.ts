@@ -2,15 +2,12 @@ import type { Locator } from '@playwright/test';
 
 import type { Appeal } from '@/src/api/generated/sdk';
 
-import { defineScenes } from '../support';
-import { type AppealContext, AppealDriver } from '../support/AppealDriver';
+import { type AppContext, defineScenes, SEED_EMAIL } from '../support';
+import { AppealDriver } from '../support/AppealDriver';
 import { createPdfFile, listFiledAppeals } from '../support/appeals';
 
-async function openSeededAppeal(
-  { page, app }: AppealContext,
-  isMatch: (appeal: Appeal) => boolean,
-) {
-  const appeals = await listFiledAppeals(await app.signIn('citizen@example.org'));
+async function openSeededAppeal({ page, app }: AppContext, isMatch: (appeal: Appeal) => boolean) {
+  const appeals = await listFiledAppeals(await app.signIn(SEED_EMAIL));
   // Other scenes show this account's unread notifications.
   await app.stallRequests('/me/notifications/read');
   await app.open(`/my-appeals/${appeals.find(isMatch)?.id}`);
@@ -21,7 +18,7 @@ function scrollToTopOf(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView());
 }
 
-async function fillAddition(context: AppealContext) {
+async function fillAddition(context: AppContext) {
   const { app, t } = context;
   await openSeededAppeal(context, ({ isExtended }) => isExtended);
   await app.getButton(t('tracking:addition.label')).click();

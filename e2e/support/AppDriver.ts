@@ -5,7 +5,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Settings } from '@/src/storage/settings';
 import { HAS_LAUNCHED_KEY, SESSION_KEY, SETTINGS_KEY } from '@/src/storage/storageKeys';
 
-import { type Account, createEmailAddress, signInThroughApi } from './accounts';
+import { type Account, createAccount, createEmailAddress, signInThroughApi } from './accounts';
 import { readSignInCode } from './mail';
 import type { Translate } from './translate';
 
@@ -48,12 +48,17 @@ export class AppDriver {
     await this.getField(this.t('auth:code.label')).waitFor();
   }
 
-  /** Goes through both sign-in screens, from the first. */
-  async completeSignIn(email = createEmailAddress()): Promise<void> {
+  /** Goes through both sign-in screens, from the first, and returns the app's session. */
+  async completeSignIn(email = createEmailAddress()): Promise<Account> {
     await this.requestCode(email);
     const codeField = this.getField(this.t('auth:code.label'));
-    await codeField.fill(await readSignInCode(email));
+    const code = await readSignInCode(email);
+    const [response] = await Promise.all([
+      this.page.waitForResponse('**/auth/verify'),
+      codeField.fill(code),
+    ]);
     await codeField.waitFor({ state: 'hidden' });
+    return createAccount(await response.json());
   }
 
   /** Leaves the requests to `/api/v1<pathPrefix>` unanswered, to show a loading state. */

@@ -1,37 +1,23 @@
-import type { Page } from '@playwright/test';
+import type { AppealType } from '@/src/api/generated/sdk';
 
-import type { AppealType, Session } from '@/src/api/generated/sdk';
-
-import { type Account, createServerClient } from './accounts';
-import type { AppDriver } from './AppDriver';
+import type { Account } from './accounts';
+import type { AppContext } from './AppContext';
 import { APPEAL_FIELDS, RECIPIENT, type TestFile } from './appeals';
-import type { FakeDevice } from './FakeDevice';
-import type { Translate } from './translate';
-
-export interface AppealContext {
-  page: Page;
-  app: AppDriver;
-  device: FakeDevice;
-  t: Translate;
-}
 
 /** Files an appeal as a person does, by roles and labels alone. */
 export class AppealDriver {
-  private readonly context: AppealContext;
+  private readonly context: AppContext;
 
-  constructor(context: AppealContext) {
+  constructor(context: AppContext) {
     this.context = context;
   }
 
-  /** Signs in on the screen that is showing, and returns the session that the app received. */
-  async completeSignIn(email?: string): Promise<Account> {
-    const { page, app } = this.context;
-    const [response] = await Promise.all([
-      page.waitForResponse('**/auth/verify'),
-      app.completeSignIn(email),
-    ]);
-    const session: Session = await response.json();
-    return { ...session, client: createServerClient(session.token) };
+  /** Signs in as a new person, and launches the app on the Appeals hub. */
+  async openHub(): Promise<Account> {
+    const { app } = this.context;
+    const account = await app.signIn();
+    await app.open('/appeals');
+    return account;
   }
 
   /** Starts on the Appeals hub. */

@@ -12,6 +12,9 @@ export interface Account extends Session {
   client: ApiClient;
 }
 
+/** The seed data's citizen. Tests share this account, so they only read it. */
+export const SEED_EMAIL = 'citizen@example.org';
+
 export function createEmailAddress(): string {
   return `user.${randomUUID().slice(0, 8)}@example.org`;
 }
@@ -28,15 +31,15 @@ async function createSession(email: string): Promise<Session> {
   return (await verifySignInCode({ client, body })).data;
 }
 
-function toAccount(session: Session): Account {
+export function createAccount(session: Session): Account {
   return { ...session, client: createServerClient(session.token) };
 }
 
 /** Tests that name one address share its session, because a new code replaces the last. */
 export async function signInThroughApi(email = createEmailAddress()): Promise<Account> {
-  return toAccount(await runOnce(`session ${email}`, () => createSession(email)));
+  return createAccount(await runOnce(`session ${email}`, () => createSession(email)));
 }
 
 export async function signInOnAnotherPhone({ user }: Account): Promise<Account> {
-  return toAccount(await createSession(user.email));
+  return createAccount(await createSession(user.email));
 }

@@ -9,10 +9,10 @@ import {
   createAppeal,
   downloadAttachment,
   listAppeals,
-  listOffices,
 } from '@/src/api/generated/sdk';
 
 import type { Account } from './accounts';
+import { getSeedOffice } from './offices';
 
 export interface TestFile {
   name: string;
@@ -21,7 +21,7 @@ export interface TestFile {
 }
 
 /** An office of the seed data. */
-export const RECIPIENT = { region: 'Москва', name: 'Прокуратура города Москвы' };
+export const RECIPIENT = { code: 'R77', region: 'Москва', name: 'Прокуратура города Москвы' };
 
 export const APPEAL_FIELDS = {
   text: 'Работодатель третий месяц не выплачивает заработную плату. Прошу провести проверку.',
@@ -39,12 +39,11 @@ export async function fileAppealThroughApi(
   { client, user }: Account,
   overrides: Partial<AppealRequest> = {},
 ): Promise<Appeal> {
-  const offices = (await listOffices({ client })).data.items;
   const body: AppealRequest = {
     ...APPEAL_FIELDS,
     id: randomUUID(),
     type: 'general',
-    recipientOfficeId: offices.find(({ name }) => name === RECIPIENT.name)?.id,
+    recipientOfficeId: (await getSeedOffice(RECIPIENT.code)).id,
     topic: 'other',
     email: user.email,
     consent: true,
@@ -57,11 +56,14 @@ export async function listFiledAppeals({ client }: Account): Promise<Appeal[]> {
   return (await listAppeals({ client })).data.items;
 }
 
-function describeFile(name: string, bytes: Buffer) {
-  return { name, sha256: createHash('sha256').update(bytes).digest('hex') };
+function describeFile(name: string, bytes: Buffer): string {
+  return `${name}, SHA-256 ${createHash('sha256').update(bytes).digest('hex')}`;
 }
 
-async function describeStoredFile({ client }: Account, { id, appealId, fileName }: Attachment) {
+async function describeStoredFile(
+  { client }: Account,
+  { id, appealId, fileName }: Attachment,
+): Promise<string> {
   const path = { id: appealId, attachmentId: id };
   const { data } = await downloadAttachment({ client, path, responseType: 'arraybuffer' });
   return describeFile(fileName, Buffer.from(await new Response(data).arrayBuffer()));

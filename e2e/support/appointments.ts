@@ -1,29 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
-import {
-  type Appointment,
-  bookAppointment,
-  listOffices,
-  listSlots,
-  type Office,
-} from '@/src/api/generated/sdk';
+import { type Appointment, bookAppointment, listSlots, type Office } from '@/src/api/generated/sdk';
 
 import { type Account, createServerClient } from './accounts';
-import type { TestFixtures } from './fixtures';
-
-export type BookingContext = Pick<TestFixtures, 'app' | 't'> & { page: Page };
+import type { AppContext } from './AppContext';
 
 export const VISIT_FIELDS = {
   visitorName: 'Римская-Корсакова Анна Львовна',
   reason: 'Работодатель третий месяц не выплачивает заработную плату.',
 };
-
-export async function getSeedOffice(code: string): Promise<Office> {
-  const { items } = (await listOffices({ client: createServerClient() })).data;
-  return items.find((office) => office.code === code)!;
-}
 
 export async function listSlotStarts({ id }: Office): Promise<string[]> {
   const { items } = (await listSlots({ client: createServerClient(), path: { id } })).data;
@@ -40,7 +25,7 @@ export async function bookThroughApi(
 }
 
 /** Selects the first slot of the day that is showing, and fills in the visitor. */
-export async function fillBookingForm({ page, app, t }: BookingContext): Promise<void> {
+export async function fillBookingForm({ page, app, t }: Omit<AppContext, 'device'>): Promise<void> {
   await page
     .getByRole('radiogroup', { name: t('appointments:fields.slotStart') })
     .getByRole('radio')

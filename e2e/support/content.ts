@@ -3,7 +3,14 @@ import { join } from 'node:path';
 
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { listDocuments, listNews, listStories } from '@/src/api/generated/sdk';
+import {
+  type Document,
+  listDocuments,
+  listNews,
+  listStories,
+  type NewsItem,
+  type Story,
+} from '@/src/api/generated/sdk';
 
 import { createServerClient } from './accounts';
 import { openStaffPage } from './staff';
@@ -25,23 +32,23 @@ function findByTitle<Item extends { title: string }>(items: Item[], title: strin
   return item;
 }
 
-export async function getSeedNewsItem() {
+export async function getSeedNewsItem(): Promise<NewsItem> {
   const { data } = await listNews({ client: createServerClient() });
   return findByTitle(data.items, SEED_NEWS_TITLE);
 }
 
-export async function getSeedStory() {
+export async function getSeedStory(): Promise<Story> {
   const { data } = await listStories({ client: createServerClient() });
   return findByTitle(data.items, 'Как обратиться');
 }
 
-export async function findDocument(title: string) {
+export async function findDocument(title: string): Promise<Document> {
   const { data } = await listDocuments({ client: createServerClient() });
   return findByTitle(data.items, title);
 }
 
 /** Publishes a news item with a photo through the editor's form, and returns its unique title. */
-export async function publishNewsItem(page: Page, { hasVideo = false } = {}) {
+export async function publishNewsItem(page: Page, { hasVideo = false } = {}): Promise<string> {
   const title = `Новость ${randomUUID()}`;
   await openStaffPage(page, 'editor', '/admin/news/new');
   await page.locator('[name="title"]').fill(title);
@@ -57,17 +64,17 @@ export async function publishNewsItem(page: Page, { hasVideo = false } = {}) {
 }
 
 /** Stars the open news item or document, and waits until its files are saved. */
-export async function saveFavorite(page: Page, t: Translate) {
+export async function saveFavorite(page: Page, t: Translate): Promise<void> {
   await page.getByRole('button', { name: t('favorites:add') }).click();
   await page.getByText(t('favorites:status.saved'), { exact: true }).waitFor();
 }
 
-export async function expectLoadedImage(image: Locator) {
+export async function expectLoadedImage(image: Locator): Promise<void> {
   await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 }
 
 /** Waits until the page has images in its viewport, and each has loaded or failed. */
-export async function waitForImages(page: Page) {
+export async function waitForImages(page: Page): Promise<void> {
   await page.waitForFunction(() => {
     const images = [...document.images].filter((image) => {
       const { top, left } = image.getBoundingClientRect();
@@ -78,7 +85,7 @@ export async function waitForImages(page: Page) {
 }
 
 /** Drags from the centre of `target` by the given distances. */
-export async function swipeElement(target: Locator, deltaX: number, deltaY: number) {
+export async function swipeElement(target: Locator, deltaX: number, deltaY: number): Promise<void> {
   const { mouse } = target.page();
   await target.hover();
   const box = await target.evaluate((element) => element.getBoundingClientRect().toJSON());

@@ -3,24 +3,28 @@ import { test as baseTest, expect } from '@playwright/test';
 import type { Language } from '@/src/api/generated/sdk';
 
 import { getRunEnvironment } from '../environment/runEnvironment';
+import type { AppContext } from './AppContext';
 import { AppDriver } from './AppDriver';
+import { AppealDriver } from './AppealDriver';
 import { FakeDevice } from './FakeDevice';
-import { createTranslate, type Translate } from './translate';
+import { QuizDriver } from './QuizDriver';
+import { createTranslate } from './translate';
 
 export interface TestOptions {
   /** The browser's language, which the app and the back office follow. */
   language: Language;
 }
 
-export interface TestFixtures {
-  app: AppDriver;
-  device: FakeDevice;
-  /** The app's strings in `language`. */
-  t: Translate;
+export interface TestFixtures extends Omit<AppContext, 'page'> {
   serverUrl: string;
 }
 
-export const test = baseTest.extend<TestOptions & TestFixtures>({
+interface FeatureDrivers {
+  appeals: AppealDriver;
+  quiz: QuizDriver;
+}
+
+export const test = baseTest.extend<TestOptions & TestFixtures & FeatureDrivers>({
   language: ['en', { option: true }],
   locale: ({ language }, provide) => provide(language),
   baseURL: ({}, provide) => provide(getRunEnvironment().appUrl),
@@ -40,4 +44,8 @@ export const test = baseTest.extend<TestOptions & TestFixtures>({
     await provide(new AppDriver(page, t));
     expect(uncaughtErrors, 'the app throws no uncaught error').toEqual([]);
   },
+
+  appeals: ({ page, app, device, t }, provide) =>
+    provide(new AppealDriver({ page, app, device, t })),
+  quiz: ({ page, app, device, t }, provide) => provide(new QuizDriver({ page, app, device, t })),
 });
