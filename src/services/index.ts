@@ -9,6 +9,7 @@ export type * from './externalLinks/ExternalLinks';
 export * from './fileStorage/filePath';
 export type * from './fileStorage/FileStorage';
 export * from './fileStorage/FileStorageError';
+export * from './idleTimeout';
 export type * from './imageCache/ImageCache';
 export type * from './location/LocationService';
 export type * from './mapView/MapViewProps';

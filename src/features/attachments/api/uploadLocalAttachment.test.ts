@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createApiClient } from '@/src/api';
+import { createApiClient, NetworkError } from '@/src/api';
 import { createFakeServices } from '@/testing/fakes';
 
 import type { LocalAttachment } from '../storage/localAttachment';
@@ -15,9 +15,12 @@ jest.mock('axios', () => {
 });
 
 jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
-  default: { sendRequest: jest.fn(), addListener: jest.fn() },
+  default: { sendRequest: jest.fn(), abortRequest: jest.fn(), addListener: jest.fn() },
 }));
 
+const networking = jest.requireMock('react-native/Libraries/Network/RCTNetworking').default;
+
+const REQUEST_ID = 1;
 const ATTACHMENT: LocalAttachment = {
   id: 'attachment-id',
   fileName: 'Жалоба №1 (копия).PDF',
@@ -27,19 +30,32 @@ const ATTACHMENT: LocalAttachment = {
 };
 
 /** Returns what JavaScript hands to the phone's native networking module. */
-async function captureNativeRequest() {
-  const { sendRequest } = jest.requireMock('react-native/Libraries/Network/RCTNetworking').default;
-  sendRequest.mockClear();
+async function captureNativeRequest(signal?: AbortSignal) {
   const { fileStorage } = createFakeServices();
   await fileStorage.writeText(ATTACHMENT.path, '%PDF-');
   const apiClient = createApiClient({ apiUrl: 'https://otklik.test', token: 'token' });
+  const options = { apiClient, fileStorage, appealId: 'appeal-id', signal };
+  const onError = jest.fn();
 
-  void uploadLocalAttachment(ATTACHMENT, { apiClient, fileStorage, appealId: 'appeal-id' });
+  uploadLocalAttachment(ATTACHMENT, options).catch(onError);
 
-  await waitFor(() => expect(sendRequest).toHaveBeenCalled());
-  const [method, , url, headers, formData, , , timeoutMs] = sendRequest.mock.calls[0];
-  return { method, url, headers, parts: formData.getParts(), timeoutMs };
+  await waitFor(() => expect(networking.sendRequest).toHaveBeenCalled());
+  const [method, , url, headers, formData, , , timeoutMs, setRequestId] =
+    networking.sendRequest.mock.calls[0];
+  setRequestId(REQUEST_ID);
+  return { method, url, headers, parts: formData.getParts(), timeoutMs, onError };
 }
+
+function emitProgress(sentBytes: number) {
+  const { didSendNetworkData } = Object.fromEntries(networking.addListener.mock.calls);
+  didSendNetworkData([REQUEST_ID, sentBytes, ATTACHMENT.sizeBytes]);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});
+afterEach(() => jest.useRealTimers());
 
 test('posts to the appeal with the session token', async () => {
   expect(await captureNativeRequest()).toMatchObject({
@@ -73,4 +89,32 @@ test('allows enough time for 10 MB at 128 kbit/s', async () => {
   const { timeoutMs } = await captureNativeRequest();
 
   expect(timeoutMs).toBeGreaterThan((ATTACHMENT.sizeBytes * 8) / 128);
+});
+
+test('an upload with no progress for two minutes fails as a network error', async () => {
+  const { onError } = await captureNativeRequest();
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(networking.abortRequest).toHaveBeenCalledWith(REQUEST_ID);
+  expect(onError).toHaveBeenCalledWith(expect.any(NetworkError));
+});
+
+test('progress restarts the idle timeout', async () => {
+  await captureNativeRequest();
+
+  await jest.advanceTimersByTimeAsync(100_000);
+  emitProgress(1024);
+  await jest.advanceTimersByTimeAsync(100_000);
+
+  expect(networking.abortRequest).not.toHaveBeenCalled();
+});
+
+test("the caller's signal aborts the upload", async () => {
+  const abortController = new AbortController();
+  await captureNativeRequest(abortController.signal);
+
+  abortController.abort();
+
+  expect(networking.abortRequest).toHaveBeenCalledWith(REQUEST_ID);
 });
