@@ -25,10 +25,16 @@ async function encodePhoto(file: File): Promise<File> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = limitPhotoSize(bitmap);
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+  const context = canvas.getContext('2d');
+  if (context) {
+    // JPEG would turn transparent pixels black.
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+    context.drawImage(bitmap, 0, 0, width, height);
+  }
   bitmap.close();
   const blob = await canvas.convertToBlob({ type: PHOTO_MIME_TYPE, quality: PHOTO_JPEG_QUALITY });
-  return new File([blob], getPhotoFileName(file.name), { type: PHOTO_MIME_TYPE });
+  return new File([blob], getPhotoFileName(file.name, 'jpg'), { type: PHOTO_MIME_TYPE });
 }
 
 function toPickedFile(file: File): PickedFile {

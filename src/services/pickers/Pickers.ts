@@ -11,7 +11,10 @@ export interface PickedFile {
 export type PickResult =
   { status: 'picked'; files: PickedFile[] } | { status: 'cancelled' } | { status: 'denied' };
 
-/** A photo arrives as an upright JPEG with no metadata, at most 2,400 pixels on its long edge. */
+/**
+ * A photo arrives upright, with no metadata, and at most 2,400 pixels on its long edge. It is a
+ * JPEG, or a PNG where that preserves transparency.
+ */
 export interface Pickers {
   /** Returns any number of files, byte for byte. */
   pickFiles(mimeTypes: readonly string[]): Promise<PickResult>;

@@ -6,7 +6,7 @@ jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const { getDocumentAsync } = jest.requireMock('expo-document-picker');
@@ -20,14 +20,20 @@ function writeCacheFile(name: string, content: string) {
 }
 
 /** The picker reports a landscape size, and the decoded, upright image is a portrait. */
-function mockPhoto() {
+function mockPhoto({ mimeType = 'image/heic', encodedContent = 'data' } = {}) {
   const originalFile = writeCacheFile('original.heic', 'HEIC with a location');
-  const asset = { uri: originalFile.uri, fileName: 'IMG_1.HEIC', width: 4000, height: 3000 };
+  const asset = {
+    uri: originalFile.uri,
+    fileName: 'IMG_1.HEIC',
+    mimeType,
+    width: 4000,
+    height: 3000,
+  };
   const image = {
     width: 3000,
     height: 4000,
     release: jest.fn(),
-    saveAsync: jest.fn(async () => ({ uri: writeCacheFile('encoded.jpg', 'JPEG').uri })),
+    saveAsync: jest.fn(async () => ({ uri: writeCacheFile('encoded', encodedContent).uri })),
   };
   const context = {
     resize: jest.fn().mockReturnThis(),
@@ -81,6 +87,26 @@ test('pickPhotos re-encodes HEIC as JPEG', async () => {
     files: [{ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', sizeBytes: 4 }],
   });
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test.each(['image/png', 'image/webp', 'image/gif'])(
+  'pickPhotos re-encodes %s as PNG, which keeps its transparency',
+  async (mimeType) => {
+    const { image } = mockPhoto({ mimeType });
+
+    expect(await devicePickers.pickPhotos(5)).toMatchObject({
+      files: [{ fileName: 'IMG_1.png', mimeType: 'image/png' }],
+    });
+    expect(image.saveAsync.mock.calls).toEqual([[{ format: 'png' }]]);
+  },
+);
+
+test('pickPhotos re-encodes a PNG over 2 MB as JPEG', async () => {
+  mockPhoto({ mimeType: 'image/png', encodedContent: 'x'.repeat(2 * 1024 * 1024 + 1) });
+
+  expect(await devicePickers.pickPhotos(5)).toMatchObject({
+    files: [{ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg' }],
+  });
 });
 
 test('pickPhotos scales by the upright size, not by the size that the picker reports', async () => {

@@ -1,9 +1,7 @@
 import dayjs from 'dayjs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
-  type ImagePickerAsset,
   type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -12,12 +10,7 @@ import {
 
 import { deleteIfPresent } from '../fileStorage/deviceFiles';
 import { hasErrorCode } from '../hasErrorCode';
-import {
-  getPhotoFileName,
-  limitPhotoSize,
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MIME_TYPE,
-} from './photoFormat';
+import { encodePhoto } from './encodePhoto';
 import type { PickedFile, Pickers, PickResult } from './Pickers';
 
 function describePickedFile(uri: string, fileName?: string, mimeType?: string): PickedFile {
@@ -36,27 +29,6 @@ function releaseFiles(files: readonly { uri: string }[]): void {
     if (uri.startsWith(Paths.cache.uri)) {
       deleteIfPresent(new File(uri));
     }
-  }
-}
-
-/** Re-encodes every photo: a `.jpeg` may hold HEIC, and only re-encoding drops the location. */
-async function encodePhoto(
-  asset: ImagePickerAsset,
-  fileName = asset.fileName,
-): Promise<PickedFile> {
-  const context = ImageManipulator.manipulate(asset.uri);
-  try {
-    // The picker's width and height may be 0 or precede rotation; the decoded image is upright.
-    const original = await context.renderAsync();
-    const size = limitPhotoSize(original);
-    original.release();
-    const resized = await context.resize(size).renderAsync();
-    const { uri } = await resized
-      .saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })
-      .finally(() => resized.release());
-    return describePickedFile(uri, getPhotoFileName(fileName), PHOTO_MIME_TYPE);
-  } finally {
-    context.release();
   }
 }
 

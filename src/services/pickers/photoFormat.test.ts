@@ -23,5 +23,5 @@ test.each([
   ['scan', 'scan.jpg'],
   [null, 'photo.jpg'],
 ])('getPhotoFileName turns %j into %j', (fileName, expected) => {
-  expect(getPhotoFileName(fileName)).toBe(expected);
+  expect(getPhotoFileName(fileName, 'jpg')).toBe(expected);
 });

@@ -20,7 +20,10 @@ export function limitPhotoSize({ width, height }: PhotoSize): PhotoSize {
   };
 }
 
-/** Returns the name of a photo that has been re-encoded as JPEG. */
-export function getPhotoFileName(sourceFileName: string | null | undefined): string {
-  return `${splitFileName(sourceFileName ?? '').baseName || 'photo'}.jpg`;
+/** Returns the name of a photo that has been re-encoded. */
+export function getPhotoFileName(
+  sourceFileName: string | null | undefined,
+  extension: 'jpg' | 'png',
+): string {
+  return `${splitFileName(sourceFileName ?? '').baseName || 'photo'}.${extension}`;
 }
