@@ -24,9 +24,11 @@ async function renderHandler({
   notifications = [] as Notification[],
   subscriptions = [] as object[],
   services = createFakeServices(),
+  settings = {},
+  pushToken = undefined as unknown,
 } = {}) {
-  const server = { pushToken: undefined as unknown };
-  installFakeApi({
+  const server = { pushToken };
+  const api = installFakeApi({
     ...createNotificationHandlers(notifications),
     'GET /me/subscriptions': () => ({ data: { items: subscriptions } }),
     'PUT /me/push-token': ({ body }) => {
@@ -38,16 +40,28 @@ async function renderHandler({
       return {};
     },
   });
-  const options = { user: TEST_USER, services, workers: <PushHandler /> };
+  const options = { user: TEST_USER, services, settings, workers: <PushHandler /> };
   const context = await renderScreens(SCREENS, { name: 'Notifications' }, options);
   await screen.findByText(/^(No notifications yet|Mark all as read|No connection)$/);
   await waitFor(() => expect(context.queryClient.isFetching()).toBe(0));
-  return { ...context, server, services };
+  return { ...context, api, server, services };
 }
 
 async function renderRegisteredHandler() {
   const context = await renderHandler({ notifications: [createTestNotification()] });
   await waitFor(() => expect(context.server.pushToken).toBeDefined());
+  return context;
+}
+
+async function turnNotificationsOffOffline() {
+  const context = await renderRegisteredHandler();
+  const offlineApi = installFakeApi();
+  act(() => context.services.device.updateSettings({ isOnline: false }));
+  act(() => context.navigation.navigate('Settings'));
+  fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+  await waitFor(() =>
+    expect(offlineApi.requests.map(({ route }) => route)).toContain('DELETE /me/push-token'),
+  );
   return context;
 }
 
@@ -77,6 +91,35 @@ test('turning notifications off unregisters the phone and removes the token', as
 
   await waitFor(() => expect(server.pushToken).toBeUndefined());
   expect(services.push.isRegistered()).toBe(false);
+});
+
+test('turning notifications off offline removes the token on reconnect', async () => {
+  const { api, server, services } = await turnNotificationsOffOffline();
+
+  installFakeApi(api.handlers);
+  act(() => services.device.updateSettings({ isOnline: true }));
+
+  await waitFor(() => expect(server.pushToken).toBeUndefined());
+});
+
+test('turning notifications off offline removes the token at the next launch', async () => {
+  await turnNotificationsOffOffline();
+  screen.unmount();
+
+  const { server } = await renderHandler({ pushToken: FAKE_PUSH_TOKEN });
+
+  await waitFor(() => expect(server.pushToken).toBeUndefined());
+});
+
+test("a launch with notifications off keeps another phone's token", async () => {
+  const { queryClient, server } = await renderHandler({
+    settings: { notifications: false },
+    pushToken: 'other-phone-token',
+  });
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+
+  expect(server.pushToken).toBe('other-phone-token');
 });
 
 test('sign-out unregisters the phone', async () => {
