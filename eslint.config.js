@@ -46,6 +46,13 @@ const productionZones = [
   },
 ];
 
+// React Native converts `aria-label` in JavaScript, and these components skip that step.
+const ignoredAriaLabel = {
+  selector:
+    'JSXOpeningElement[name.name=/^(ActivityIndicator|FlatList|Image|ScrollView|Svg|Switch|VideoView|WebView)$/] > JSXAttribute[name.name="aria-label"]',
+  message: 'A phone ignores aria-label on this component. Use accessibilityLabel.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     'src/api/generated',
@@ -80,6 +87,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...productionZones] }],
+      'no-restricted-syntax': ['error', ignoredAriaLabel],
     },
   },
 ]);

@@ -7,5 +7,5 @@ import { usePalette } from '@/src/context/PaletteContext';
 
 export function Spinner({ color = 'accent' }: { color?: ColorName }): ReactElement {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} color={usePalette()[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('loading')} color={usePalette()[color]} />;
 }

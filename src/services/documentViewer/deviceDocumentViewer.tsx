@@ -15,7 +15,7 @@ function DocumentView({ file, onError }: DocumentViewProps): ReactElement {
   const uri = resolveUri(file.path);
   return (
     <WebView
-      aria-label={file.title}
+      accessibilityLabel={file.title}
       source={{ uri }}
       // WebKit renders a DOCX through Quick Look, under a URL scheme of its own.
       originWhitelist={['file://*', 'x-apple-ql-id*']}

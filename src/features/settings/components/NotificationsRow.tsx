@@ -19,7 +19,7 @@ export function NotificationsRow(): ReactElement {
       description={t('notifications.description')}
       trailing={
         <Switch
-          aria-label={t('notifications.title')}
+          accessibilityLabel={t('notifications.title')}
           value={settings.notifications}
           onValueChange={(notifications) => updateSettings({ notifications })}
           hitSlop={spacing.xl}
