@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +32,14 @@ export function ModalLayer({
   const isMotionReduced = useReducedMotion();
   // A sheet extends under the home bar, and pads its own content.
   const marginBottom = position === 'center' ? insets.bottom : 0;
+  const navigation = use(NavigationContext);
+
+  // A native modal would stay above a screen that a notification or a link opens.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isVisible, navigation, onClose],
+  );
+
   return (
     <Modal
       aria-label={title}

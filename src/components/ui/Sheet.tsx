@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -30,6 +30,12 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  // Otherwise the field under the sheet keeps its focus, and its keyboard can cover the sheet.
+  useEffect(() => {
+    if (modalProps.isVisible) Keyboard.dismiss();
+  }, [modalProps.isVisible]);
+
   return (
     <ModalLayer position="bottom" {...modalProps}>
       <View
