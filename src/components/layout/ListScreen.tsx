@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, type FlatListProps, Keyboard } from 'react-native';
 
 import { useStyles } from './styles/Screen.styles';
 import { useContentStyle } from './useContentStyle';
@@ -24,6 +24,8 @@ export function ListScreen<Item>({
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      // The keyboard would cover the last rows, and iOS's number pad has no key that closes it.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       windowSize={WINDOW_SIZE}
       refreshControl={refreshControl}
       style={styles.screen}

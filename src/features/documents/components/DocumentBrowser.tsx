@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { DocumentCollection } from '@/src/api/generated/sdk';
 import { ListScreen } from '@/src/components/layout';
@@ -62,7 +61,6 @@ export function DocumentBrowser({ collection, categoryId }: DocumentBrowserProps
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => renderRow(item)}
       onRefresh={query.refetch}
-      onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         <Column gap="xl">
           <SearchField

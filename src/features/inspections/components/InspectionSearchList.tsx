@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { joinPages } from '@/src/api';
 import { zInspectionQuery } from '@/src/api/generated/schemas/zod.gen';
@@ -39,7 +38,6 @@ export function InspectionSearchList({
       keyExtractor={(inspection) => inspection.id}
       renderItem={({ item }) => <InspectionCard inspection={item} onOpen={openInspection} />}
       onRefresh={() => Promise.all([results.refetch(), coverage.refetch()])}
-      onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={
         <Column gap="xl">
           <Column gap="xs">
