@@ -65,8 +65,9 @@ export const appConfig: ExpoConfig = {
       {
         image: './assets/splash.png',
         imageWidth: 160,
-        // The OS draws it before the theme setting is read, so it has the colour of neither theme.
+        // The OS chooses by its own theme, because the app's setting has not been read yet.
         backgroundColor: palettes.light.brandStart,
+        dark: { image: './assets/splash.png', backgroundColor: palettes.dark.background },
       },
     ],
     [

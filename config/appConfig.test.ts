@@ -4,6 +4,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import type { AndroidConfig, InfoPlist } from 'expo/config-plugins';
 
 import { dependencies } from '../package.json';
+import { palettes } from '../src/constants/theme';
 import { nativeStrings } from './nativeStrings';
 
 function runExpoConfig(variables: Record<string, string> = {}) {
@@ -44,6 +45,11 @@ function listLibraryPermissions() {
       ...readFileSync(path, 'utf8').matchAll(/<uses-permission[^>]*?android:name="([^"]+)"/g),
     ])
     .map((match) => String(match[1]));
+}
+
+function readPngSize(path: string) {
+  const bytes = readFileSync(path);
+  return { width: bytes.readUInt32BE(16), height: bytes.readUInt32BE(20) };
 }
 
 const { config, infoPlist, manifest, android } = introspectConfig();
@@ -129,12 +135,33 @@ test('Android opens otklik: links', () => {
   expect(filters.map((filter) => filter.data?.[0]?.$['android:scheme'])).toContain('otklik');
 });
 
-test("the splash screen has the brand colour, whatever the OS's theme", () => {
-  expect(android.colors.resources.color).toContainEqual({
+test.each([
+  ['light', android.colors, palettes.light.brandStart],
+  ['dark', android.colorsNight, palettes.dark.background],
+])('the splash screen has a background for the %s theme', (_theme, colors, expectedColor) => {
+  expect(colors.resources.color).toContainEqual({
     $: { name: 'splashscreen_background' },
-    _: '#176B87',
+    _: expectedColor,
   });
-  expect(JSON.stringify(android.colorsNight)).not.toContain('splashscreen_background');
+});
+
+test('both platforms have the same identifier and build number', () => {
+  expect(config.ios).toMatchObject({
+    bundleIdentifier: config.android.package,
+    buildNumber: String(config.android.versionCode),
+  });
+});
+
+test.each([
+  ['icon', config.icon],
+  ['adaptive icon', config.android.adaptiveIcon.foregroundImage],
+  ['monochrome icon', config.android.adaptiveIcon.monochromeImage],
+])('the %s is 1,024 pixels square', (_name, path) => {
+  expect(readPngSize(path)).toEqual({ width: 1024, height: 1024 });
+});
+
+test("Android's back gesture reaches React Navigation, which has no predictive back", () => {
+  expect(manifest.application?.[0]?.$['android:enableOnBackInvokedCallback']).toBe('false');
 });
 
 test('a build with no Google Maps key turns the map off', () => {
@@ -151,9 +178,12 @@ test('a Google Maps key reaches both platforms and turns the map on', () => {
   });
 });
 
-test('a production build with a plain HTTP address fails and names the setting', () => {
-  const { status, stderr } = runExpoConfig({ EXPO_PUBLIC_API_URL: 'http://otklik.example' });
+test.each(['', 'http://otklik.example'])(
+  'a production build with the API address %j fails and names the setting',
+  (apiUrl) => {
+    const { status, stderr } = runExpoConfig({ EXPO_PUBLIC_API_URL: apiUrl });
 
-  expect(status).toBe(1);
-  expect(stderr).toContain('needs EXPO_PUBLIC_API_URL to be the HTTPS origin');
-});
+    expect(status).toBe(1);
+    expect(stderr).toContain('needs EXPO_PUBLIC_API_URL to be the HTTPS origin');
+  },
+);
