@@ -1,3 +1,6 @@
+// Not UTC, so that code which takes local time for UTC fails its test.
+process.env.TZ = 'Asia/Yekaterinburg';
+
 const ESM_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',
@@ -9,33 +12,33 @@ const ESM_PACKAGE_PREFIXES = [
   'kdbush',
 ];
 
-const sharedProjectConfig = {
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/(server|\\.cache|dist|dev/dist)/'],
-  transformIgnorePatterns: [
-    `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
-    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
-  ],
-};
+const FIRST_PARTY_SOURCE_PATTERN = '^(?!.*(/node_modules/|\\.test\\.)).*\\.tsx?$';
+
+function createProject(platform, testDirectory) {
+  // Tests run the code that ships, which React Compiler has memoized.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`${testDirectory}/**/*.test.{ts,tsx}`],
+    transform: { [FIRST_PARTY_SOURCE_PATTERN]: ['babel-jest', { caller }] },
+    // Timers run only when a test advances them, as `waitFor` does, so machine load fails no test.
+    fakeTimers: { enableGlobally: true, now: Date.parse('2027-03-10T09:00:00Z') },
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts', '<rootDir>/testing/failOnConsoleOutput.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/(server|\\.cache|dist|dev/dist)/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join('|')}))`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    ],
+  };
+}
 
 /** @type {import('jest').Config} */
 module.exports = {
   // The first test of a file also pays for transforming React Native's lazily loaded modules.
   testTimeout: 120_000,
-  projects: [
-    {
-      ...sharedProjectConfig,
-      displayName: 'ios',
-      preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
-    },
-    {
-      ...sharedProjectConfig,
-      displayName: 'android',
-      preset: 'jest-expo/android',
-      testMatch: ['<rootDir>/src/services/**/*.test.{ts,tsx}'],
-    },
-  ],
+  projects: [createProject('ios', '<rootDir>'), createProject('android', '<rootDir>/src/services')],
 };

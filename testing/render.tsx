@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { configure, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,8 +19,6 @@ import type { SectionDefinition } from '@/src/types/sections';
 
 import { createFakeServices } from './fakes';
 import { TEST_API_URL, TEST_TOKEN } from './testSession';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 interface RenderOptions {
   /** Signs this user in. The default is a guest. */
