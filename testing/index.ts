@@ -1,3 +1,3 @@
-export { createProblem, type FakeRequest, installFakeApi } from './fakeApi';
+export { createProblem, type FakeRequest, type FakeResponse, installFakeApi } from './fakeApi';
 export { createProviders, renderScreens, renderWithProviders } from './render';
 export { TEST_API_URL, TEST_TOKEN, TEST_USER } from './testSession';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   type MutationKey,
   useIsMutating,
@@ -33,11 +34,13 @@ export function useIsSendingAddition(appealId: string): boolean {
   return useIsMutating({ mutationKey: createSendKey(appealId) }) > 0;
 }
 
+/** Closes the calling screen after a success, unless another screen has replaced or covered it. */
 export function useSendAddition(
-  { id: appealId, userId }: Appeal,
+  { id: appealId, userId, registrationNo }: Appeal,
   { saveDraft, deleteDraft }: AdditionDraftState,
 ): AdditionSending {
   const { t } = useTranslation('tracking');
+  const navigation = useNavigation();
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const { fileStorage } = useServices();
@@ -52,12 +55,23 @@ export function useSendAddition(
         apiClient,
         fileStorage,
         appealId,
-        onPartSent: saveDraft,
+        saveRemainder: saveDraft,
         onProgress: setProgress,
       });
       await deleteDraft();
     },
-    onSuccess: () => showToast(t('addition.sent')),
+    onSuccess: () => {
+      showToast(t('addition.sent'));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+    onError: () => {
+      // A focused form shows the failure itself.
+      if (!navigation.isFocused()) {
+        showToast(t('addition.failedInBackground', { registrationNo }));
+      }
+    },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: createAppealsKey(userId) }),
   });
 

@@ -8,7 +8,7 @@ import { normalizeMultilineText } from '@/src/utils/text';
 export const MAX_MESSAGE_LENGTH = zAppealMessageRequest.shape.text.maxLength ?? Infinity;
 
 export const additionDraftSchema = z.object({
-  /** The idempotency key of `text`. */
+  /** The idempotency key of `text`. An edit keeps it: the server may hold the previous text. */
   messageId: z.string(),
   text: z.string(),
   attachments: z.array(localAttachmentSchema),
@@ -23,10 +23,4 @@ export function createEmptyDraft(): AdditionDraft {
 
 export function isDraftEmpty({ text, attachments }: AdditionDraft): boolean {
   return normalizeMultilineText(text) === '' && attachments.length === 0;
-}
-
-/** Other content needs another id: the old content may have arrived, and its response been lost. */
-export function replaceDraftText(draft: AdditionDraft, text: string): AdditionDraft {
-  const isSameContent = normalizeMultilineText(text) === normalizeMultilineText(draft.text);
-  return { ...draft, text, messageId: isSameContent ? draft.messageId : randomUUID() };
 }

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Appeal } from '@/src/api/generated/sdk';
-import { createProblem, type FakeRequest, TEST_USER } from '@/testing';
+import type { Appeal, AppealMessageRequest } from '@/src/api/generated/sdk';
+import { createProblem, type FakeRequest, type FakeResponse, TEST_USER } from '@/testing';
 import {
   createTestEvent,
   installTrackingApi,
@@ -26,6 +26,10 @@ function getFormField({ body }: FakeRequest, name: string) {
   return (body as FormData).getAll(name)[0];
 }
 
+function acceptMessage() {
+  return { status: 201, data: createTestEvent() };
+}
+
 function acceptUpload(request: FakeRequest) {
   return { status: 201, data: { id: getFormField(request, 'id') } };
 }
@@ -38,7 +42,20 @@ async function openForm(overrides: Partial<Appeal> = {}) {
   await screen.findByLabelText('Message');
   const listRequests = (suffix: string) =>
     api.requests.filter(({ route }) => route.endsWith(suffix));
-  return { appeal, handlers: api.handlers, listRequests, ...context };
+  const listMessageIds = () =>
+    listRequests('/messages').map(({ body }) => (body as AppealMessageRequest).id);
+  return { appeal, handlers: api.handlers, listRequests, listMessageIds, ...context };
+}
+
+/** Sends a message whose request gets `response` once `finishRequest` is called. */
+async function startSending(response: FakeResponse) {
+  const context = await openForm();
+  let resolveResponse: (response: FakeResponse) => void;
+  context.handlers[MESSAGE_ROUTE] = () => new Promise((resolve) => (resolveResponse = resolve));
+  await typeMessage(MESSAGE_TEXT);
+  await pressButton('Send');
+  await screen.findByText('Sending your addition');
+  return { ...context, finishRequest: () => resolveResponse(response) };
 }
 
 function waitUntilFormCloses() {
@@ -61,7 +78,7 @@ async function attachFiles({ pickers }: FakeServices, fileNames: string[]) {
 
 test('a sent addition leaves no draft and no local file', async () => {
   const { handlers, services } = await openForm();
-  handlers[MESSAGE_ROUTE] = () => ({ status: 201, data: createTestEvent() });
+  handlers[MESSAGE_ROUTE] = acceptMessage;
   handlers[UPLOAD_ROUTE] = acceptUpload;
   await typeMessage(MESSAGE_TEXT);
   await attachFiles(services, ['Справка.pdf']);
@@ -88,6 +105,53 @@ test('a message that failed is sent with the same id after a restart', async () 
   const [firstRequest, secondRequest] = listRequests('/messages');
   expect(firstRequest?.body).toMatchObject({ text: MESSAGE_TEXT });
   expect(secondRequest).toEqual(firstRequest);
+});
+
+test('a message that was edited after a failure is sent with the same id', async () => {
+  const { listMessageIds } = await openForm();
+  await typeMessage(MESSAGE_TEXT);
+  await pressButton('Send');
+  await screen.findByText(/stays here as a draft/);
+
+  await typeMessage('Долг выплатили полностью.');
+  await pressButton('Send');
+
+  await screen.findByText(/stays here as a draft/);
+  const [firstId, secondId] = listMessageIds();
+  expect(secondId).toBe(firstId);
+});
+
+test('the edit of a message that arrived gets a new id after a notice', async () => {
+  const { handlers, listMessageIds } = await openForm();
+  handlers[MESSAGE_ROUTE] = () => createProblem(409, 'idempotency_conflict');
+  await typeMessage(MESSAGE_TEXT);
+  await pressButton('Send');
+  await screen.findByText(/received this message before you edited it/);
+  handlers[MESSAGE_ROUTE] = acceptMessage;
+
+  await pressButton('Send');
+
+  await waitUntilFormCloses();
+  expect(new Set(listMessageIds()).size).toBe(2);
+});
+
+test('a failure after the form has closed is reported', async () => {
+  const { finishRequest } = await startSending(createProblem(500, 'internal_error'));
+  await pressButton('Back');
+
+  finishRequest();
+
+  expect(await screen.findByText(/2027-0000001 was not sent/)).toBeOnTheScreen();
+});
+
+test('a success does not close a screen that covers the form', async () => {
+  const { finishRequest, navigation } = await startSending(acceptMessage());
+  await act(async () => navigation.navigate('MyAppeals'));
+
+  finishRequest();
+
+  await screen.findByText('Added to the appeal');
+  expect(navigation.getCurrentRoute()?.name).toBe('MyAppeals');
 });
 
 test('a retry sends only the files that did not arrive', async () => {

@@ -83,6 +83,12 @@ export const tracking = {
     failed: 'Sending did not finish',
     unsent: 'You have an unsent addition to this appeal.',
     showUnsent: 'Show the addition',
+    keptAsDraft:
+      'What is unsent stays here as a draft until you press Send. Nothing will be added twice.',
+    failedInBackground:
+      'Your addition to appeal No. {{registrationNo}} was not sent. Open the appeal to send it again.',
+    earlierTextArrived:
+      'The office received this message before you edited it. Press Send to add the edited text as a second message.',
     empty: 'Write a message or attach a file',
     tooLong: 'The message is too long',
     closed:

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasProblemCode } from '@/src/api';
 import type { Appeal } from '@/src/api/generated/sdk';
 import { FormScreen } from '@/src/components/layout';
 import { QueryPlaceholder } from '@/src/components/query';
@@ -28,9 +29,13 @@ export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
   const draft = draftQuery.data;
 
   function describeFailure(error: Error): string {
-    return error instanceof FileStorageError && error.code === 'fileMissing'
-      ? t('addition.fileMissing', { fileName: progress?.fileName })
-      : getErrorMessage(error);
+    if (error instanceof FileStorageError && error.code === 'fileMissing') {
+      return t('addition.fileMissing', { fileName: progress?.fileName });
+    }
+    if (hasProblemCode(error, 'idempotency_conflict')) {
+      return t('addition.earlierTextArrived');
+    }
+    return `${getErrorMessage(error)}\n${t('addition.keptAsDraft')}`;
   }
 
   if (!draft) return <QueryPlaceholder query={draftQuery} />;
@@ -55,9 +60,7 @@ export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
             initialDraft={draft}
             failureMessage={mutation.error ? describeFailure(mutation.error) : undefined}
             onChange={saveDraft}
-            onSubmit={(submittedDraft) =>
-              mutation.mutate(submittedDraft, { onSuccess: () => navigation.goBack() })
-            }
+            onSubmit={mutation.mutate}
           />
         )}
         {!isSending && !isDraftEmpty(draft) && (

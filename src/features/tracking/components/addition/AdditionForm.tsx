@@ -7,12 +7,7 @@ import { getAppealState } from '@/src/features/appeals';
 import { AttachmentsEditor, useIsPickingAttachments } from '@/src/features/attachments';
 import { countCodePoints, normalizeMultilineText } from '@/src/utils/text';
 
-import {
-  type AdditionDraft,
-  isDraftEmpty,
-  MAX_MESSAGE_LENGTH,
-  replaceDraftText,
-} from '../../rules/additionDraft';
+import { type AdditionDraft, isDraftEmpty, MAX_MESSAGE_LENGTH } from '../../rules/additionDraft';
 import { getAdditionDirectory } from '../../storage/additionDraftStore';
 
 interface AdditionFormProps {
@@ -63,7 +58,7 @@ export function AdditionForm({
         counter={t('appealForm:text.counter', { length, maxLength: MAX_MESSAGE_LENGTH })}
         error={excessLength > 0 ? t('appealForm:text.excess', { count: excessLength }) : undefined}
         value={draft.text}
-        onChangeText={(text) => changeDraft(replaceDraftText(draft, text))}
+        onChangeText={(text) => changeDraft({ ...draft, text })}
       />
       {maxFileCount > 0 && (
         <AttachmentsEditor
