@@ -90,4 +90,17 @@ module.exports = defineConfig([
       'no-restricted-syntax': ['error', ignoredAriaLabel],
     },
   },
+  {
+    files: ['src/features/*/{components,screens}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@tanstack/react-query',
+          importNames: ['useInfiniteQuery', 'useMutation', 'useQuery'],
+          message: "Call it in a hook in the feature's hooks/.",
+        },
+      ],
+    },
+  },
 ]);

@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
 
 import { type ApiClient, createPrivateKey } from '@/src/api';
 import {
@@ -11,15 +11,20 @@ import {
 
 const MAX_PAGE_SIZE = 100;
 
+/** The prefix of every query on an account's appointments. */
+export function createAppointmentsKey(accountId: string): QueryKey {
+  return createPrivateKey(accountId, 'appointments');
+}
+
 export function createAppointmentListKey(accountId: string): QueryKey {
-  return createPrivateKey(accountId, 'appointments', 'list');
+  return [...createAppointmentsKey(accountId), 'list'];
 }
 
-function createAppointmentKey(accountId: string, appointmentId: string): QueryKey {
-  return createPrivateKey(accountId, 'appointments', 'detail', appointmentId);
+export function createAppointmentKey(accountId: string, appointmentId: string): QueryKey {
+  return [...createAppointmentsKey(accountId), 'detail', appointmentId];
 }
 
-function createSlotsKey(officeId: string): QueryKey {
+export function createSlotsKey(officeId: string): QueryKey {
   return ['slots', officeId];
 }
 
@@ -67,25 +72,4 @@ export function getSlotsQueryOptions(
     persister: undefined,
     gcTime: 0,
   };
-}
-
-/** Reloads the account's appointments, and the free slots of `officeId`. */
-export function invalidateAppointments(
-  queryClient: QueryClient,
-  accountId: string,
-  officeId: string,
-): void {
-  void queryClient.invalidateQueries({ queryKey: createPrivateKey(accountId, 'appointments') });
-  void queryClient.invalidateQueries({ queryKey: createSlotsKey(officeId) });
-}
-
-/** Shows a change at once, even if the network is lost before the queries reload. */
-export function cacheAppointment(queryClient: QueryClient, appointment: Appointment): void {
-  const { id, userId } = appointment;
-  queryClient.setQueryData(createAppointmentKey(userId, id), appointment);
-  queryClient.setQueryData<Appointment[]>(
-    createAppointmentListKey(userId),
-    (appointments) =>
-      appointments && [appointment, ...appointments.filter((other) => other.id !== id)],
-  );
 }

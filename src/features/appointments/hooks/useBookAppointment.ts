@@ -6,7 +6,7 @@ import { type Appointment, bookAppointment } from '@/src/api/generated/sdk';
 import { useAccountId } from '@/src/hooks/useAccountId';
 import { useApiClient } from '@/src/hooks/useApiClient';
 
-import { cacheAppointment, invalidateAppointments } from '../api/appointmentQueries';
+import { cacheAppointment, invalidateAppointments } from '../api/appointmentCache';
 import type { BookingValues } from '../rules/bookingSchema';
 
 export type BookingMutation = UseMutationResult<Appointment, Error, BookingValues>;

@@ -5,7 +5,7 @@ import { type Appointment, cancelAppointment } from '@/src/api/generated/sdk';
 import { useToast } from '@/src/components/ui';
 import { useApiClient } from '@/src/hooks/useApiClient';
 
-import { cacheAppointment, invalidateAppointments } from '../api/appointmentQueries';
+import { cacheAppointment, invalidateAppointments } from '../api/appointmentCache';
 
 export function useCancelAppointment(
   appointment: Appointment,

@@ -1,19 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
 import { SkeletonCards } from '@/src/components/ui';
-import { useApiClient } from '@/src/hooks/useApiClient';
 import type { ScreenProps } from '@/src/types/routes';
 
-import { getInspectionQueryOptions } from '../api/inspectionQueries';
 import { InspectionFacts } from '../components/InspectionFacts';
 import { InspectionSummary } from '../components/InspectionSummary';
 import { SubscriptionCard } from '../components/SubscriptionCard';
+import { useInspection } from '../hooks/useInspection';
 
 export function InspectionDetailScreen({ route }: ScreenProps<'InspectionDetail'>): ReactElement {
-  const query = useQuery(getInspectionQueryOptions(useApiClient(), route.params.inspectionId));
+  const query = useInspection(route.params.inspectionId);
 
   return (
     <ScrollScreen onRefresh={query.refetch}>

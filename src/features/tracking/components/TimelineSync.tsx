@@ -5,7 +5,7 @@ import { useAppealList } from '@/src/features/appeals';
 import { useApiClient } from '@/src/hooks/useApiClient';
 import { useSession } from '@/src/hooks/useSession';
 
-import { cacheTimelines } from '../api/timelineQueries';
+import { cacheTimelines } from '../api/timelineCache';
 
 function AccountTimelineSync(): null {
   const apiClient = useApiClient();

@@ -1,13 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Skeleton, SkeletonGroup } from '@/src/components/ui';
 import { radii, sizes } from '@/src/constants/theme';
-import { useApiClient } from '@/src/hooks/useApiClient';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 
-import { getSlotsQueryOptions } from '../../api/appointmentQueries';
+import { useSlots } from '../../hooks/useSlots';
 import { SlotPicker } from './SlotPicker';
 
 interface SlotFieldProps {
@@ -21,7 +19,7 @@ interface SlotFieldProps {
 export function SlotField({ officeId, ...pickerProps }: SlotFieldProps): ReactElement {
   const { t } = useTranslation(['appointments', 'common']);
   const getErrorMessage = useErrorMessage();
-  const { data: slots, error, refetch } = useQuery(getSlotsQueryOptions(useApiClient(), officeId));
+  const { data: slots, error, refetch } = useSlots(officeId);
   const firstSlotStart = slots?.items[0]?.slotStart;
 
   if (slots && firstSlotStart) {

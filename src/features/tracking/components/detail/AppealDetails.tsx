@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,9 +6,8 @@ import { QueryContent } from '@/src/components/query';
 import { Banner, SectionTitle, SkeletonCards } from '@/src/components/ui';
 import { getAppealState } from '@/src/features/appeals';
 import { useMarkAppealRead } from '@/src/features/notifications';
-import { useApiClient } from '@/src/hooks/useApiClient';
 
-import { getTimelineQueryOptions } from '../../api/timelineQueries';
+import { useTimeline } from '../../hooks/useTimeline';
 import { AppealActions } from './AppealActions';
 import { AppealContentCard } from './AppealContentCard';
 import { ReceiptCard } from './ReceiptCard';
@@ -21,7 +19,7 @@ import { WithdrawButton } from './WithdrawButton';
 
 export function AppealDetails({ appeal }: { appeal: Appeal }): ReactElement {
   const { t } = useTranslation('tracking');
-  const timelineQuery = useQuery(getTimelineQueryOptions(useApiClient(), appeal));
+  const timelineQuery = useTimeline(appeal);
   const isOpen = getAppealState(appeal.status) === 'open';
   const retraction = timelineQuery.data?.events.findLast(({ kind }) => kind === 'replyRetracted');
   useMarkAppealRead(appeal.id);

@@ -2,7 +2,7 @@ import { createProviders, TEST_USER } from '@/testing';
 import { installTrackingApi } from '@/testing/appeals/renderTrackingScreens';
 import { createTestAppeal } from '@/testing/appeals/testAppeals';
 
-import { cacheTimelines } from './timelineQueries';
+import { cacheTimelines } from './timelineCache';
 
 test('cacheTimelines fetches again only the timeline of a changed appeal', async () => {
   const [unchangedAppeal, changedAppeal] = [createTestAppeal(), createTestAppeal()];
