@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { zTaxId } from '@/src/api/generated/schemas/zod.gen';
 
 const CHECK_DIGIT_WEIGHTS = [3, 7, 2, 4, 10, 3, 5, 9, 4, 6, 8];
@@ -6,6 +8,9 @@ const CHECK_DIGIT_WEIGHTS = [3, 7, 2, 4, 10, 3, 5, 9, 4, 6, 8];
 export function normalizeTaxId(typedTaxId: string): string {
   return typedTaxId.replace(/[\s\p{Pd}\p{Cf}]/gu, '').replace(/^инн:?/i, '');
 }
+
+/** Takes a tax ID as typed, and gives its 10 or 12 digits. */
+export const taxIdSchema = z.string().overwrite(normalizeTaxId).pipe(zTaxId);
 
 function isCheckDigitValid(digits: number[], index: number): boolean {
   const weightedSum = CHECK_DIGIT_WEIGHTS.slice(-index).reduce(
@@ -17,8 +22,8 @@ function isCheckDigitValid(digits: number[], index: number): boolean {
 
 /** Returns true for 10 or 12 digits that are probably mistyped, and false for any other text. */
 export function hasWrongCheckDigit(typedTaxId: string): boolean {
-  const taxId = normalizeTaxId(typedTaxId);
-  if (!zTaxId.safeParse(taxId).success) return false;
+  const taxId = taxIdSchema.safeParse(typedTaxId).data;
+  if (!taxId) return false;
   const digits = [...taxId].map(Number);
   const checkDigitIndexes = digits.length === 10 ? [9] : [10, 11];
   return !checkDigitIndexes.every((index) => isCheckDigitValid(digits, index));

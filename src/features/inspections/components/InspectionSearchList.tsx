@@ -7,9 +7,9 @@ import { ListScreen } from '@/src/components/layout';
 import { StaleDataBanner, usePagingProps } from '@/src/components/query';
 import { Column, IconText, SearchField } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
+import { taxIdSchema } from '@/src/rules/taxId';
 
 import type { InspectionSearch } from '../hooks/useInspectionSearch';
-import { parseTaxId } from '../rules/parseTaxId';
 import { InspectionCard } from './InspectionCard';
 import { SearchFilterBar } from './SearchFilterBar';
 import { SearchPlaceholder } from './SearchPlaceholder';
@@ -28,7 +28,7 @@ export function InspectionSearchList({
   const { t } = useTranslation('inspections');
   const { formatDateTime } = useFormatters();
   const { results, coverage, openInspection } = search;
-  const taxId = parseTaxId(search.criteria.query);
+  const taxId = taxIdSchema.safeParse(search.criteria.query).data;
   const updatedAt = coverage.data?.updatedAt;
   const pagingProps = usePagingProps(results);
 

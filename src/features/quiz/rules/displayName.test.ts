@@ -1,10 +1,10 @@
-import { parseDisplayName } from './displayName';
+import { displayNameSchema } from './displayName';
 
 test.each([
   ['  Мария   К. ', 'Мария К.'],
   ['🙂'.repeat(30), '🙂'.repeat(30)],
-  [' Я ', null],
-  ['я'.repeat(31), null],
-])('parseDisplayName turns "%s" into %p', (text, expected) => {
-  expect(parseDisplayName(text)).toBe(expected);
+  [' Я ', undefined],
+  ['я'.repeat(31), undefined],
+])('displayNameSchema turns "%s" into %p', (text, expected) => {
+  expect(displayNameSchema.safeParse(text).data).toBe(expected);
 });

@@ -1,12 +1,14 @@
+import { z } from 'zod';
+
 import { zUserUpdate } from '@/src/api/generated/schemas/zod.gen';
 import { normalizeSingleLineText } from '@/src/utils/text';
 
-const displayNameSchema = zUserUpdate.shape.displayName.unwrap();
-const { minLength, maxLength } = displayNameSchema;
+const contract = zUserUpdate.shape.displayName.unwrap();
 
-export const DISPLAY_NAME_LIMITS = { min: minLength ?? 0, max: maxLength ?? Infinity };
+export const DISPLAY_NAME_LIMITS = {
+  min: contract.minLength ?? 0,
+  max: contract.maxLength ?? Infinity,
+};
 
-/** Returns the normalised name, or null if its length is out of range. */
-export function parseDisplayName(text: string): string | null {
-  return displayNameSchema.safeParse(normalizeSingleLineText(text)).data ?? null;
-}
+/** Takes the name as typed, and gives it as the API takes it. */
+export const displayNameSchema = z.string().overwrite(normalizeSingleLineText).pipe(contract);
