@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/src/api';
+import { zAppealEventKind } from '@/src/api/generated/schemas/zod.gen';
 import { type Appeal, type AppealEvent, listAppealEvents } from '@/src/api/generated/sdk';
 import { createAppealKey } from '@/src/features/appeals';
 
@@ -18,7 +19,9 @@ export function getTimelineQueryOptions(
     queryKey: [...createAppealKey(userId, id), 'timeline'],
     queryFn: async ({ signal }) => {
       const { data } = await listAppealEvents({ client: apiClient, path: { id }, signal });
-      return { events: data.items, appealUpdatedAt: updatedAt };
+      // A newer server can send a kind that this version cannot display.
+      const events = data.items.filter(({ kind }) => zAppealEventKind.options.includes(kind));
+      return { events, appealUpdatedAt: updatedAt };
     },
   };
 }

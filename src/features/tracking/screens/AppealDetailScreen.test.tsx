@@ -70,6 +70,18 @@ test('the timeline gives the new date and the reason of an extension', async () 
   expect(screen.getByText('Экспертиза')).toBeOnTheScreen();
 });
 
+test('the timeline omits an event kind from a newer server', async () => {
+  const unknownEvent = createTestEvent({ kind: 'newKind' as AppealEvent['kind'], note: 'Новое' });
+  await openAppeal({}, [
+    unknownEvent,
+    createTestEvent({ kind: 'messageAdded', note: 'Уточнение' }),
+  ]);
+
+  await screen.findByText('Уточнение');
+
+  expect(screen.queryByText('Новое')).toBeNull();
+});
+
 test('a retracted reply is explained while the appeal awaits a new one', async () => {
   await openAppeal({ status: 'inReview' }, [
     createTestEvent({ status: 'answered', isRetracted: true }),
