@@ -3,6 +3,7 @@ import 'dayjs/locale/ru';
 import dayjs, { type ConfigType } from 'dayjs';
 
 import type { Language } from '@/src/api/generated/sdk';
+import { getSlotDate, getSlotTime } from '@/src/rules/slotStart';
 
 import { i18n } from './i18n';
 
@@ -24,7 +25,7 @@ export function formatDateTime(value: ConfigType, language: Language): string {
 
 /** Shows an appointment in the office's time, which is the one that the server writes it in. */
 export function formatSlotStart(slotStart: string, language: Language): string {
-  return `${formatDate(slotStart.slice(0, 10), language)}, ${slotStart.slice(11, 16)}`;
+  return `${formatDate(getSlotDate(slotStart), language)}, ${getSlotTime(slotStart)}`;
 }
 
 /** Rounds up to one decimal, so that a size just over a limit never reads as equal to it. */

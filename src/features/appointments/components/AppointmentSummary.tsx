@@ -6,9 +6,10 @@ import { AppText, Banner, Card, Column, Divider, IconText, Row } from '@/src/com
 import { useCurrentMinuteMs } from '@/src/hooks/useCurrentMinuteMs';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useLanguage } from '@/src/hooks/useLanguage';
+import { getSlotDate } from '@/src/rules/slotStart';
 
 import { getAppointmentState } from '../rules/appointmentState';
-import { formatWeekday, getSlotDate } from '../rules/slotTime';
+import { formatWeekday } from '../rules/slotTime';
 import { AppointmentChip } from './AppointmentChip';
 import { TimeZoneNote } from './TimeZoneNote';
 

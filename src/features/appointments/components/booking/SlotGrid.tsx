@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppPressable, AppText } from '@/src/components/ui';
+import { getSlotTime } from '@/src/rules/slotStart';
 
-import { getSlotTime } from '../../rules/slotTime';
 import { useStyles } from '../../styles/SlotGrid.styles';
 
 interface SlotGridProps {

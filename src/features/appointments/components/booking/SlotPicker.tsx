@@ -6,8 +6,9 @@ import { Banner, FieldFrame, SelectField } from '@/src/components/ui';
 import { useFormatters } from '@/src/hooks/useFormatters';
 import { useLanguage } from '@/src/hooks/useLanguage';
 import { useServices } from '@/src/hooks/useServices';
+import { getSlotDate } from '@/src/rules/slotStart';
 
-import { formatWeekday, getSlotDate } from '../../rules/slotTime';
+import { formatWeekday } from '../../rules/slotTime';
 import { TimeZoneNote } from '../TimeZoneNote';
 import { SlotGrid } from './SlotGrid';
 
