@@ -20,7 +20,7 @@ interface AppProps {
 }
 
 export function App({ services, apiUrl }: AppProps): ReactElement {
-  const { runtime, hasFailed, retry } = useStartup(services, apiUrl);
+  const { runtime, hasFailed, retryStartup } = useStartup(services, apiUrl);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -31,7 +31,7 @@ export function App({ services, apiUrl }: AppProps): ReactElement {
           </SectionsContext>
         </AppProviders>
       ) : (
-        hasFailed && <StartupFailureNotice onRetry={retry} />
+        hasFailed && <StartupFailureNotice onRetry={retryStartup} />
       )}
     </SafeAreaProvider>
   );

@@ -11,7 +11,7 @@ interface Startup {
   /** Null until the settings, the session and the fonts have loaded. */
   runtime: AppRuntime | null;
   hasFailed: boolean;
-  retry: () => void;
+  retryStartup: () => void;
 }
 
 export function useStartup(services: Services, apiUrl: string): Startup {
@@ -32,5 +32,5 @@ export function useStartup(services: Services, apiUrl: string): Startup {
     );
   }, [services, apiUrl, hasFailed]);
 
-  return { runtime, hasFailed, retry: () => setHasFailed(false) };
+  return { runtime, hasFailed, retryStartup: () => setHasFailed(false) };
 }

@@ -18,13 +18,13 @@ const markSvg = readFileSync('assets/mark.svg', 'utf8');
 
 function renderIcon(fileName: string, options: IconOptions): void {
   const { sizePixels, margin = 0, backgroundRadius, checkColor = brandHighlight } = options;
-  const side = 48 + 2 * margin;
+  const viewBoxSize = 48 + 2 * margin;
   const background =
     backgroundRadius === undefined
       ? ''
       : `<rect width="48" height="48" rx="${backgroundRadius}" fill="${brandStart}"/>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePixels}" height="${sizePixels}"
-    viewBox="${-margin} ${-margin} ${side} ${side}" color="${checkColor}">${background}${markSvg}</svg>`;
+    viewBox="${-margin} ${-margin} ${viewBoxSize} ${viewBoxSize}" color="${checkColor}">${background}${markSvg}</svg>`;
   execFileSync('rsvg-convert', ['--output', `assets/${fileName}`], { input: svg });
 }
 

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { use } from 'react';
 
 import { SectionsContext } from '@/src/context/SectionsContext';
 import type { SectionDefinition } from '@/src/types/sections';
@@ -13,7 +13,7 @@ interface Sections {
 }
 
 export function useSections(): Sections {
-  const sections = useContext(SectionsContext);
+  const sections = use(SectionsContext);
   const { tabs } = useSettings().settings;
   return {
     tabSections: tabs.flatMap((name) => sections.filter((section) => section.name === name)),

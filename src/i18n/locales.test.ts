@@ -10,12 +10,12 @@ function flattenStrings(node: object, prefix = ''): [string, string][] {
   );
 }
 
-/** Groups what `select` takes from each string by key, with the plural forms of a key merged. */
-function groupByKey(resources: object, select: (key: string, text: string) => string[]) {
+/** Groups what `getValues` takes from each string by key, with the plural forms of a key merged. */
+function groupByKey(resources: object, getValues: (key: string, text: string) => string[]) {
   const groups: Record<string, string[]> = {};
   for (const [key, text] of flattenStrings(resources)) {
     const baseKey = key.replace(PLURAL_SUFFIX_PATTERN, '');
-    groups[baseKey] = [...new Set([...(groups[baseKey] ?? []), ...select(key, text)])].sort();
+    groups[baseKey] = [...new Set([...(groups[baseKey] ?? []), ...getValues(key, text)])].sort();
   }
   return groups;
 }

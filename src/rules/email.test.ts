@@ -9,8 +9,8 @@ test.each([
   ['ivan+appeals@example.org', 'ivan+appeals@example.org'],
   ['Иван@пример.рф', 'иван@пример.рф'],
   ['\u202Aivan@example.org\u200B ', 'ivan@example.org'],
-])('emailSchema accepts "%s" as %s', (typed, expected) => {
-  expect(emailSchema.parse(typed)).toBe(expected);
+])('emailSchema accepts "%s" as %s', (typedValue, expected) => {
+  expect(emailSchema.parse(typedValue)).toBe(expected);
 });
 
 test.each([
@@ -25,8 +25,8 @@ test.each([
   'ivan@example.r',
   'ivan@192.0.2.10',
   `${'a'.repeat(65)}@example.org`,
-])('isValidEmail rejects "%s"', (typed) => {
-  expect(isValidEmail(typed)).toBe(false);
+])('isValidEmail rejects "%s"', (typedValue) => {
+  expect(isValidEmail(typedValue)).toBe(false);
 });
 
 test('isValidEmail rejects an address over 254 characters', () => {

@@ -17,7 +17,7 @@ export function normalizeEmail(text: string): string {
     .normalize('NFC');
 }
 
-/** Returns whether `text`, once normalised, is one bare address with a dotted domain. */
+/** Returns whether `text`, once normalized, is one bare address with a dotted domain. */
 export function isValidEmail(text: string): boolean {
   const email = normalizeEmail(text);
   const [localPart = '', domain = '', ...extraParts] = email.split('@');

@@ -4,7 +4,7 @@ import { filterByText } from './textSearch';
 
 const NAME = 'Прокуратура Верхне-Озёрского района';
 
-function search(texts: string[], query: string) {
+function filterTexts(texts: string[], query: string) {
   return filterByText(texts, query, (text) => text);
 }
 
@@ -17,15 +17,15 @@ test.each([
   ['quotes and spaces', '  «Озёрского» '],
   ['a dash for a hyphen', 'верхне — озёрского'],
 ])('filterByText finds a name typed with %s', (_name, query) => {
-  expect(search([NAME, 'Прокуратура Лесного района'], query)).toEqual([NAME]);
+  expect(filterTexts([NAME, 'Прокуратура Лесного района'], query)).toEqual([NAME]);
 });
 
 test('filterByText does not match the middle of a word', () => {
-  expect(search(['Томская область', 'Омская область'], 'омск')).toEqual(['Омская область']);
+  expect(filterTexts(['Томская область', 'Омская область'], 'омск')).toEqual(['Омская область']);
 });
 
 test('filterByText keeps every item for a blank query', () => {
-  expect(search([NAME], ' ')).toEqual([NAME]);
+  expect(filterTexts([NAME], ' ')).toEqual([NAME]);
 });
 
 test('filterByText finds any text by its own words in reverse order', () => {
@@ -33,7 +33,7 @@ test('filterByText finds any text by its own words in reverse order', () => {
   fc.assert(
     fc.property(fc.array(word, { minLength: 1 }), (words) => {
       const query = [...words].reverse().join(' ').toUpperCase();
-      expect(search([words.join(' ')], query)).toHaveLength(1);
+      expect(filterTexts([words.join(' ')], query)).toHaveLength(1);
     }),
     { seed: 1 },
   );

@@ -14,7 +14,7 @@ async function pruneDirectory(
   maxBytes: number,
 ): Promise<void> {
   const files = await fileStorage.listFiles(directoryPath);
-  files.sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
+  files.sort((left, right) => right.modifiedAtMs - left.modifiedAtMs);
   let totalBytes = 0;
   for (const file of files) {
     totalBytes += file.sizeBytes;

@@ -13,10 +13,10 @@ const ROUTE = 'GET /news/regions';
 const respondWithRegions = () => ({ data: { items: ['Москва'] } });
 
 function Regions() {
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const query = useQuery({
     queryKey: ['regions'],
-    queryFn: async () => (await listNewsRegions({ client })).data.items,
+    queryFn: async () => (await listNewsRegions({ client: apiClient })).data.items,
   });
   return (
     <>

@@ -19,7 +19,7 @@ export function SelectPill<Value>({
   value,
   onChange,
 }: SelectPillProps<Value>): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedLabel =
     value === undefined
       ? undefined
@@ -32,15 +32,15 @@ export function SelectPill<Value>({
         icon={icon}
         trailingIcon="expand-more"
         isActive={selectedLabel !== undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={label}
         options={options}
         value={value}
         onChange={onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

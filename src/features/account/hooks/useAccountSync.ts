@@ -10,15 +10,15 @@ import { useSession } from '@/src/hooks/useSession';
  * again on reconnect and foreground, which is also how the app detects that its session has ended.
  */
 export function useAccountSync(): void {
-  const { user, apiClient: client, updateUser } = useSession();
+  const { user, apiClient, updateUser } = useSession();
   const language = useLanguage();
 
   useQuery({
     queryKey: createPrivateKey(user?.id, 'accountSync', language),
     queryFn: async ({ signal }) => {
-      let response = await getCurrentUser({ client, signal });
+      let response = await getCurrentUser({ client: apiClient, signal });
       if (response.data.language !== language) {
-        response = await updateCurrentUser({ client, signal, body: { language } });
+        response = await updateCurrentUser({ client: apiClient, signal, body: { language } });
       }
       await updateUser(response.data);
       return response.data;

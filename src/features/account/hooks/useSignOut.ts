@@ -6,16 +6,16 @@ import { useSession } from '@/src/hooks/useSession';
 export type SignOutScope = 'thisDevice' | 'allDevices';
 
 export function useSignOut(scope: SignOutScope): UseMutationResult<void, Error, void> {
-  const { apiClient: client, endSession } = useSession();
+  const { apiClient, endSession } = useSession();
 
   // The local session ends first, so that signing out works offline too.
   async function signOutOnThisDevice(): Promise<void> {
     await endSession('signedOut');
-    await deletePushToken({ client }).finally(() => signOut({ client }));
+    await deletePushToken({ client: apiClient }).finally(() => signOut({ client: apiClient }));
   }
 
   async function signOutOnAllDevices(): Promise<void> {
-    await signOutEverywhere({ client });
+    await signOutEverywhere({ client: apiClient });
     await endSession('signedOut');
   }
 

@@ -20,7 +20,7 @@ export function RefusalDetails({ appeal, onDraftCreated }: RefusalDetailsProps):
   const { t } = useTranslation(['appeals', 'appealForm']);
   const styles = useStyles();
   const language = useLanguage();
-  const { sendAgain, editAppeal, isPending } = useLocalAppealActions();
+  const { resendAppeal, editAppeal, isPending } = useLocalAppealActions();
   const { code, fieldNames, fileName } = appeal.refusal;
   const fields = FIELD_NAMES.filter((name) => fieldNames.includes(name))
     .map((name) => t(`appealForm:fields.${name}`))
@@ -48,7 +48,7 @@ export function RefusalDetails({ appeal, onDraftCreated }: RefusalDetailsProps):
           label={t('outbox.sendAgain')}
           isDisabled={isPending}
           style={styles.action}
-          onPress={() => sendAgain(appeal.id)}
+          onPress={() => resendAppeal(appeal.id)}
         />
       </Row>
     </>

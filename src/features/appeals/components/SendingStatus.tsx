@@ -12,7 +12,7 @@ import type { SendingAppeal } from '../storage/localAppeal';
 export function SendingStatus({ appeal }: { appeal: SendingAppeal }): ReactElement {
   const { t } = useTranslation('appeals');
   const { formatTime } = useFormatters();
-  const { sendAgain } = useLocalAppealActions();
+  const { resendAppeal } = useLocalAppealActions();
   const fraction = useUploadFraction(appeal.id);
 
   if (fraction !== null) {
@@ -41,7 +41,7 @@ export function SendingStatus({ appeal }: { appeal: SendingAppeal }): ReactEleme
         variant="secondary"
         isCompact
         label={t('outbox.sendNow')}
-        onPress={() => sendAgain(appeal.id)}
+        onPress={() => resendAppeal(appeal.id)}
       />
     </Column>
   );

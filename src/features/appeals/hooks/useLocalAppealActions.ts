@@ -10,7 +10,7 @@ import { removeLocalAppeal } from '../storage/localAppealStore';
 import { convertToDraft, resendAppeal } from '../storage/transitions';
 
 interface LocalAppealActions {
-  sendAgain: (appealId: string) => void;
+  resendAppeal: (appealId: string) => void;
   editAppeal: (appeal: RefusedAppeal, onDraftCreated: (draftId: string) => void) => void;
   deleteAppeal: (appealId: string) => void;
   isPending: boolean;
@@ -27,7 +27,7 @@ export function useLocalAppealActions(): LocalAppealActions {
   });
 
   return {
-    sendAgain: (appealId) => runAction(() => resendAppeal(storage.accountId, appealId)),
+    resendAppeal: (appealId) => runAction(() => resendAppeal(storage.accountId, appealId)),
     editAppeal: (appeal, onDraftCreated) =>
       runAction(() => convertToDraft(storage, appeal).then(onDraftCreated)),
     deleteAppeal: (appealId) => runAction(() => removeLocalAppeal(storage, appealId)),

@@ -102,10 +102,10 @@ function injectWriteFailures<Args extends unknown[]>(
 function defineStep<Value>(
   name: string,
   values: fc.Arbitrary<Value>,
-  run: (simulation: Simulation, value: Value) => unknown,
+  runStep: (simulation: Simulation, value: Value) => unknown,
 ) {
   return values.map((value) => ({
-    run: (simulation: Simulation) => run(simulation, value),
+    runStep: (simulation: Simulation) => runStep(simulation, value),
     toString: () => `${name}(${JSON.stringify(value)})`,
   }));
 }
@@ -163,7 +163,7 @@ test('after any failures, restarts and account changes, each appeal is filed onc
       await AsyncStorage.clear();
       const simulation = new Simulation();
       for (const step of stepList) {
-        await step.run(simulation);
+        await step.runStep(simulation);
         await jest.advanceTimersByTimeAsync(0);
       }
 

@@ -31,8 +31,8 @@ function createDraft({ id, type, values }: DraftContent): Draft {
 
 /** Does nothing once the draft is submitted: an outbox entry's content never changes. */
 export function saveDraft(accountId: string, content: DraftContent): Promise<void> {
-  return updateLocalAppeal(accountId, content.id, (stored) =>
-    stored && stored.status !== 'draft' ? null : createDraft(content),
+  return updateLocalAppeal(accountId, content.id, (storedAppeal) =>
+    storedAppeal && storedAppeal.status !== 'draft' ? null : createDraft(content),
   );
 }
 
@@ -45,8 +45,8 @@ export async function submitDraft(accountId: string, content: DraftContent): Pro
     failureCount: 0,
     nextAttemptAtMs: 0,
   };
-  await updateLocalAppeal(accountId, content.id, (stored) =>
-    stored && stored.status !== 'draft' ? null : entry,
+  await updateLocalAppeal(accountId, content.id, (storedAppeal) =>
+    storedAppeal && storedAppeal.status !== 'draft' ? null : entry,
   );
   appealQueued.emit();
 }
@@ -56,8 +56,8 @@ function updateSendingAppeal(
   appealId: string,
   getReplacement: (entry: SendingAppeal) => LocalAppeal,
 ): Promise<void> {
-  return updateLocalAppeal(accountId, appealId, (stored) =>
-    stored?.status === 'sending' ? getReplacement(stored) : null,
+  return updateLocalAppeal(accountId, appealId, (storedAppeal) =>
+    storedAppeal?.status === 'sending' ? getReplacement(storedAppeal) : null,
   );
 }
 
@@ -97,9 +97,9 @@ export function recordRefusal(
 
 /** Makes a refused or waiting entry due at once, under the same id. */
 export async function resendAppeal(accountId: string, appealId: string): Promise<void> {
-  await updateLocalAppeal(accountId, appealId, (stored) =>
-    stored && stored.status !== 'draft'
-      ? { ...stored, status: 'sending', failureCount: 0, nextAttemptAtMs: 0 }
+  await updateLocalAppeal(accountId, appealId, (storedAppeal) =>
+    storedAppeal && storedAppeal.status !== 'draft'
+      ? { ...storedAppeal, status: 'sending', failureCount: 0, nextAttemptAtMs: 0 }
       : null,
   );
   appealQueued.emit();

@@ -8,7 +8,7 @@ import { AppointmentChip } from './AppointmentChip';
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-14T12:00:00+03:00') }));
 afterEach(() => jest.useRealTimers());
 
-test('a mounted chip stops saying "Booked" once the visit has passed', async () => {
+test('a mounted chip stops saying "Booked" once the appointment has passed', async () => {
   const appointment = createTestAppointment({ slotStart: '2027-03-15T10:00:00+03:00' });
   await renderWithProviders(<AppointmentChip appointment={appointment} />);
   expect(screen.getByText('Booked')).toBeOnTheScreen();

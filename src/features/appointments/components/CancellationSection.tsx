@@ -16,14 +16,14 @@ export function CancellationSection({ appointment }: { appointment: Appointment 
   const { formatSlotStart } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const cancellation = useCancelAppointment(appointment);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const isTooLate =
     !appointment.canCancel || hasProblemCode(cancellation.error, 'cancellation_too_late');
-  const dialogProps = { isVisible: isDialogOpen, onClose: () => setIsDialogOpen(false) };
+  const dialogProps = { isVisible: isDialogVisible, onClose: () => setIsDialogVisible(false) };
 
   function openDialog(): void {
     cancellation.reset();
-    setIsDialogOpen(true);
+    setIsDialogVisible(true);
   }
 
   return (

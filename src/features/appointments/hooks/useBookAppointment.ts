@@ -13,14 +13,14 @@ export type BookingMutation = UseMutationResult<Appointment, Error, BookingValue
 
 /** Sends the same values under the same id, so a retry after a lost response finds its booking. */
 export function useBookAppointment(): BookingMutation {
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const accountId = useAccountId();
   const queryClient = useQueryClient();
   const idsByValuesRef = useRef(new Map<string, string>());
 
   async function sendBooking(values: BookingValues, id = randomUUID()): Promise<Appointment> {
     idsByValuesRef.current.set(JSON.stringify(values), id);
-    return (await bookAppointment({ client, body: { ...values, id } })).data;
+    return (await bookAppointment({ client: apiClient, body: { ...values, id } })).data;
   }
 
   return useMutation({

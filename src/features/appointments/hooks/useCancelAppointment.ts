@@ -12,10 +12,10 @@ export function useCancelAppointment(
 ): UseMutationResult<unknown, Error, void> {
   const { t } = useTranslation('appointments');
   const showToast = useToast();
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: () => cancelAppointment({ client, path: { id: appointment.id } }),
+    mutationFn: () => cancelAppointment({ client: apiClient, path: { id: appointment.id } }),
     onSuccess() {
       cacheAppointment(queryClient, { ...appointment, status: 'cancelled', canCancel: false });
       showToast(t('cancellation.done'));

@@ -15,7 +15,7 @@ test.each([
   expect(getAppointmentState(createTestAppointment({ slotStart }), NOW_MS)).toBe(expected);
 });
 
-test('groupAppointments orders upcoming visits by instant, not by local time', () => {
+test('groupAppointments orders upcoming appointments by instant, not by local time', () => {
   const kaliningrad = createTestAppointment({ slotStart: '2099-03-16T09:00:00+02:00' });
   const kamchatka = createTestAppointment({ slotStart: '2099-03-16T16:00:00+12:00' });
 
@@ -25,7 +25,7 @@ test('groupAppointments orders upcoming visits by instant, not by local time', (
   ]);
 });
 
-test('groupAppointments counts a cancelled future visit as finished', () => {
+test('groupAppointments counts a cancelled future appointment as finished', () => {
   const cancelled = createTestAppointment({ status: 'cancelled' });
 
   expect(groupAppointments([cancelled], NOW_MS)).toEqual({ upcoming: [], finished: [cancelled] });

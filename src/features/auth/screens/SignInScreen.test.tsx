@@ -13,7 +13,7 @@ async function submitEmail(email: string) {
   fireEvent.press(screen.getByRole('button', { name: 'Get a code' }));
 }
 
-test('the code is requested for the normalised address, in the language of the app', async () => {
+test('the code is requested for the normalized address, in the language of the app', async () => {
   const { requests } = installFakeApi({ 'POST /auth/code': sendCode });
 
   await submitEmail(' Ivan.Petrov@Example.org ');

@@ -23,7 +23,7 @@ function listSubtreeDocuments(list: DocumentList, categoryId?: string): Document
 
 function listRecentDocuments({ items }: DocumentList): Document[] {
   return [...items]
-    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
+    .sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt))
     .slice(0, RECENT_DOCUMENT_COUNT);
 }
 

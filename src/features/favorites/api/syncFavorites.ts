@@ -14,9 +14,9 @@ async function syncFavorite(
   documents: readonly Document[],
 ): Promise<void> {
   if (isDocument(item)) {
-    const latest = documents.find(({ id }) => id === item.id);
-    if (latest && (!isSaved || latest.updatedAt !== item.updatedAt)) {
-      await updateFavorite(dependencies, latest);
+    const latestVersion = documents.find(({ id }) => id === item.id);
+    if (latestVersion && (!isSaved || latestVersion.updatedAt !== item.updatedAt)) {
+      await updateFavorite(dependencies, latestVersion);
     }
   } else if (!isSaved) {
     const { data } = await getNewsItem({ client: dependencies.apiClient, path: { id: item.id } });

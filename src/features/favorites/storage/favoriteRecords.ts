@@ -37,7 +37,7 @@ export async function listRecords(fileStorage: FileStorage): Promise<FavoriteRec
   const records = await Promise.all(files.map(({ path }) => readRecord(fileStorage, path)));
   return records
     .filter((record) => record !== null)
-    .sort((first, second) => second.savedAtMs - first.savedAtMs);
+    .sort((left, right) => right.savedAtMs - left.savedAtMs);
 }
 
 export async function hasRecord(fileStorage: FileStorage, itemId: string): Promise<boolean> {

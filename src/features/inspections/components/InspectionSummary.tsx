@@ -11,11 +11,11 @@ import { InspectionChips } from './InspectionChips';
 /** Names the subject, and offers the entrepreneur direct line. */
 export function InspectionSummary({ inspection }: { inspection: Inspection }): ReactElement {
   const { t } = useTranslation('inspections');
-  const navigateSignedIn = useGuardedNavigate();
+  const navigate = useGuardedNavigate();
   const { subjectName, taxId, registryNo, planYear } = inspection;
 
   function openDirectLine(): void {
-    navigateSignedIn('AppealForm', {
+    navigate('AppealForm', {
       type: 'entrepreneur',
       prefill: { companyName: subjectName, taxId, inspectionRegistryNo: registryNo },
     });

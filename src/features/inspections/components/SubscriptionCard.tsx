@@ -11,13 +11,13 @@ import { useSubscriptions } from '../hooks/useSubscriptions';
 export function SubscriptionCard({ taxId }: { taxId: string }): ReactElement {
   const { t } = useTranslation('inspections');
   const { user } = useSession();
-  const navigateSignedIn = useGuardedNavigate();
+  const navigate = useGuardedNavigate();
   const subscriptions = useSubscriptions();
   const { creation, deletion } = useSubscriptionChange();
   const isSubscribed = subscriptions.data?.some((subscription) => subscription.taxId === taxId);
 
   function toggleSubscription(): void {
-    if (!user) navigateSignedIn('Subscriptions', { taxId });
+    if (!user) navigate('Subscriptions', { taxId });
     else if (isSubscribed) deletion.mutate(taxId);
     else creation.mutate(taxId);
   }

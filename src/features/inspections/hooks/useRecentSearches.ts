@@ -27,8 +27,8 @@ export function useRecentSearches(): RecentSearches {
     staleTime: Infinity,
   });
   const { mutate: saveSearches } = useMutation({
-    mutationFn: (updated: string[]) => writeStoredValue(storageKey, updated),
-    onMutate: (updated) => queryClient.setQueryData(queryKey, updated),
+    mutationFn: (nextSearches: string[]) => writeStoredValue(storageKey, nextSearches),
+    onMutate: (nextSearches) => queryClient.setQueryData(queryKey, nextSearches),
   });
 
   return { searches, saveSearches };

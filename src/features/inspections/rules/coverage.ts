@@ -26,7 +26,7 @@ export function listOfferedYears(
 ): number[] {
   const latestYear = scope === 'plan' ? currentYear + 1 : currentYear;
   const recentYears = Array.from({ length: OFFERED_YEAR_COUNT }, (_, index) => latestYear - index);
-  return [...new Set([...recentYears, ...loadedYears])].sort((a, b) => b - a);
+  return [...new Set([...recentYears, ...loadedYears])].sort((left, right) => right - left);
 }
 
 /** Explains an empty result, so that missing data never reads as "no inspections". */

@@ -13,7 +13,7 @@ import { hasClearableFilters } from '../rules/searchCriteria';
 export function RegisterSearchScreen(): ReactElement {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
-  const navigateSignedIn = useGuardedNavigate();
+  const navigate = useGuardedNavigate();
   const search = useInspectionSearch('register');
   const isIdle = search.criteria.query === '' && !hasClearableFilters(search.criteria);
 
@@ -32,7 +32,7 @@ export function RegisterSearchScreen(): ReactElement {
               icon="notifications-none"
               title={t('subscriptions.title')}
               description={t('subscriptions.description')}
-              onPress={() => navigateSignedIn('Subscriptions')}
+              onPress={() => navigate('Subscriptions')}
             />
           </RowGroup>
           <RecentSearches onSelect={search.submitSearch} />

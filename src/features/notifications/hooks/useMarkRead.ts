@@ -6,11 +6,11 @@ import { useSession } from '@/src/hooks/useSession';
 import { createNotificationsKey } from '../api/notificationQueries';
 
 export function useMarkRead(): UseMutationResult<unknown, Error, NotificationSelection> {
-  const { user, apiClient: client } = useSession();
+  const { user, apiClient } = useSession();
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: (body: NotificationSelection) => markNotificationsRead({ client, body }),
+    mutationFn: (body: NotificationSelection) => markNotificationsRead({ client: apiClient, body }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: createNotificationsKey(user?.id) }),
   });
 }

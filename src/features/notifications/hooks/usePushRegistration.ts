@@ -21,7 +21,7 @@ const MUTATION_SCOPE = { id: 'pushRegistration' };
 /** Keeps the device registered while someone is signed in with notifications on. Never prompts. */
 export function usePushRegistration(): void {
   const { push } = useServices();
-  const { user, apiClient: client } = useSession();
+  const { user, apiClient } = useSession();
   const accountId = user?.id;
   const isEnabled = useSettings().settings.notifications && user !== null;
   const isGranted = useNotificationPermission().status === 'granted';
@@ -36,7 +36,7 @@ export function usePushRegistration(): void {
       if (accountId && registration.status === 'granted' && registration.token) {
         // Recorded first, because the request can take effect and still lose its response.
         await recordPushTokenSent(accountId);
-        await setPushToken({ client, body: { pushToken: registration.token } });
+        await setPushToken({ client: apiClient, body: { pushToken: registration.token } });
       }
     },
   });
@@ -50,7 +50,7 @@ export function usePushRegistration(): void {
     mutationFn: async () => {
       // An account has one token, and it may be another phone's.
       if (accountId && (await hasSentPushToken(accountId))) {
-        await deletePushToken({ client });
+        await deletePushToken({ client: apiClient });
         await recordPushTokenDeleted(accountId);
       }
     },

@@ -23,11 +23,11 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
   const nearMe = useNearMe();
   const [query, setQuery] = useState('');
   const [region, setRegion] = useState<string>();
-  const [isMapShown, setIsMapShown] = useState(false);
+  const [isMapVisible, setIsMapVisible] = useState(false);
   // The field shows a keystroke first, and the next one interrupts the rendering of its results.
   const deferredQuery = useDeferredValue(query);
   // Each query makes the map cluster again and move its camera, and neither can be interrupted.
-  const [debouncedQuery] = useDebouncedValue(query, isMapShown ? MAP_SEARCH_DELAY_MS : 0);
+  const [debouncedQuery] = useDebouncedValue(query, isMapVisible ? MAP_SEARCH_DELAY_MS : 0);
   const regionOptions = listRegions(directory).map((name) => ({ value: name, label: name }));
 
   function resetFilters(): void {
@@ -45,9 +45,9 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
           {hasMap && (
             <IconButton
               color="accent"
-              icon={isMapShown ? 'list' : 'map'}
-              label={t(isMapShown ? 'map.hide' : 'map.show')}
-              onPress={() => setIsMapShown(!isMapShown)}
+              icon={isMapVisible ? 'list' : 'map'}
+              label={t(isMapVisible ? 'map.hide' : 'map.show')}
+              onPress={() => setIsMapVisible(!isMapVisible)}
             />
           )}
         </Row>
@@ -63,10 +63,10 @@ export function OfficeDirectory({ directory }: { directory: readonly Office[] })
       </Column>
       <OfficeResults
         directory={directory}
-        query={isMapShown ? debouncedQuery : deferredQuery}
+        query={isMapVisible ? debouncedQuery : deferredQuery}
         region={region}
         position={nearMe.position}
-        isMapShown={isMapShown}
+        isMapVisible={isMapVisible}
         onResetFilters={resetFilters}
       />
     </View>

@@ -26,13 +26,13 @@ export function OfficeField({
 }: OfficeFieldProps): ReactElement {
   const { t } = useTranslation('offices');
   const officesQuery = useOffices();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isLoaded = officesQuery.data !== undefined;
   const selectedOffice = officesQuery.data?.find((office) => office.id === officeId);
 
   function selectOffice(selectedOfficeId: string): void {
     onChange(selectedOfficeId);
-    setIsOpen(false);
+    setIsSheetVisible(false);
   }
 
   return (
@@ -42,14 +42,14 @@ export function OfficeField({
         value={selectedOffice?.name}
         placeholder={t('placeholder')}
         error={isLoaded && officeId !== '' && !selectedOffice ? t('unlisted') : undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <Sheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={label}
         hasOwnList={isLoaded}
         isFullHeight
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <QueryContent query={officesQuery} skeleton={<SkeletonCards />}>
           {(offices) => (

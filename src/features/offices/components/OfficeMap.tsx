@@ -18,8 +18,8 @@ export function OfficeMap({ MapView, offices, position, onOpen }: OfficeMapProps
   const { t } = useTranslation('offices');
   const bottomInset = useBottomInset();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // A new array resets the camera, so this memo is not an optimisation.
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // A new array resets the camera, so this memo is not an optimization.
   const markers = useMemo(
     () =>
       offices.map((office) => ({
@@ -32,11 +32,11 @@ export function OfficeMap({ MapView, offices, position, onOpen }: OfficeMapProps
 
   function selectOffices(officeIds: string[]): void {
     setSelectedIds(officeIds);
-    setIsSheetOpen(true);
+    setIsSheetVisible(true);
   }
 
   function openOffice(officeId: string): void {
-    setIsSheetOpen(false);
+    setIsSheetVisible(false);
     onOpen(officeId);
   }
 
@@ -50,9 +50,9 @@ export function OfficeMap({ MapView, offices, position, onOpen }: OfficeMapProps
         onMarkersPress={selectOffices}
       />
       <Sheet
-        isVisible={isSheetOpen}
+        isVisible={isSheetVisible}
         title={t('map.selection')}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         {offices
           .filter(({ id }) => selectedIds.includes(id))

@@ -18,7 +18,7 @@ interface OfficeResultsProps {
   query: string;
   region: string | undefined;
   position: Coordinates | null;
-  isMapShown: boolean;
+  isMapVisible: boolean;
   onResetFilters: () => void;
 }
 
@@ -28,7 +28,7 @@ export function OfficeResults({
   query,
   region,
   position,
-  isMapShown,
+  isMapVisible,
   onResetFilters,
 }: OfficeResultsProps): ReactElement {
   const { t } = useTranslation('offices');
@@ -61,7 +61,7 @@ export function OfficeResults({
     );
   }
 
-  return isMapShown && MapView ? (
+  return isMapVisible && MapView ? (
     <OfficeMap MapView={MapView} offices={offices} position={position} onOpen={openOffice} />
   ) : (
     <OfficeList offices={offices} position={position} onOpen={openOffice} />

@@ -16,15 +16,15 @@ export function RouteButton({ office }: { office: Office }): ReactElement {
   const copyText = useCopyText();
   const showToast = useToast();
   const [mapAppIds, setMapAppIds] = useState<MapAppId[]>([]);
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   async function openSheet(): Promise<void> {
     setMapAppIds(await externalLinks.listInstalledMapApps());
-    setIsOpen(true);
+    setIsSheetVisible(true);
   }
 
   async function openRoute(mapAppId: MapAppId): Promise<void> {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     const destination = { name: office.name, ...getOfficeCoordinates(office) };
     if (!(await externalLinks.openRoute(mapAppId, destination))) {
       showToast(t('route.failed'));
@@ -32,14 +32,18 @@ export function RouteButton({ office }: { office: Office }): ReactElement {
   }
 
   async function copyAddress(): Promise<void> {
-    setIsOpen(false);
+    setIsSheetVisible(false);
     await copyText(office.address, t('route.copied'));
   }
 
   return (
     <>
       <Button icon="directions" label={t('route.label')} onPress={openSheet} />
-      <Sheet isVisible={isOpen} title={t('route.label')} onClose={() => setIsOpen(false)}>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('route.label')}
+        onClose={() => setIsSheetVisible(false)}
+      >
         <AppText selectable>{office.address}</AppText>
         {mapAppIds.length === 0 && <Banner tone="neutral" message={t('route.noApps')} />}
         <RowGroup>

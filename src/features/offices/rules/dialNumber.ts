@@ -11,11 +11,11 @@ const EXCESS_DIGITS_PATTERN = /^(?:\+7|8(?!10))(\d{10})\d+$/;
  * extension. The longest number in the text is the phone: a shorter one is a room or an hour.
  */
 export function getDialNumber(printedPhone: string): string {
-  const [longest = ''] = [...(printedPhone.match(NUMBER_PATTERN) ?? [])].sort(
+  const [longestNumber = ''] = [...(printedPhone.match(NUMBER_PATTERN) ?? [])].sort(
     (left, right) => normalizePhone(right).length - normalizePhone(left).length,
   );
-  const phone = normalizePhone(longest).replace(EXCESS_DIGITS_PATTERN, '+7$1');
-  const remainder = printedPhone.slice(printedPhone.indexOf(longest) + longest.length);
+  const phone = normalizePhone(longestNumber).replace(EXCESS_DIGITS_PATTERN, '+7$1');
+  const remainder = printedPhone.slice(printedPhone.indexOf(longestNumber) + longestNumber.length);
   const extension = EXTENSION_PATTERN.exec(remainder)?.[1]?.replace(/\D/g, '');
   return extension ? `${phone},${extension}` : phone;
 }

@@ -12,7 +12,7 @@ import { createScoresKey, createSetKey } from '../api/quizQueries';
  * it runs again on reconnect, and it runs again for the account when a guest signs in.
  */
 export function useQuizResult(setId: string, answers: QuizAnswer[]): UseQueryResult<QuizResult> {
-  const { user, apiClient: client } = useSession();
+  const { user, apiClient } = useSession();
   const queryClient = useQueryClient();
   const scoresKey = createScoresKey(user?.id);
 
@@ -21,7 +21,7 @@ export function useQuizResult(setId: string, answers: QuizAnswer[]): UseQueryRes
     queryFn: async () => {
       const body = zQuizAttempt.parse({ setId, answers });
       try {
-        const { data: result } = await submitQuizResult({ client, body });
+        const { data: result } = await submitQuizResult({ client: apiClient, body });
         void queryClient.invalidateQueries({ queryKey: scoresKey });
         return result;
       } catch (error) {

@@ -16,7 +16,7 @@ export function QuizResultScreen({ navigation, route }: ScreenProps<'QuizResult'
   const { t } = useTranslation('quiz');
   const { set, answers } = route.params;
   const { user } = useSession();
-  const navigateAfterSignIn = useGuardedNavigate();
+  const navigate = useGuardedNavigate();
   const resultQuery = useQuizResult(set.id, answers);
   const result = resultQuery.data;
 
@@ -41,10 +41,7 @@ export function QuizResultScreen({ navigation, route }: ScreenProps<'QuizResult'
         />
       ) : (
         // As the destination, the answers survive the OS closing the app while the mail is read.
-        <Button
-          label={t('result.signIn')}
-          onPress={() => navigateAfterSignIn('QuizResult', route.params)}
-        />
+        <Button label={t('result.signIn')} onPress={() => navigate('QuizResult', route.params)} />
       )}
       <Button variant="secondary" icon="replay" label={t('result.replay')} onPress={replaySet} />
       <SectionTitle title={t('review.title')} />

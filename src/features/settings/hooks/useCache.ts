@@ -29,7 +29,7 @@ export function useCache(): Cache {
     persister: undefined,
   });
 
-  const { mutate } = useMutation({
+  const clearing = useMutation({
     mutationFn: () =>
       Promise.all([clearCache(fileStorage, queryClient), imageCache.deleteImages()]),
     onSuccess: () => showToast(t('cache.cleared')),
@@ -37,5 +37,5 @@ export function useCache(): Cache {
     onSettled: () => sizeQuery.refetch(),
   });
 
-  return { sizeBytes: sizeQuery.data, clearCache: mutate };
+  return { sizeBytes: sizeQuery.data, clearCache: clearing.mutate };
 }

@@ -13,7 +13,7 @@ export function useSlideTimer(slideKey: string, isRunning: boolean, onEnd: () =>
 
   useEffect(() => {
     if (!isRunning) {
-      return undefined;
+      return;
     }
     const startedAtMs = Date.now();
     const timeoutId = setTimeout(() => handleEnd(), remainingMsRef.current);

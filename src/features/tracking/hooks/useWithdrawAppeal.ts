@@ -9,12 +9,12 @@ import { useApiClient } from '@/src/hooks/useApiClient';
 
 export function useWithdrawAppeal({ id, userId }: Appeal): UseMutationResult<Appeal, Error, void> {
   const { t } = useTranslation(['tracking', 'problems']);
-  const client = useApiClient();
+  const apiClient = useApiClient();
   const showToast = useToast();
   const queryClient = useQueryClient();
 
   return useMutation({
-    mutationFn: async () => (await withdrawAppeal({ client, path: { id } })).data,
+    mutationFn: async () => (await withdrawAppeal({ client: apiClient, path: { id } })).data,
     onSuccess: (appeal) => {
       queryClient.setQueryData(createAppealKey(userId, id), appeal);
       showToast(t('withdrawal.done'));

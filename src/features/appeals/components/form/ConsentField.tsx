@@ -15,7 +15,7 @@ export function ConsentField(): ReactElement {
   const operatorQuery = useOperator();
   const { setValue } = useFormContext<AppealValues>();
   const { value, onChange } = useController<AppealValues, 'consent'>({ name: 'consent' }).field;
-  const [isTextOpen, setIsTextOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const consentVersion = operatorQuery.data?.consentVersion;
 
   function changeConsent(isGiven: boolean): void {
@@ -32,10 +32,14 @@ export function ConsentField(): ReactElement {
           variant="text"
           icon="article"
           label={t('consent.read')}
-          onPress={() => setIsTextOpen(true)}
+          onPress={() => setIsSheetVisible(true)}
         />
       </Row>
-      <Sheet isVisible={isTextOpen} title={t('consent.title')} onClose={() => setIsTextOpen(false)}>
+      <Sheet
+        isVisible={isSheetVisible}
+        title={t('consent.title')}
+        onClose={() => setIsSheetVisible(false)}
+      >
         <QueryContent query={operatorQuery} skeleton={<SkeletonCards count={1} />}>
           {({ consentText }) => <AppText selectable>{consentText[language]}</AppText>}
         </QueryContent>

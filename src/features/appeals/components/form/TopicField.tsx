@@ -16,13 +16,13 @@ export function TopicField(): ReactElement {
   const { value: topicId, onChange } = useController<AppealValues, 'topic'>({
     name: 'topic',
   }).field;
-  const [isOpen, setIsOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isLoaded = topicsQuery.data !== undefined;
   const selectedTopic = topicsQuery.data?.find(({ id }) => id === topicId);
 
   function selectTopic(selectedTopicId: string): void {
     onChange(selectedTopicId);
-    setIsOpen(false);
+    setIsSheetVisible(false);
   }
 
   return (
@@ -34,13 +34,13 @@ export function TopicField(): ReactElement {
         error={
           isLoaded && topicId !== '' && !selectedTopic ? t('problems:topic_unavailable') : undefined
         }
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
       />
       <Sheet
-        isVisible={isOpen}
+        isVisible={isSheetVisible}
         title={t('fields.topic')}
         hasOwnList={isLoaded}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       >
         <QueryContent query={topicsQuery} skeleton={<SkeletonCards count={2} />}>
           {(topics) => (

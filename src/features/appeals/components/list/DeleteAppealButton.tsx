@@ -9,10 +9,10 @@ import type { Draft, RefusedAppeal } from '../../storage/localAppeal';
 export function DeleteAppealButton({ appeal }: { appeal: Draft | RefusedAppeal }): ReactElement {
   const { t } = useTranslation(['appeals', 'common']);
   const { deleteAppeal } = useLocalAppealActions();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function confirmDeletion(): void {
-    setIsConfirming(false);
+    setIsDialogVisible(false);
     deleteAppeal(appeal.id);
   }
 
@@ -21,16 +21,16 @@ export function DeleteAppealButton({ appeal }: { appeal: Draft | RefusedAppeal }
       <IconButton
         icon="delete-outline"
         label={t(`deletion.${appeal.status}.label`)}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
-        isVisible={isConfirming}
+        isVisible={isDialogVisible}
         icon="delete-outline"
         tone="danger"
         title={t(`deletion.${appeal.status}.title`)}
         message={t('deletion.message')}
         action={{ label: t('common:delete'), onPress: confirmDeletion }}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

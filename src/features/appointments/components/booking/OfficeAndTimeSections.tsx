@@ -25,7 +25,7 @@ export function OfficeAndTimeSections({ booking }: { booking: BookingMutation })
   const office = useOffices().data?.find(({ id }) => id === officeId);
   const appointments = useAppointments().data;
   // Once a request is sent, the list can hold the booking that it has just made.
-  const existing =
+  const existingBooking =
     booking.isPending || booking.isSuccess
       ? undefined
       : findFutureBooking(appointments, officeId, nowMs);
@@ -58,20 +58,20 @@ export function OfficeAndTimeSections({ booking }: { booking: BookingMutation })
             }}
           />
         )}
-        {existing && (
+        {existingBooking && (
           <Banner
             tone="warning"
             title={t('existing.title')}
-            message={t('existing.hint', { time: formatSlotStart(existing.slotStart) })}
+            message={t('existing.hint', { time: formatSlotStart(existingBooking.slotStart) })}
             action={{
               label: t('existing.action'),
               onPress: () =>
-                navigation.navigate('AppointmentDetail', { appointmentId: existing.id }),
+                navigation.navigate('AppointmentDetail', { appointmentId: existingBooking.id }),
             }}
           />
         )}
       </Card>
-      {office?.acceptsBookings && !existing && (
+      {office?.acceptsBookings && !existingBooking && (
         <FormSection title={t('form.timeSection')}>
           {isSlotRefusal(booking.error) && (
             <Banner tone="danger" title={t('slotTaken.title')} message={t('slotTaken.hint')} />

@@ -5,22 +5,22 @@ import { Button, Dialog } from '@/src/components/ui';
 
 export function DeleteAdditionButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   const { t } = useTranslation(['appeals', 'common']);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   return (
     <>
       <Button
         variant="text"
         label={t('deletion.draft.label')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
-        isVisible={isConfirming}
+        isVisible={isDialogVisible}
         tone="danger"
         title={t('deletion.draft.title')}
         message={t('deletion.message')}
         action={{ label: t('common:delete'), onPress: onConfirm }}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

@@ -10,14 +10,14 @@ import { useWithdrawAppeal } from '../../hooks/useWithdrawAppeal';
 export function WithdrawButton({ appeal }: { appeal: Appeal }): ReactElement {
   const { t } = useTranslation('tracking');
   const getErrorMessage = useErrorMessage();
-  const { mutate, reset, isPending, error } = useWithdrawAppeal(appeal);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const withdrawal = useWithdrawAppeal(appeal);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   function closeDialog(): void {
     // A sent request cannot be cancelled, so the dialog stays until its result is known.
-    if (isPending) return;
-    setIsConfirming(false);
-    reset();
+    if (withdrawal.isPending) return;
+    setIsDialogVisible(false);
+    withdrawal.reset();
   }
 
   return (
@@ -25,17 +25,21 @@ export function WithdrawButton({ appeal }: { appeal: Appeal }): ReactElement {
       <Button
         variant="dangerOutline"
         label={t('withdrawal.label')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <Dialog
-        isVisible={isConfirming}
+        isVisible={isDialogVisible}
         tone="danger"
         title={t('withdrawal.title')}
         message={t('withdrawal.message')}
-        action={{ label: t('withdrawal.confirm'), isLoading: isPending, onPress: mutate }}
+        action={{
+          label: t('withdrawal.confirm'),
+          isLoading: withdrawal.isPending,
+          onPress: withdrawal.mutate,
+        }}
         onClose={closeDialog}
       >
-        <ErrorText message={error ? getErrorMessage(error) : undefined} />
+        <ErrorText message={withdrawal.error ? getErrorMessage(withdrawal.error) : undefined} />
       </Dialog>
     </>
   );
