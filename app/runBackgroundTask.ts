@@ -24,7 +24,7 @@ export async function runBackgroundTask(
   // Android's notification channel is named in the current language.
   await i18n.changeLanguage(language);
 
-  // Without this, an app opened offline would list the appeal nowhere, and invite a duplicate.
+  // Without this, an app opened offline would not list the appeal, and it might be filed twice.
   async function onAppealFiled(appeal: Appeal): Promise<void> {
     const isStillSignedIn = (await readStoredSession(secureStorage))?.user.id === accountId;
     if (isStillSignedIn) {

@@ -18,7 +18,7 @@ function hasExpectedBody({ config, data, headers, status }: AxiosResponse): bool
   }
 }
 
-/** Returns the error that `response` stands for, or null if it is our server's success. */
+/** Returns the error that `response` represents, or null if it is our server's success. */
 export function classifyResponse(response: AxiosResponse): ProblemError | NetworkError | null {
   if (response.status >= 200 && response.status < 300 && hasExpectedBody(response)) {
     return null;

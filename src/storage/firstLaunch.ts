@@ -6,7 +6,7 @@ import type { Services } from '@/src/services';
 import { HAS_LAUNCHED_KEY } from './storageKeys';
 
 /**
- * On the first launch, deletes what an earlier installation left. The iOS Keychain survives an
+ * On the first launch, deletes an earlier installation's data. The iOS Keychain survives an
  * uninstall, and a backup restores the documents directory without AsyncStorage.
  */
 export async function deletePreviousInstallation({

@@ -13,7 +13,7 @@ test('an unknown value resets only its own setting', async () => {
   expect(await readSettings()).toMatchObject({ theme: 'system', language: 'ru' });
 });
 
-test('damaged JSON gives the default settings', async () => {
+test('malformed JSON gives the default settings', async () => {
   await AsyncStorage.setItem(SETTINGS_KEY, '{"theme":"da');
 
   expect(await readSettings()).toMatchObject({ theme: 'system', notifications: true });

@@ -6,7 +6,7 @@ import type { FilePath, FileStorage } from '@/src/services';
 import { createProblem, type FakeRequest, type FakeResponse, installFakeApi } from '../fakeApi';
 import { createTestAppeal } from './testAppeals';
 
-/** Stands between the app and the server. `forwardRequest` lets the server handle the request. */
+/** Intercepts a request. `forwardRequest` lets the server handle the request. */
 type Fault = (forwardRequest: () => Promise<FakeResponse>) => Promise<FakeResponse>;
 
 const HTML_PAGE = { data: '<html>Wi-Fi</html>', headers: { 'content-type': 'text/html' } };

@@ -24,7 +24,7 @@ export interface DeviceSettings extends Record<PermissionName, PermissionStatus>
   hasEmailApp: boolean;
 }
 
-/** What the app has handed to the OS and to other apps, oldest first. */
+/** What the app has passed to the OS and to other apps, oldest first. */
 export interface DeviceActivity {
   /** The system settings appear as `app-settings:`. */
   openedUrls: string[];

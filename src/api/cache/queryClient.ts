@@ -24,7 +24,7 @@ export function createQueryClient(fileStorage: FileStorage): QueryClient {
     defaultOptions: {
       queries: {
         persister: persister.persisterFn,
-        // The connectivity state can be wrong, so it never holds a request back.
+        // The connectivity state can be wrong, so it never pauses a request.
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: (failureCount, error) =>

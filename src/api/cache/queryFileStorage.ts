@@ -52,7 +52,7 @@ export function createQueryFileStorage(
   return {
     getItem: async (key) => fileStorage.readText(await getQueryPath(key)),
     removeItem: async (key) => fileStorage.deletePath(await getQueryPath(key)),
-    // A failed write, such as on a full disk, costs only the offline copy.
+    // A failed write, such as on a full disk, loses only the offline copy.
     setItem: (key, text) => writeQuery(key, text).catch(() => undefined),
   };
 }

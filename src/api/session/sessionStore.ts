@@ -27,7 +27,7 @@ export interface SessionState {
 
 export interface SessionActions {
   startSession: (session: Session) => Promise<void>;
-  /** Forgets the session on this device. Drafts stay unless `reason` is `accountDeleted`. */
+  /** Deletes the session from this device. Drafts stay unless `reason` is `accountDeleted`. */
   endSession: (reason: SessionEndReason) => Promise<void>;
   /** Stores the server's latest copy of the signed-in user. */
   updateUser: (user: User) => Promise<void>;

@@ -10,7 +10,7 @@ interface QueryErrorStateProps {
   onRetry: () => void;
 }
 
-/** Stands in for content that failed to load and has no cached copy. */
+/** The placeholder of content that failed to load and has no cached copy. */
 export function QueryErrorState({ error, onRetry }: QueryErrorStateProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

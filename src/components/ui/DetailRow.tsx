@@ -6,7 +6,7 @@ import { Column } from './Stack';
 interface DetailRowProps {
   label: string;
   value: string;
-  /** Dims a value that stands in for missing data. */
+  /** Dims `value`, for a placeholder of missing data. */
   isMuted?: boolean;
 }
 

@@ -15,7 +15,7 @@ type ShowToast = (message: string, action?: Action) => void;
 
 let visibleToast: unknown;
 
-/** Returns a function that shows a short message in place of the previous one. */
+/** Returns a function that shows a short message and hides the previous one. */
 export function useToast(): ShowToast {
   const styles = useStyles();
   return (message, action) => showToast(styles, message, action);

@@ -59,7 +59,7 @@ test('a failed sign-out on all devices is shown and keeps the session', async ()
   expect(await readStoredSession(secureStorage)).not.toBeNull();
 });
 
-test('an export hands the archive over and keeps no copy', async () => {
+test('an export saves the archive and keeps no cached copy', async () => {
   const { device, fileStorage } = await renderAccount();
 
   pressButton(/^Export my data/);

@@ -15,7 +15,7 @@ interface RefusalDetailsProps {
   onDraftCreated: (draftId: string) => void;
 }
 
-/** Why an appeal was not sent, with the two ways forward. */
+/** Why an appeal was not sent, with buttons to edit it or send it again. */
 export function RefusalDetails({ appeal, onDraftCreated }: RefusalDetailsProps): ReactElement {
   const { t } = useTranslation(['appeals', 'appealForm']);
   const styles = useStyles();

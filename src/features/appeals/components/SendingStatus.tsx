@@ -8,7 +8,7 @@ import { useLocalAppealActions } from '../hooks/useLocalAppealActions';
 import { useUploadFraction } from '../hooks/useUploadFraction';
 import type { SendingAppeal } from '../storage/localAppeal';
 
-/** The progress of the attempt under way, or the time of the next one. */
+/** The progress of the current attempt, or the time of the next one. */
 export function SendingStatus({ appeal }: { appeal: SendingAppeal }): ReactElement {
   const { t } = useTranslation('appeals');
   const { formatTime } = useFormatters();

@@ -11,7 +11,7 @@ interface LocalAppealsState {
   loadStatus: 'loading' | 'loaded' | 'failed';
 }
 
-/** Follows the store only while the screen has focus, so a keystroke in the form costs it nothing. */
+/** Subscribes only while the screen has focus, so a keystroke in the form causes no read. */
 export function useLocalAppeals(): LocalAppealsState {
   const accountId = useAccountId();
   const [state, setState] = useState<LocalAppealsState>({

@@ -216,7 +216,7 @@ test('refuses an entry whose local file is missing, and names the file', async (
 });
 
 test.each(['serverError', 'refusal'] as const)(
-  'an entry that meets a %s does not block the next',
+  'an entry that fails with a %s does not block the next',
   async (faultName) => {
     const { server, submitAppeal, runOutbox } = setUpOutbox();
     await submitAppeal();

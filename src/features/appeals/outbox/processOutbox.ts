@@ -20,7 +20,7 @@ export interface OutboxOptions extends DeliveryOptions {
 
 const enqueueRun = createTaskQueue();
 
-/** Returns null for a failure that a retry may overcome. */
+/** Returns null for a failure that is retryable. */
 function getRefusal(error: unknown): Refusal | null {
   if (error instanceof FileStorageError && error.code === 'fileMissing') {
     return { code: 'local_file_missing', fieldNames: [] };

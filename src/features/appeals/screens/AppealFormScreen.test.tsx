@@ -90,7 +90,7 @@ describe('fields', () => {
     expect(screen.getByRole('radio')).toHaveAccessibleName(new RegExp(TEST_OFFICE.name));
   });
 
-  test('an extremism report has a link field and an anonymity note in place of the recipient', async () => {
+  test('an extremism report has a link field and an anonymity note instead of the recipient', async () => {
     await openForm({ type: 'extremism' });
 
     expect(screen.queryByRole('button', { name: /^Recipient/ })).toBeNull();

@@ -15,7 +15,7 @@ export interface AccountStorage {
   fileStorage: FileStorage;
 }
 
-// The form and the outbox both read and then write a record, so every access takes its turn.
+// The form and the outbox both read and then write a record, so accesses are serialized.
 const enqueueAccess = createTaskQueue();
 
 /** Emits after each write or removal. */

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { Appointment, AppointmentStatus } from '@/src/api/generated/sdk';
 
-/** A visitor who is late or still waiting needs the booking at hand. */
+/** A booking stays upcoming for this long, for a visitor who is late or still waiting. */
 const HOURS_UPCOMING_AFTER_START = 3;
 
 /** `past` is a booking that the office has marked neither attended nor missed. */

@@ -89,7 +89,7 @@ test('a change of date clears the selected slot', async () => {
   expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
 });
 
-test('sends the slot as listed, and the texts without stray characters', async () => {
+test('sends the slot as listed, and the texts normalized', async () => {
   const { listBookings } = await renderForm();
   await fillForm(' Задержка\u0000 зарплаты\n');
 
@@ -118,7 +118,7 @@ test('a retry keeps the id, and another slot gets a new one', async () => {
   expect(ids.map((id) => id === ids[0])).toEqual([true, true, false]);
 });
 
-test('a retry that finds its booking cancelled books anew', async () => {
+test('a retry that finds its booking cancelled books again with a new id', async () => {
   const { handlers, listBookings } = await renderForm();
   await fillForm();
   await submitUntilError();
@@ -163,7 +163,7 @@ test.each([
   ],
   ['No free slots in the next 30 days', { slotStarts: [] }],
   ['You are already booked here', { appointments: [createTestAppointment({ office: OFFICE })] }],
-])('says "%s" in place of the slots', async (expectedText, options) => {
+])('says "%s" instead of the slots', async (expectedText, options) => {
   await renderForm(options);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

@@ -29,7 +29,7 @@ const ATTACHMENT: LocalAttachment = {
   path: 'durable/scan.pdf',
 };
 
-/** Returns what JavaScript hands to the phone's native networking module. */
+/** Returns the arguments passed to the phone's native networking module. */
 async function captureNativeRequest(signal?: AbortSignal) {
   const { fileStorage } = createFakeServices();
   await fileStorage.writeText(ATTACHMENT.path, '%PDF-');

@@ -71,7 +71,7 @@ test('removes a file after a confirmation', async () => {
   expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
 });
 
-test('previews a document in a sheet where the phone can draw it', async () => {
+test('previews a document in a sheet if there is an inline viewer', async () => {
   await pickFiles([PDF]);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Open scan.pdf' }));
@@ -79,7 +79,7 @@ test('previews a document in a sheet where the phone can draw it', async () => {
   expect(await screen.findByRole('heading', { name: 'scan.pdf' })).toBeOnTheScreen();
 });
 
-test('hands a document to another app where the phone cannot draw it', async () => {
+test('opens a document in another app if there is no inline viewer', async () => {
   const openDocument = jest.fn(async () => undefined);
   await pickFiles([PDF], { documentViewer: { kind: 'external', openDocument } });
 

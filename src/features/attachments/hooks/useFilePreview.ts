@@ -13,7 +13,7 @@ export interface FilePreview {
   previewProps: { file: DocumentFile | null; onClose: () => void };
 }
 
-/** Opens a local file in a sheet, or in another app where the phone cannot draw it. */
+/** Opens a local file in a sheet, or in another app if there is no inline viewer. */
 export function useFilePreview(): FilePreview {
   const { t } = useTranslation('attachments');
   const { documentViewer } = useServices();

@@ -39,7 +39,7 @@ const ATTACHMENT_TYPES: AttachmentType[] = [
 
 export const ATTACHMENT_MIME_TYPES = ATTACHMENT_TYPES.map((type) => type.mime);
 
-/** Judges a file by its content, as the server will. Returns undefined for a refused type. */
+/** Detects the type from `bytes`, as the server will. Returns undefined for a refused type. */
 export function detectAttachmentType(bytes: Uint8Array): AttachmentType | undefined {
   return ATTACHMENT_TYPES.find((type) => type.isMatch(bytes));
 }

@@ -37,7 +37,7 @@ export function CodeInput({ label, code, isInvalid, onChange }: CodeInputProps):
           </View>
         ))}
       </Row>
-      {/* No `maxLength`: it would cut a pasted `012 345` before the space is removed. */}
+      {/* No `maxLength`: it would truncate a pasted `012 345` before the space is removed. */}
       <TextInput
         aria-label={label}
         value={code}

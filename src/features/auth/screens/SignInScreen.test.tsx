@@ -40,7 +40,7 @@ test('a refused request is explained and keeps the address', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ivan@example.org');
 });
 
-test('going back from the code screen forgets the pending sign-in', async () => {
+test('going back from the code screen deletes the pending sign-in', async () => {
   installFakeApi({ 'POST /auth/code': sendCode });
   await submitEmail('ivan@example.org');
 

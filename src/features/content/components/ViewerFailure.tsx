@@ -12,7 +12,7 @@ interface ViewerFailureProps {
   onRetry: () => void;
 }
 
-/** Lies over the centre of a viewer whose photo or video failed to load. */
+/** Covers the centre of a viewer whose photo or video failed to load. */
 export function ViewerFailure({ message, onRetry }: ViewerFailureProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -13,7 +13,7 @@ interface ImageLoad {
   retryLoad: () => void;
 }
 
-/** Tracks the loading of a viewer's picture. A new `url` starts again from `loading`. */
+/** Tracks the loading of a viewer's picture. A new `url` resets `status` to `loading`. */
 export function useImageLoad(url: string): ImageLoad {
   const uri = useImageUri(url);
   const [retryCount, setRetryCount] = useState(0);

@@ -5,7 +5,7 @@ import type { FilePath, FileStorage } from '@/src/services';
 import { parseJson } from '@/src/storage/parseJson';
 import { createTaskQueue } from '@/src/utils/taskQueue';
 
-// Files, not AsyncStorage: on Android, saved articles would crowd out the drafts there.
+// Files, not AsyncStorage: on Android, saved articles would use up the quota that drafts need.
 const RECORDS_DIRECTORY = 'durable/favorites/records';
 
 const recordSchema = z.object({

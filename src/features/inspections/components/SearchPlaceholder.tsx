@@ -8,7 +8,7 @@ import { EmptyState, SkeletonCards } from '@/src/components/ui';
 import type { InspectionSearch } from '../hooks/useInspectionSearch';
 import { NoResultsNotice } from './NoResultsNotice';
 
-/** Stands in for the results while there are none: a skeleton, an error or the reason. */
+/** Replaces the results while there are none: a skeleton, an error or the reason. */
 export function SearchPlaceholder({ search }: { search: InspectionSearch }): ReactElement {
   const { t } = useTranslation('inspections');
   if (hasProblemCode(search.results.error, 'query_needs_name')) {

@@ -23,7 +23,7 @@ export function useRecentSearches(): RecentSearches {
     queryKey,
     queryFn: async () => (await readStoredValue(storageKey, searchesSchema)) ?? [],
     persister: undefined,
-    // A refetch could overtake a pending write and restore the previous list.
+    // A refetch could finish before a pending write and restore the previous list.
     staleTime: Infinity,
   });
   const { mutate: saveSearches } = useMutation({

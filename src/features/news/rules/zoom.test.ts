@@ -25,6 +25,6 @@ test('clampZoom stops a drag at the edge of the photo', () => {
   expect(clampZoom({ scale: 2, x: 900, y: 0 }, 2, FRAME).x).toBe(200);
 });
 
-test('clampZoom centres a photo that is lower than its frame', () => {
+test('clampZoom centres a photo that is shorter than its frame', () => {
   expect(clampZoom({ scale: 2, x: 0, y: 100 }, 2, FRAME).y).toBe(0);
 });

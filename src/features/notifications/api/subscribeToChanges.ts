@@ -4,7 +4,7 @@ import type { EventStream } from '@/src/services';
 
 import { getReconnectDelayMs } from '../rules/reconnectDelay';
 
-/** A shorter connection counts as a failure, so a proxy that cuts streams causes no refetch loop. */
+/** A shorter connection counts as a failure, so a proxy that closes streams causes no refetch loop. */
 const STABLE_CONNECTION_MS = 30_000;
 
 interface SubscriptionOptions {
@@ -40,7 +40,7 @@ export function subscribeToChanges({
     });
     if (abortController.signal.aborted) return;
 
-    // The refetch meets the same 401 through the API client, which then ends the session.
+    // The refetch receives the same 401 through the API client, which then ends the session.
     if (result.reason === 'httpStatus' && result.httpStatus === 401) onChange();
 
     failureCount = Date.now() >= stableAtMs ? 1 : failureCount + 1;

@@ -15,7 +15,7 @@ export function useRecordDelivery(): void {
   useEffect(() => {
     if (accountId && isForeground && notifications) {
       const ids = notifications.map(({ id }) => id);
-      // A failed write costs one redundant notification.
+      // A failed write causes one redundant notification.
       addDeliveredIds(accountId, ids).catch(() => undefined);
     }
   }, [accountId, isForeground, notifications]);

@@ -14,7 +14,7 @@ interface SubmissionStatusProps {
   onReplay: () => void;
 }
 
-/** Stands in for the result while the answers are being sent, or after that has failed. */
+/** Replaces the result while the answers are being sent, or after that has failed. */
 export function SubmissionStatus({ query, onReplay }: SubmissionStatusProps): ReactElement {
   const { t } = useTranslation('quiz');
   const getErrorMessage = useErrorMessage();

@@ -14,7 +14,7 @@ test('removeTab refuses to leave two tabs, counting More', () => {
   expect(removeTab(['News', 'Appeals'], 'News')).toEqual({ refusal: 'tooFew' });
 });
 
-test('moveTab leaves the first tab in place when it is moved up', () => {
+test('moveTab keeps the order when the first tab is moved up', () => {
   expect(moveTab(FULL_BAR, 0, -1)).toEqual({ tabs: FULL_BAR });
 });
 

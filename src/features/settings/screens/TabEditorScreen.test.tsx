@@ -47,7 +47,7 @@ test("the drag handle's accessibility action moves a tab down", async () => {
   expect((await readSettings()).tabs).toEqual(['Appeals', 'News']);
 });
 
-test('adding a sixth tab is blocked with a message', async () => {
+test('adding a sixth tab is refused with a message', async () => {
   await renderEditor(['News', 'Appeals', 'Contacts', 'Register']);
 
   fireEvent.press(screen.getByRole('button', { name: 'Add Quiz' }));

@@ -12,7 +12,7 @@ interface SlideCaptionProps {
   holdProps: HoldProps;
 }
 
-/** It lies where the thumb rests, so it takes taps and holds. A screen reader gets only its text. */
+/** It covers the bottom of the slide, so it handles presses. A screen reader gets only its text. */
 export function SlideCaption({ text, onPress, holdProps }: SlideCaptionProps): ReactElement {
   const styles = useStyles();
 

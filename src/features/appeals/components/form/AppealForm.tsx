@@ -13,7 +13,7 @@ import { FormNotes } from './FormNotes';
 import { MessageSection } from './MessageSection';
 import { SubmitSection } from './SubmitSection';
 
-/** Subscribes to no value: each field follows its own, so a keystroke renders that field alone. */
+/** Subscribes to no value: each field watches its own, so a keystroke renders that field alone. */
 export function AppealForm({ draft }: { draft: DraftContent }): ReactElement {
   const form = useForm({
     defaultValues: draft.values,

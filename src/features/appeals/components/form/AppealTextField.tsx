@@ -8,7 +8,7 @@ import { MAX_TEXT_LENGTH, MIN_TEXT_LENGTH } from '../../rules/appealFormSchema';
 import type { AppealValues } from '../../storage/localAppeal';
 import { FormTextField } from './FormTextField';
 
-/** Has no `maxLength`, which would cut a long pasted text without a word. */
+/** Has no `maxLength`, which would silently truncate a long pasted text. */
 export function AppealTextField(): ReactElement {
   const { t } = useTranslation('appealForm');
   const text = useWatch<AppealValues, 'text'>({ name: 'text' });

@@ -19,7 +19,7 @@ export function ConsentField(): ReactElement {
   const consentVersion = operatorQuery.data?.consentVersion;
 
   function changeConsent(isGiven: boolean): void {
-    // The appeal names the text that was on offer now, though it may be sent days later.
+    // `consentVersion` is recorded now, because the appeal may be sent days later.
     setValue('consentVersion', isGiven ? consentVersion : undefined);
     onChange(isGiven);
   }

@@ -11,7 +11,7 @@ interface BookingTextFieldProps extends Omit<TextFieldProps, 'label'> {
   name: keyof typeof MAX_LENGTHS;
 }
 
-/** Has no `maxLength`, which would cut a long pasted text without a word. */
+/** Has no `maxLength`, which would silently truncate a long pasted text. */
 export function BookingTextField({ name, ...textFieldProps }: BookingTextFieldProps): ReactElement {
   const { t } = useTranslation('appointments');
   const {
