@@ -23,8 +23,6 @@ function createProject(platform, testDirectory) {
     preset: `jest-expo/${platform}`,
     testMatch: [`${testDirectory}/**/*.test.{ts,tsx}`],
     transform: { [FIRST_PARTY_SOURCE_PATTERN]: ['babel-jest', { caller }] },
-    // Timers run only when a test advances them, as `waitFor` does, so machine load fails no test.
-    fakeTimers: { enableGlobally: true, now: Date.parse('2027-03-10T09:00:00Z') },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts', '<rootDir>/testing/failOnConsoleOutput.ts'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },

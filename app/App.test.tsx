@@ -11,8 +11,6 @@ import { App } from './App';
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 beforeEach(async () => {
-  // The query cache's garbage collection timers would keep Jest running for minutes.
-  jest.useFakeTimers();
   jest.mocked(hideSplashScreen).mockClear();
   await writeSettings({ ...(await readSettings()), theme: 'dark', tabs: ['Settings', 'Appeals'] });
 });

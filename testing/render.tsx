@@ -45,11 +45,11 @@ export async function createProviders({
     await sessionStore.actions.startSession({ token: TEST_TOKEN, user });
   }
 
-  // A retry or garbage collection timer would outlive the test.
-  const { queries, mutations } = queryClient.getDefaultOptions();
+  // A retry would delay each failure past the timeout of `waitFor`.
+  const defaultOptions = queryClient.getDefaultOptions();
   queryClient.setDefaultOptions({
-    queries: { ...queries, retry: false, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
+    ...defaultOptions,
+    queries: { ...defaultOptions.queries, retry: false },
   });
 
   function Providers({ children }: PropsWithChildren) {

@@ -40,5 +40,8 @@ globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormDat
 
 beforeEach(() => AsyncStorage.clear());
 
+// Timers run only when a test advances them, as `waitFor` does, so machine load fails no test.
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-10T09:00:00Z') }));
+
 // React Native's preset sets a scale of 2.
 beforeEach(() => setFontScale(1));

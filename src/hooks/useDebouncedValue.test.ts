@@ -2,9 +2,6 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useDebouncedValue } from './useDebouncedValue';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('useDebouncedValue skips values that change within the delay', () => {
   const { result, rerender } = renderHook((value: string) => useDebouncedValue(value, 300), {
     initialProps: '',

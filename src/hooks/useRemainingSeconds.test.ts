@@ -2,8 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useRemainingSeconds } from './useRemainingSeconds';
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(0));
 
 test('time that passes while timers are stopped counts towards the deadline', () => {
   const { result } = renderHook(() => useRemainingSeconds(60_000));

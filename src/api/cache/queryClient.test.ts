@@ -9,9 +9,6 @@ import { createPinnedKey } from './queryKeys';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function fetchAndStore(fileStorage: FileStorage, queryKey: QueryKey, data: string) {
   const fetchedData = await createQueryClient(fileStorage).fetchQuery({
     queryKey,

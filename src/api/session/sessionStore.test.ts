@@ -20,9 +20,6 @@ const OTHER_USER = { ...TEST_USER, id: '7c1e9d30-2b4a-4f68-8d15-a3e6b0c94f27' };
 const DRAFT_PATH: FilePath = `${getAccountDirectory(TEST_USER.id)}/scan.pdf`;
 const OTHER_DRAFT_PATH: FilePath = `${getAccountDirectory(OTHER_USER.id)}/scan.pdf`;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function signIn() {
   const services = createFakeServices();
   const { fileStorage } = services;

@@ -37,8 +37,6 @@ function readEvents(request: Partial<EventStreamRequest> = {}) {
   });
 }
 
-afterEach(() => jest.useRealTimers());
-
 test('events are parsed across chunk boundaries', async () => {
   const onEvent = jest.fn();
   mockResponse({ text: ': comment\n\nevent: invalidate\ndata: да\n\ndata: 2\n\n' });
@@ -81,7 +79,6 @@ test('aborting the signal closes an open stream', async () => {
 });
 
 test('a stream that is silent for 75 seconds is a disconnection', async () => {
-  jest.useFakeTimers();
   mockResponse({ staysOpen: true });
 
   const result = readEvents();

@@ -27,7 +27,6 @@ function downloadFile(request: Partial<DownloadRequest> = {}) {
 }
 
 beforeEach(() => deviceFileStorage.deletePath('durable/'));
-afterEach(() => jest.useRealTimers());
 
 test('a finished download is stored at its path', async () => {
   mockTransfer((file) => file.write('%PDF'));
@@ -102,7 +101,6 @@ test('aborting the signal rejects with cancelled', async () => {
 });
 
 test('a download times out after 30 seconds with no data', async () => {
-  jest.useFakeTimers();
   mockTransfer((_file, options) => rejectOnAbort(options));
 
   const result = downloadFile();
@@ -112,7 +110,6 @@ test('a download times out after 30 seconds with no data', async () => {
 });
 
 test('a slow download does not time out while data arrives', async () => {
-  jest.useFakeTimers();
   mockTransfer((file, options) => {
     const abortPromise = rejectOnAbort(options);
     for (const bytesWritten of [1, 2, 3, 4]) {

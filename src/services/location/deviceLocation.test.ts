@@ -10,7 +10,6 @@ beforeEach(() => {
   location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   location.getLastKnownPositionAsync.mockResolvedValue(null);
 });
-afterEach(() => jest.useRealTimers());
 
 test('getPermissionStatus does not prompt', async () => {
   location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
@@ -45,7 +44,6 @@ test('getPosition is unavailable when location is switched off', async () => {
 });
 
 test('getPosition is unavailable after 15 seconds with no position', async () => {
-  jest.useFakeTimers();
   location.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));
 
   const result = deviceLocation.getPosition();

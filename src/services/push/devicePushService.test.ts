@@ -32,7 +32,6 @@ beforeEach(() => {
   notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
   notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'token' });
 });
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [{ granted: true }, 'granted'],
@@ -74,7 +73,6 @@ test('register succeeds with no token in a build without Firebase', async () => 
 });
 
 test('register succeeds with no token when the request gets no answer', async () => {
-  jest.useFakeTimers();
   notifications.getDevicePushTokenAsync.mockReturnValue(new Promise(() => undefined));
 
   const registration = devicePushService.register();

@@ -40,9 +40,6 @@ async function queueAppeal(openCache: typeof getQueryClient) {
   return { secureStorage, server, appealId, listAppeals, runTask };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test.each([
   ['a suspended app', getQueryClient],
   ['an app that starts later', createQueryClient],

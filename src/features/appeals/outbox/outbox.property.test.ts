@@ -151,11 +151,9 @@ const steps = fc.array(
 );
 
 beforeAll(() => {
-  jest.useFakeTimers();
   injectWriteFailures(jest.mocked(AsyncStorage.setItem));
   injectWriteFailures(jest.mocked(AsyncStorage.removeItem));
 });
-afterAll(() => jest.useRealTimers());
 
 test('after any failures, restarts and account changes, each appeal is filed once, whole and by its author', async () => {
   await fc.assert(

@@ -19,9 +19,6 @@ function setUpOutbox() {
   return { ...outbox, server, fileStorage, runOutbox };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('uploads each file and then files the appeal', async () => {
   const { server, submitAppeal, runOutbox } = setUpOutbox();
   const uploadRoute = `POST /appeals/${await submitAppeal(['first', 'second'])}/attachments`;

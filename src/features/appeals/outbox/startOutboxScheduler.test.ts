@@ -31,11 +31,8 @@ async function submitFailingAppeal() {
   return { attemptMinutes, device, startScheduler };
 }
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => {
-  stopScheduler();
-  jest.useRealTimers();
-});
+beforeEach(() => jest.setSystemTime(0));
+afterEach(() => stopScheduler());
 
 test('sends at once, retries after 1, 5 and 15 minutes, and then every 15', async () => {
   const { attemptMinutes } = await submitFailingAppeal();

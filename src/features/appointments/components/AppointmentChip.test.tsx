@@ -5,8 +5,7 @@ import { createTestAppointment } from '@/testing/testAppointments';
 
 import { AppointmentChip } from './AppointmentChip';
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-03-14T12:00:00+03:00') }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(Date.parse('2027-03-14T12:00:00+03:00')));
 
 test('a mounted chip stops saying "Booked" once the appointment has passed', async () => {
   const appointment = createTestAppointment({ slotStart: '2027-03-15T10:00:00+03:00' });

@@ -8,9 +8,6 @@ import { documentsScreens } from './documentsScreens';
 
 const document = createDocument();
 
-// A toast's timer would outlive the test.
-beforeEach(() => jest.useFakeTimers());
-
 async function renderDocument(services: Partial<Services> = {}) {
   installFakeApi({ 'GET /documents/:id': () => ({ data: document }) });
   const context = await renderScreens(

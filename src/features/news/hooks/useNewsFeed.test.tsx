@@ -7,8 +7,6 @@ import { useNewsFeed } from './useNewsFeed';
 
 const SCROLLED_PAGE_COUNT = 5;
 
-beforeEach(() => jest.useFakeTimers());
-
 async function renderFeed(services?: Partial<Services>) {
   const { wrapper, ...context } = await createProviders({ services });
   const { result } = renderHook(() => useNewsFeed(undefined), { wrapper });

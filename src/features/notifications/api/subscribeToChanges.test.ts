@@ -19,9 +19,6 @@ function startSubscription() {
   return { eventStream, onChange, unsubscribe, measureReconnectDelayMs };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a reconnection reports a change', async () => {
   const { onChange, measureReconnectDelayMs } = startSubscription();
   onChange.mockClear();

@@ -4,7 +4,7 @@ import type { EventStream } from '@/src/services';
 
 import { getReconnectDelayMs } from '../rules/reconnectDelay';
 
-/** A shorter connection counts as a failure, so a proxy that closes streams causes no refetch loop. */
+/** A shorter connection is a failure, so a proxy that closes streams causes no refetch loop. */
 const STABLE_CONNECTION_MS = 30_000;
 
 interface SubscriptionOptions {

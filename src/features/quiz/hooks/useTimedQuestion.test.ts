@@ -2,9 +2,6 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useTimedQuestion } from './useTimedQuestion';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function startQuestion() {
   const onAnswer = jest.fn();
   const { result } = renderHook(() => useTimedQuestion('question', true, onAnswer));

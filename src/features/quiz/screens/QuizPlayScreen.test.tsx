@@ -9,9 +9,6 @@ import { quizScreens } from './quizScreens';
 // Under fake timers, its animation would render every frame.
 jest.mock('react-native-circular-progress-indicator', () => ({ CircularProgressBase: () => null }));
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function expireQuestion() {
   jest.setSystemTime(Date.now() + QUESTION_DURATION_SEC * 1000);
   await act(() => jest.advanceTimersByTimeAsync(1000));

@@ -12,7 +12,6 @@ function createStory(id: string) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   AppState.currentState = 'active';
 });
