@@ -1,9 +1,9 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { palettes } from '@/src/constants/theme';
 import { readSettings, writeSettings } from '@/src/storage/settings';
-import { TEST_API_URL } from '@/testing';
+import { pressButton, TEST_API_URL } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 
 import { App } from './App';
@@ -30,7 +30,7 @@ test('a start that fails to read the Keychain can be tried again', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
   render(<App services={services} apiUrl={TEST_API_URL} />);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
 });

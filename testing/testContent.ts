@@ -2,23 +2,23 @@ import { randomUUID } from 'node:crypto';
 
 import type { Document, MediaItem, NewsItem } from '@/src/api/generated/sdk';
 
-export function createMediaUrl() {
+export function createTestMediaUrl() {
   return `/api/v1/media/${randomUUID()}`;
 }
 
-export function createMediaItem(overrides: Partial<MediaItem> = {}): MediaItem {
+export function createTestMediaItem(overrides: Partial<MediaItem> = {}): MediaItem {
   return {
     id: randomUUID(),
     kind: 'photo',
     mime: 'image/jpeg',
-    url: createMediaUrl(),
-    thumbUrl: createMediaUrl(),
+    url: createTestMediaUrl(),
+    thumbUrl: createTestMediaUrl(),
     ...overrides,
   };
 }
 
-export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
-  const photo = createMediaItem();
+export function createTestNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
+  const photo = createTestMediaItem();
   return {
     id: randomUUID(),
     title: 'Работникам выплатили долг',
@@ -31,7 +31,7 @@ export function createNewsItem(overrides: Partial<NewsItem> = {}): NewsItem {
   };
 }
 
-export function createDocument(overrides: Partial<Document> = {}): Document {
+export function createTestDocument(overrides: Partial<Document> = {}): Document {
   return {
     id: randomUUID(),
     collection: 'library',
@@ -39,7 +39,7 @@ export function createDocument(overrides: Partial<Document> = {}): Document {
     category: 'Памятки',
     title: 'Права ребёнка в школе',
     fileName: 'Памятка №1.pdf',
-    fileUrl: createMediaUrl(),
+    fileUrl: createTestMediaUrl(),
     mime: 'application/pdf',
     sizeBytes: 1024,
     updatedAt: '2026-03-02T09:00:00Z',

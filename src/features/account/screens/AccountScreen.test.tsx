@@ -1,8 +1,15 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { readStoredSession } from '@/src/api';
 import { countUnsentAppeals } from '@/src/features/appeals';
-import { installFakeApi, renderScreens, TEST_API_URL, TEST_USER } from '@/testing';
+import {
+  installFakeApi,
+  pressButton,
+  renderScreens,
+  TEST_API_URL,
+  TEST_USER,
+  typeText,
+} from '@/testing';
 
 import { accountScreens } from '..';
 
@@ -20,22 +27,17 @@ async function renderAccount() {
   return services;
 }
 
-/** While a dialog is open, its button is the last one with that name. */
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-}
-
 async function confirmDeletion() {
-  pressButton('Delete account');
+  await pressButton('Delete account');
   await screen.findByText(/no office will receive it/);
-  pressButton('Delete account');
-  pressButton('Delete permanently');
+  await pressButton('Delete account');
+  await pressButton('Delete permanently');
 }
 
 test('the sign-out dialog warns of unsent appeals and drafts', async () => {
   await renderAccount();
 
-  pressButton('Sign out');
+  await pressButton('Sign out');
 
   expect(await screen.findByText('1 unsent appeal, 2 drafts')).toBeOnTheScreen();
 });
@@ -43,8 +45,8 @@ test('the sign-out dialog warns of unsent appeals and drafts', async () => {
 test('signing out works when the server cannot be reached', async () => {
   const { secureStorage } = await renderAccount();
 
-  pressButton('Sign out');
-  pressButton('Sign out');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
 
   await waitFor(async () => expect(await readStoredSession(secureStorage)).toBeNull());
 });
@@ -52,8 +54,8 @@ test('signing out works when the server cannot be reached', async () => {
 test('a failed sign-out on all devices is shown and keeps the session', async () => {
   const { secureStorage } = await renderAccount();
 
-  pressButton('Sign out on all devices');
-  pressButton('Sign out');
+  await pressButton('Sign out on all devices');
+  await pressButton('Sign out');
 
   expect(await screen.findByText(/internet connection/)).toBeOnTheScreen();
   expect(await readStoredSession(secureStorage)).not.toBeNull();
@@ -62,7 +64,7 @@ test('a failed sign-out on all devices is shown and keeps the session', async ()
 test('an export saves the archive and keeps no cached copy', async () => {
   const { device, fileStorage } = await renderAccount();
 
-  pressButton(/^Export my data/);
+  await pressButton(/^Export my data/);
 
   await screen.findByText('Archive saved');
   expect(device.activity.exportedFiles).toMatchObject([{ mimeType: 'application/zip' }]);
@@ -73,7 +75,7 @@ test('an export on a full disk says that there is no space', async () => {
   const { device } = await renderAccount();
   device.updateSettings({ isDiskFull: true });
 
-  pressButton(/^Export my data/);
+  await pressButton(/^Export my data/);
 
   expect(await screen.findByText(/no space left/)).toBeOnTheScreen();
 });
@@ -81,9 +83,9 @@ test('an export on a full disk says that there is no space', async () => {
 test('the account cannot be deleted during an export', async () => {
   const { fileStorage } = await renderAccount();
   jest.spyOn(fileStorage, 'downloadFile').mockReturnValue(new Promise(() => undefined));
-  pressButton(/^Export my data/);
+  await pressButton(/^Export my data/);
 
-  pressButton('Delete account');
+  await pressButton('Delete account');
 
   await screen.findByText(/no office will receive it/);
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
@@ -92,9 +94,9 @@ test('the account cannot be deleted during an export', async () => {
 test('an export that failed on the previous screen is shown before a deletion', async () => {
   const { device } = await renderAccount();
   device.updateSettings({ isDiskFull: true });
-  pressButton(/^Export my data/);
+  await pressButton(/^Export my data/);
 
-  pressButton('Delete account');
+  await pressButton('Delete account');
 
   await screen.findByText(/no office will receive it/);
   expect(await screen.findByText('The archive was not saved')).toBeVisible();
@@ -103,10 +105,10 @@ test('an export that failed on the previous screen is shown before a deletion', 
 test('a changed display name is shown', async () => {
   await renderAccount();
   installFakeApi({ 'PATCH /me': () => ({ data: { ...TEST_USER, displayName: 'Фемида' } }) });
-  pressButton(new RegExp(TEST_USER.displayName));
+  await pressButton(new RegExp(TEST_USER.displayName));
 
-  fireEvent.changeText(screen.getByLabelText('Display name'), 'Фемида');
-  pressButton('Save');
+  await typeText('Display name', 'Фемида');
+  await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: /Фемида$/ })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createProblem, installFakeApi, TEST_USER } from '@/testing';
+import { createProblem, installFakeApi, pressButton, TEST_USER } from '@/testing';
 import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
 import { createTestValues } from '@/testing/appeals/testAppeals';
 
@@ -15,7 +15,7 @@ test('copies the registration number', async () => {
   installAppealsApi();
   const { services } = await openConfirmation();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Copy number' }));
+  await pressButton('Copy number');
   await screen.findByText('Copied');
 
   expect(services.device.activity.copiedTexts).toEqual(['2027-0000001']);

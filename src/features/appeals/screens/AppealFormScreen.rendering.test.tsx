@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { Button, Checkbox, FieldFrame } from '@/src/components/ui';
-import { TEST_USER } from '@/testing';
+import { TEST_USER, typeText } from '@/testing';
 import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
 import { createTestValues, TEST_OFFICE } from '@/testing/appeals/testAppeals';
 
@@ -21,10 +21,6 @@ jest.mock('@/src/components/ui/Button', () => ({
 
 const renderSpies = [jest.mocked(FieldFrame), jest.mocked(Checkbox), jest.mocked(Button)];
 
-function typeText(text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText('Appeal text'), text));
-}
-
 beforeEach(async () => {
   installAppealsApi();
   await saveDraft(TEST_USER.id, {
@@ -41,10 +37,10 @@ beforeEach(async () => {
 });
 
 test('a keystroke in a 4,000-character text renders no other field', async () => {
-  await typeText('я'.repeat(3999));
+  await typeText('Appeal text', 'я'.repeat(3999));
   renderSpies.forEach((spy) => spy.mockClear());
 
-  await typeText('я'.repeat(4000));
+  await typeText('Appeal text', 'я'.repeat(4000));
 
   const renderedLabels = renderSpies.flatMap((spy) => spy.mock.calls.map(([{ label }]) => label));
   expect(renderedLabels).toEqual(['Appeal text']);
@@ -58,7 +54,7 @@ test('a crash in the render after a keystroke loses nothing of the draft', async
     () => {
       throw new Error('render failed');
     },
-    async () => await typeText('Последняя правка'),
+    async () => await typeText('Appeal text', 'Последняя правка'),
   );
 
   logError.mockRestore();

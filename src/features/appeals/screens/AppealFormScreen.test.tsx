@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { TEST_USER } from '@/testing';
+import { pressButton, pressControl, TEST_USER, typeText } from '@/testing';
 import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
 import { createTestAppeal, createTestValues, TEST_OFFICE } from '@/testing/appeals/testAppeals';
 
@@ -24,14 +24,6 @@ async function openDraft(values: Partial<AppealValues>) {
     values: createTestValues(values),
   });
   return openForm({ draftId: 'draft-id' });
-}
-
-function typeText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-function pressButton(name: string | RegExp) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function failNextWrite() {
@@ -85,7 +77,7 @@ describe('fields', () => {
     await openForm({ type: 'entrepreneur' });
 
     await pressButton(/^Recipient/);
-    fireEvent.press(await screen.findByRole('radio', { name: TEST_OFFICE.region }));
+    await pressControl('radio', TEST_OFFICE.region);
 
     expect(screen.getByRole('radio')).toHaveAccessibleName(new RegExp(TEST_OFFICE.name));
   });

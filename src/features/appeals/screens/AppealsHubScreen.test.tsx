@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { TEST_USER } from '@/testing';
+import { pressButton, TEST_USER } from '@/testing';
 import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
 import { createTestAppeal, createTestValues } from '@/testing/appeals/testAppeals';
 
@@ -14,7 +14,7 @@ test('a tile opens My Appeals with its filter', async () => {
   ]);
   await renderAppealScreens('Appeals');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open: 2' }));
+  await pressButton('Open: 2');
 
   expect(await screen.findByRole('radio', { name: 'Open' })).toBeChecked();
 });

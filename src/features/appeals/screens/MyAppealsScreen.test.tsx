@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { installFakeApi, TEST_USER } from '@/testing';
+import { installFakeApi, pressButton, pressControl, TEST_USER } from '@/testing';
 import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
 import { createTestAppeal, createTestValues } from '@/testing/appeals/testAppeals';
 
@@ -8,11 +8,6 @@ import type { DraftContent } from '../storage/localAppeal';
 import { recordRefusal, saveDraft, submitDraft } from '../storage/transitions';
 
 const CONTENT: DraftContent = { id: 'appeal-id', type: 'general', values: createTestValues() };
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function openWithRefusedAppeal() {
   await submitDraft(TEST_USER.id, CONTENT);
@@ -60,7 +55,7 @@ test('filters the cached list when offline', async () => {
   await screen.findByText('In review');
   installFakeApi();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Closed' }));
+  await pressControl('radio', 'Closed');
 
   expect(await screen.findByText('Answered')).toBeOnTheScreen();
   expect(screen.queryByText('In review')).toBeNull();

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Appointment } from '@/src/api/generated/sdk';
-import { createProblem, installFakeApi, renderScreens, TEST_USER } from '@/testing';
+import { createProblem, installFakeApi, pressButton, renderScreens, TEST_USER } from '@/testing';
 import { createTestAppointment } from '@/testing/testAppointments';
 
 import { appointmentsScreens } from './appointmentsScreens';
@@ -15,11 +15,6 @@ async function renderAppointment(overrides?: Partial<Appointment>) {
     { user: TEST_USER },
   );
   return api;
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test('a cancellation that the server finds too late is explained, with the phone', async () => {

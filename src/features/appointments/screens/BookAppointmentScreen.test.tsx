@@ -1,8 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type { Appointment, AppointmentRequest } from '@/src/api/generated/sdk';
-import { createProblem, installFakeApi, renderScreens, TEST_USER } from '@/testing';
+import {
+  createProblem,
+  installFakeApi,
+  pressControl,
+  renderScreens,
+  TEST_USER,
+  typeText,
+} from '@/testing';
 import { createTestAppointment } from '@/testing/testAppointments';
 import { createTestOffice } from '@/testing/testOffices';
 
@@ -39,15 +46,6 @@ async function renderForm({
       .filter(({ route }) => route === 'POST /appointments')
       .map(({ body }) => body as AppointmentRequest);
   return { ...api, listBookings };
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
-}
-
-async function typeText(label: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 async function fillForm(reason = 'Задержка зарплаты', time = '10:00') {

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import type { Services } from '@/src/services';
-import { renderWithProviders } from '@/testing';
+import { pressButton, renderWithProviders } from '@/testing';
 
 import type { LocalAttachment } from '../storage/localAttachment';
 import { AttachmentsEditor } from './AttachmentsEditor';
@@ -27,7 +27,7 @@ async function pickFiles(
 ) {
   const { services } = await renderWithProviders(<StatefulEditor />, { services: overrides });
   services.pickers.setNextSelection(files);
-  fireEvent.press(screen.getByRole('button', { name: 'Attach from Files' }));
+  await pressButton('Attach from Files');
 }
 
 test('refuses a file one byte over the limit, with both sizes', async () => {
@@ -43,7 +43,7 @@ test("releases the picker's copy of a refused file", async () => {
   const releaseFiles = jest.spyOn(pickers, 'releaseFiles');
   const pickedFiles = pickers.setNextSelection([{ ...PDF, sizeBytes: 10_485_761 }]);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Attach from Files' }));
+  await pressButton('Attach from Files');
   await screen.findByRole('alert');
 
   expect(releaseFiles).toHaveBeenCalledWith(pickedFiles);
@@ -65,8 +65,8 @@ test('offers no picker once maxCount files are attached', async () => {
 test('removes a file after a confirmation', async () => {
   await pickFiles([PDF]);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Remove scan.pdf' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+  await pressButton('Remove scan.pdf');
+  await pressButton('Remove');
 
   expect(await screen.findByText('0 of 2')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ test('removes a file after a confirmation', async () => {
 test('previews a document in a sheet if there is an inline viewer', async () => {
   await pickFiles([PDF]);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open scan.pdf' }));
+  await pressButton('Open scan.pdf');
 
   expect(await screen.findByRole('heading', { name: 'scan.pdf' })).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('opens a document in another app if there is no inline viewer', async () =>
   const openDocument = jest.fn(async () => undefined);
   await pickFiles([PDF], { documentViewer: { kind: 'external', openDocument } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open scan.pdf' }));
+  await pressButton('Open scan.pdf');
 
   expect(openDocument).toHaveBeenCalledWith(expect.objectContaining({ title: 'scan.pdf' }));
 });
@@ -92,8 +92,8 @@ test('links to the settings when the camera permission is denied', async () => {
   const { services } = await renderWithProviders(<StatefulEditor />);
   services.device.updateSettings({ cameraPermission: 'denied' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Attach from Camera' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Attach from Camera');
+  await pressButton('Open settings');
 
   expect(services.device.activity.openedUrls).toEqual(['app-settings:']);
 });

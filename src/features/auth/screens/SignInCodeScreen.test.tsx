@@ -2,7 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readStoredSession } from '@/src/api';
 import type { ScreenDefinition } from '@/src/types/routes';
-import { createProblem, installFakeApi, renderScreens, TEST_TOKEN, TEST_USER } from '@/testing';
+import {
+  createProblem,
+  installFakeApi,
+  pressButton,
+  renderScreens,
+  TEST_TOKEN,
+  TEST_USER,
+} from '@/testing';
 
 import { authScreens } from '..';
 
@@ -60,7 +67,7 @@ test('a network failure keeps the code, so that Confirm submits it again', async
   await screen.findByText(/internet connection/);
 
   installFakeApi({ 'POST /auth/verify': () => ({ data: SESSION }) });
-  fireEvent.press(await screen.findByRole('button', { name: 'Confirm', disabled: false }));
+  await pressButton('Confirm');
 
   expect(await screen.findByRole('heading', { name: 'Account' })).toBeOnTheScreen();
 });
@@ -70,7 +77,7 @@ test('asking for a new code restarts the countdown', async () => {
   installFakeApi({ 'POST /auth/code': () => ({ status: 202, data: challenge }) });
   await renderCodeScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   await screen.findByText('New code sent');
   expect(screen.getByRole('button', { name: /^New code in \d+ s$/ })).toBeDisabled();

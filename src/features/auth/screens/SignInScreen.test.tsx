@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createProblem, installFakeApi, renderScreens } from '@/testing';
+import { createProblem, installFakeApi, pressButton, renderScreens, typeText } from '@/testing';
 
 import { authScreens } from '..';
 import { readPendingSignIn } from '../storage/pendingSignIn';
@@ -9,8 +9,8 @@ const sendCode = () => ({ status: 202, data: { expiresInSec: 600, resendAfterSec
 
 async function submitEmail(email: string) {
   await renderScreens(authScreens, { name: 'SignIn' });
-  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Get a code' }));
+  await typeText('E-mail', email);
+  await pressButton('Get a code');
 }
 
 test('the code is requested for the normalized address, in the language of the app', async () => {
@@ -44,7 +44,7 @@ test('going back from the code screen deletes the pending sign-in', async () => 
   installFakeApi({ 'POST /auth/code': sendCode });
   await submitEmail('ivan@example.org');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   await waitFor(async () => expect(await readPendingSignIn()).toBeNull());
 });

@@ -1,5 +1,5 @@
 import type { DocumentList } from '@/src/api/generated/sdk';
-import { createDocument } from '@/testing/testContent';
+import { createTestDocument } from '@/testing/testContent';
 
 import { listCategoryRows, listSearchRows } from './browserRows';
 
@@ -10,9 +10,9 @@ const list: DocumentList = {
     { id: 'business', collection: 'library', title: 'Бизнес' },
   ],
   items: [
-    createDocument({ id: 'fraud', categoryId: 'guides', title: 'Мошенники' }),
-    createDocument({ id: 'school', categoryId: 'family', title: 'Права ребёнка' }),
-    createDocument({ id: 'audit', categoryId: 'business', title: 'Права при проверке' }),
+    createTestDocument({ id: 'fraud', categoryId: 'guides', title: 'Мошенники' }),
+    createTestDocument({ id: 'school', categoryId: 'family', title: 'Права ребёнка' }),
+    createTestDocument({ id: 'audit', categoryId: 'business', title: 'Права при проверке' }),
   ],
 };
 

@@ -1,12 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FileStorageError, type Services } from '@/src/services';
-import { createProblem, installFakeApi, renderScreens, TEST_API_URL } from '@/testing';
-import { createDocument } from '@/testing/testContent';
+import { createProblem, installFakeApi, pressButton, renderScreens, TEST_API_URL } from '@/testing';
+import { createTestDocument } from '@/testing/testContent';
 
 import { documentsScreens } from './documentsScreens';
 
-const document = createDocument();
+const document = createTestDocument();
 
 async function renderDocument(services: Partial<Services> = {}) {
   installFakeApi({ 'GET /documents/:id': () => ({ data: document }) });
@@ -18,10 +18,6 @@ async function renderDocument(services: Partial<Services> = {}) {
   context.services.sourceFiles.setContent(TEST_API_URL + document.fileUrl, 'bytes');
   await screen.findByText(document.title);
   return context;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('without an inline viewer, the document opens in another app', async () => {

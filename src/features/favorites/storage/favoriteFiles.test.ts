@@ -10,10 +10,10 @@ import { FileStorageError } from '@/src/services';
 import { installFakeApi, TEST_API_URL } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 import {
-  createDocument,
-  createMediaItem,
-  createMediaUrl,
-  createNewsItem,
+  createTestDocument,
+  createTestMediaItem,
+  createTestMediaUrl,
+  createTestNewsItem,
 } from '@/testing/testContent';
 
 import { syncFavorites } from '../api/syncFavorites';
@@ -26,8 +26,12 @@ import {
 import { deleteRecord, writeRecord } from './favoriteRecords';
 
 const NETWORK_ERROR = new FileStorageError('network', 'connection reset');
-const document = createDocument();
-const newVersion = { ...document, fileUrl: createMediaUrl(), updatedAt: '2026-04-01T09:00:00Z' };
+const document = createTestDocument();
+const newVersion = {
+  ...document,
+  fileUrl: createTestMediaUrl(),
+  updatedAt: '2026-04-01T09:00:00Z',
+};
 
 function createStore() {
   const { fileStorage, sourceFiles } = createFakeServices();
@@ -49,8 +53,8 @@ function createStore() {
 
 test('a news item is saved without its video', async () => {
   const store = createStore();
-  const video = createMediaItem({ kind: 'video' });
-  const item = createNewsItem({ media: [video] });
+  const video = createTestMediaItem({ kind: 'video' });
+  const item = createTestNewsItem({ media: [video] });
   store.serveFile(video.thumbUrl);
   await store.starItem(item);
 
@@ -61,8 +65,8 @@ test('a news item is saved without its video', async () => {
 
 test('a favorite whose last download was interrupted is not saved', async () => {
   const store = createStore();
-  const photo = createMediaItem();
-  const item = createNewsItem({ media: [photo] });
+  const photo = createTestMediaItem();
+  const item = createTestNewsItem({ media: [photo] });
   store.serveFile(photo.thumbUrl);
   store.serveFile(photo.url, NETWORK_ERROR);
   await store.starItem(item);
@@ -85,7 +89,7 @@ test('a cached document is saved with no download', async () => {
 test('pruning the cache deletes a download and no favorite', async () => {
   const { fileStorage, saveItem } = createStore();
   await saveItem(document);
-  await fileStorage.writeText(getCachePath(getDocumentFile(createDocument())), 'bytes');
+  await fileStorage.writeText(getCachePath(getDocumentFile(createTestDocument())), 'bytes');
 
   await Promise.all([pruneDownloadCache(fileStorage, 0), pruneQueryCache(fileStorage, 0)]);
 
@@ -141,7 +145,7 @@ test('a favorite that is removed during its update stays removed', async () => {
 
 test('a favorite that is removed during its first download starts no second one', async () => {
   const store = createStore();
-  const item = createNewsItem();
+  const item = createTestNewsItem();
   await store.starItem(item);
   jest.spyOn(store.fileStorage, 'downloadFile').mockImplementation(async ({ path }) => {
     await deleteRecord(store.fileStorage, item.id);
@@ -155,7 +159,7 @@ test('a favorite that is removed during its first download starts no second one'
 
 test('deleteUnusedFiles keeps only the files of current favorites', async () => {
   const { fileStorage, saveItem } = createStore();
-  const removedItem = createNewsItem();
+  const removedItem = createTestNewsItem();
   await saveItem(document);
   await saveItem(removedItem);
   await deleteRecord(fileStorage, removedItem.id);

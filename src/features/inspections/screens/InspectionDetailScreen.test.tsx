@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { installFakeApi, renderScreens } from '@/testing';
+import { createTestInspection } from '@/testing/testInspections';
 
-import { createInspection } from '../testing/fixtures';
 import { inspectionsScreens } from './inspectionsScreens';
 
 test('an empty supervising body, end date and category each read "Not published"', async () => {
-  installFakeApi({ 'GET /inspections/:id': () => ({ data: createInspection() }) });
+  installFakeApi({ 'GET /inspections/:id': () => ({ data: createTestInspection() }) });
 
   await renderScreens(inspectionsScreens, {
     name: 'InspectionDetail',

@@ -1,8 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createProblem, installFakeApi, renderWithProviders } from '@/testing';
+import {
+  createProblem,
+  installFakeApi,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+} from '@/testing';
+import { TEST_COVERAGE, createPageResponse } from '@/testing/testInspections';
 
-import { COVERAGE, createPageResponse } from '../testing/fixtures';
 import { InspectionPlanScreen } from './InspectionPlanScreen';
 import { RegisterSearchScreen } from './RegisterSearchScreen';
 
@@ -10,7 +16,7 @@ type Handlers = NonNullable<Parameters<typeof installFakeApi>[0]>;
 
 async function renderSearch(handlers: Handlers, element = <RegisterSearchScreen />) {
   const api = installFakeApi({
-    'GET /inspections/coverage': () => ({ data: COVERAGE }),
+    'GET /inspections/coverage': () => ({ data: TEST_COVERAGE }),
     ...handlers,
   });
   await renderWithProviders(element);
@@ -57,8 +63,8 @@ test('a slow earlier response does not replace a later one', async () => {
 test('a chosen region narrows the search', async () => {
   await renderSearch(echoQuery);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Region' }));
-  fireEvent.press(await screen.findByRole('radio', { name: 'Камчатский край' }));
+  await pressButton('Region');
+  await pressControl('radio', 'Камчатский край');
 
   expect(await screen.findByText(/in Камчатский край$/)).toBeVisible();
 });
@@ -68,7 +74,7 @@ test('a submitted search can be repeated from the recent searches', async () => 
   submitSearch('заря');
   fireEvent.changeText(screen.getByRole('searchbox'), '');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'заря' }));
+  await pressButton('заря');
 
   expect(await screen.findByText(/^Found заря in/)).toBeVisible();
 });
@@ -79,7 +85,7 @@ test('Show more appends the next page', async () => {
       createPageResponse([`Page ${query.page}`], Number(query.page), query.page === '1'),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show more' }));
+  await pressButton('Show more');
 
   await screen.findByText('Page 2');
   expect(screen.getByText('Page 1')).toBeVisible();

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Notification } from '@/src/api/generated/sdk';
-import { installFakeApi, renderScreens, TEST_USER } from '@/testing';
+import { installFakeApi, pressButton, renderScreens, TEST_USER } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 import { createNotificationHandlers, createTestNotification } from '@/testing/testNotifications';
 
@@ -35,7 +35,7 @@ test.each([
 ] as const)('a notification of the kind %s opens %s', async (kind, name, params) => {
   const { navigation } = await renderList([createTestNotification({ kind, ...params })]);
 
-  fireEvent.press(await screen.findByRole('button', { name: /^New,/ }));
+  await pressButton(/^New,/);
 
   await waitUntilAllRead();
   expect(navigation.getCurrentRoute()).toMatchObject({ name, params });

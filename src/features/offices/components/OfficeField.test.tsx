@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { installFakeApi, renderWithProviders } from '@/testing';
+import {
+  installFakeApi,
+  pressButton,
+  pressControl,
+  renderWithProviders,
+  typeText,
+} from '@/testing';
 import { createTestOffice } from '@/testing/testOffices';
 
 import { OfficeField } from './OfficeField';
@@ -16,7 +22,7 @@ async function openPicker({
   const onChange = jest.fn();
   installFakeApi({ 'GET /offices': () => ({ data: { items } }) });
   await renderWithProviders(<OfficeField label="Office" officeId={officeId} onChange={onChange} />);
-  fireEvent.press(screen.getByRole('button', { name: /^Office/ }));
+  await pressButton(/^Office/);
   await screen.findAllByRole('radio');
   return onChange;
 }
@@ -24,8 +30,8 @@ async function openPicker({
 test('selects an office by region and then by name', async () => {
   const onChange = await openPicker();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Озёрная область' }));
-  fireEvent.changeText(screen.getByLabelText('Search'), 'березов');
+  await pressControl('radio', 'Озёрная область');
+  await typeText('Search', 'березов');
   fireEvent.press(screen.getByRole('radio'));
 
   expect(onChange).toHaveBeenCalledWith(birchOffice.id);
@@ -34,7 +40,7 @@ test('selects an office by region and then by name', async () => {
 test('clears the search for a region before it lists the offices', async () => {
   await openPicker();
 
-  fireEvent.changeText(screen.getByLabelText('Search'), 'озерн');
+  await typeText('Search', 'озерн');
   fireEvent.press(screen.getByRole('radio'));
 
   expect(screen.getAllByRole('radio')).toHaveLength(2);
@@ -42,9 +48,9 @@ test('clears the search for a region before it lists the offices', async () => {
 
 test('returns from the offices to the regions', async () => {
   await openPicker();
-  fireEvent.press(screen.getByRole('radio', { name: 'Озёрная область' }));
+  await pressControl('radio', 'Озёрная область');
 
-  fireEvent.press(screen.getByRole('button', { name: /Change region/ }));
+  await pressButton(/Change region/);
 
   expect(screen.getByRole('radio', { name: 'Горный край' })).toBeOnTheScreen();
 });
@@ -52,7 +58,7 @@ test('returns from the offices to the regions', async () => {
 test('mounts only a window of a region with 2,000 offices', async () => {
   await openPicker({ items: Array.from({ length: 2000 }, () => createTestOffice()) });
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Озёрная область' }));
+  await pressControl('radio', 'Озёрная область');
 
   expect(screen.getAllByRole('radio').length).toBeLessThan(50);
 });
@@ -66,7 +72,7 @@ test('says that the selected office has left the directory', async () => {
 test('shows "No connection" when the directory was never cached', async () => {
   await renderWithProviders(<OfficeField label="Office" officeId="" onChange={jest.fn()} />);
 
-  fireEvent.press(screen.getByRole('button', { name: /^Office/ }));
+  await pressButton(/^Office/);
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });

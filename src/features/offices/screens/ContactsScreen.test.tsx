@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Services } from '@/src/services';
-import { installFakeApi, renderScreens } from '@/testing';
+import { installFakeApi, pressControl, renderScreens } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 import { createTestOffice } from '@/testing/testOffices';
 
@@ -31,11 +31,6 @@ async function renderContacts(services?: Partial<Services>) {
   await renderScreens([contacts, ...officesScreens], { name: 'Contacts' }, { services });
   await screen.findByText(NEAR.name);
   return requests;
-}
-
-async function pressControl(role: string, name: string | RegExp) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 function listShownNames() {

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { installFakeApi, renderScreens } from '@/testing';
+import { installFakeApi, pressButton, renderScreens } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 import type { DeviceSettings } from '@/testing/fakes/DeviceState';
 import { createTestOffice } from '@/testing/testOffices';
@@ -19,11 +19,6 @@ async function renderOffice(settings?: Partial<DeviceSettings>, officeId = OFFIC
   const services = createFakeServices(settings);
   await renderScreens(officesScreens, { name: 'OfficeDetail', params: { officeId } }, { services });
   return services.device.activity;
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test('a phone is shown as written, and dialled with its extension', async () => {

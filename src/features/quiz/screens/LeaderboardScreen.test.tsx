@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { installFakeApi, renderScreens, TEST_USER } from '@/testing';
+import { installFakeApi, pressButton, renderScreens, TEST_USER, typeText } from '@/testing';
 
 import { quizScreens } from './quizScreens';
 
 async function submitDisplayName(text: string) {
   installFakeApi({ 'GET /quiz/leaderboard': () => ({ data: { items: [] } }) });
   await renderScreens(quizScreens, { name: 'Leaderboard' }, { user: TEST_USER });
-  fireEvent.press(await screen.findByRole('button', { name: 'Change name' }));
-  fireEvent.changeText(screen.getByLabelText('Display name'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Change name');
+  await typeText('Display name', text);
+  await pressButton('Save');
 }
 
 test('a display name of one letter gets an inline error', async () => {

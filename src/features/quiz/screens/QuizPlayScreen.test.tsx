@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { installFakeApi, renderScreens } from '@/testing';
+import { installFakeApi, pressButton, renderScreens } from '@/testing';
+import { TEST_QUIZ_SET } from '@/testing/testQuiz';
 
 import { QUESTION_DURATION_SEC } from '../rules/answer';
-import { QUIZ_SET } from '../testing/fixtures';
 import { quizScreens } from './quizScreens';
 
 // Under fake timers, its animation would render every frame.
@@ -16,10 +16,10 @@ async function expireQuestion() {
 }
 
 test('an attempt behind another screen loses only its current question', async () => {
-  installFakeApi({ 'GET /quiz/sets/:id': () => ({ data: QUIZ_SET }) });
-  const params = { setId: QUIZ_SET.id };
+  installFakeApi({ 'GET /quiz/sets/:id': () => ({ data: TEST_QUIZ_SET }) });
+  const params = { setId: TEST_QUIZ_SET.id };
   const { navigation } = await renderScreens(quizScreens, { name: 'QuizPlay', params });
-  fireEvent.press(await screen.findByRole('button', { name: 'Start' }));
+  await pressButton('Start');
   await act(async () => navigation.navigate('Leaderboard'));
 
   await expireQuestion();

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/src/storage/settings';
-import { renderScreens } from '@/testing';
+import { pressButton, pressControl, renderScreens } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
 import { createFakeImageCache } from '@/testing/fakes/fakeSystemServices';
 import { setFontScale } from '@/testing/setFontScale';
@@ -23,9 +23,9 @@ async function renderSettings(services = createFakeServices()) {
   return services;
 }
 
-function clearCache() {
-  fireEvent.press(screen.getByRole('button', { name: /^Clear cache/ }));
-  fireEvent.press(screen.getByRole('button', { name: 'Clear' }));
+async function clearCache() {
+  await pressButton(/^Clear cache/);
+  await pressButton('Clear');
   return screen.findByRole('button', { name: /^Clear cache, 0\sB$/ });
 }
 
@@ -49,7 +49,7 @@ test('at 200% text the theme is chosen from pills', async () => {
   setFontScale(2);
   await renderSettings();
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressControl('radio', 'Dark');
 
   expect(await screen.findByRole('radio', { name: 'Dark', checked: true })).toBeOnTheScreen();
 });

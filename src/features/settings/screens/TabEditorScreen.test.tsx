@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readSettings } from '@/src/storage/settings';
 import { SECTION_NAMES, type SectionDefinition, type SectionName } from '@/src/types/sections';
-import { renderWithProviders } from '@/testing';
+import { pressButton, renderWithProviders } from '@/testing';
 
 import { TabEditorScreen } from './TabEditorScreen';
 
@@ -24,7 +24,7 @@ test.each([
 ])('"%s" is stored at once', async (buttonName, expectedTabs) => {
   await renderEditor(['News', 'Appeals', 'Contacts']);
 
-  fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
 
   expect((await readSettings()).tabs).toEqual(expectedTabs);
 });
@@ -32,7 +32,7 @@ test.each([
 test('the preview shows a change at once', async () => {
   await renderEditor(['News', 'Appeals']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add Quiz' }));
+  await pressButton('Add Quiz');
 
   expect(screen.getByRole('img', { name: /News, Appeals, Quiz, More$/ })).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test("the drag handle's accessibility action moves a tab down", async () => {
 test('adding a sixth tab is refused with a message', async () => {
   await renderEditor(['News', 'Appeals', 'Contacts', 'Register']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add Quiz' }));
+  await pressButton('Add Quiz');
 
   expect(await screen.findByText(/at most 5 tabs/)).toBeOnTheScreen();
   expect((await readSettings()).tabs).not.toContain('Quiz');

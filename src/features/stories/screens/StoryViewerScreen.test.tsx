@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 
-import { installFakeApi, renderScreens } from '@/testing';
+import { installFakeApi, pressButton, renderScreens } from '@/testing';
 
 import { storiesScreens } from './storiesScreens';
 
@@ -32,10 +32,6 @@ function loadImage() {
 
 function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('a slide lasts 6 seconds from when its picture has loaded', async () => {
@@ -69,7 +65,7 @@ test('a slide that a tap opens has its own 6 seconds', async () => {
   loadImage();
   await advanceTime(4000);
 
-  pressButton('Next slide');
+  await pressButton('Next slide');
   loadImage();
   await advanceTime(5999);
 
@@ -79,11 +75,11 @@ test('a slide that a tap opens has its own 6 seconds', async () => {
 test('taps go forward and back across stories', async () => {
   await renderViewer();
 
-  pressButton('Next slide');
-  pressButton('Next slide');
+  await pressButton('Next slide');
+  await pressButton('Next slide');
   expect(screen.getByText('B1')).toBeOnTheScreen();
 
-  pressButton('Previous slide');
+  await pressButton('Previous slide');
   expect(screen.getByText('A2')).toBeOnTheScreen();
 });
 
@@ -127,7 +123,7 @@ test('no slide advances in the background', async () => {
 
 test('a newly published story does not move the open slide', async () => {
   const { queryClient } = await renderViewer();
-  pressButton('Next slide');
+  await pressButton('Next slide');
   installFakeApi({ 'GET /stories': () => ({ data: { items: ['C', 'A'].map(createStory) } }) });
 
   await act(() => queryClient.refetchQueries());

@@ -1,8 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Appeal, AppealMessageRequest } from '@/src/api/generated/sdk';
-import { createProblem, type FakeRequest, type FakeResponse, TEST_USER } from '@/testing';
+import {
+  createProblem,
+  type FakeRequest,
+  type FakeResponse,
+  pressButton,
+  TEST_USER,
+  typeText,
+} from '@/testing';
 import {
   createTestEvent,
   installTrackingApi,
@@ -16,11 +23,6 @@ import { countAdditionDrafts } from '../storage/additionDraftStore';
 const MESSAGE_ROUTE = 'POST /appeals/:id/messages';
 const UPLOAD_ROUTE = 'POST /appeals/:id/attachments';
 const MESSAGE_TEXT = 'Часть долга выплатили.';
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function getFormField({ body }: FakeRequest, name: string) {
   return (body as FormData).getAll(name)[0];
@@ -63,7 +65,7 @@ function waitUntilFormCloses() {
 }
 
 async function typeMessage(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await typeText('Message', text);
   await screen.findByRole('button', { name: 'Delete draft' });
 }
 

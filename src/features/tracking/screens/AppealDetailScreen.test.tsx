@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Appeal, AppealEvent } from '@/src/api/generated/sdk';
-import { TEST_API_URL } from '@/testing';
+import { pressButton, TEST_API_URL } from '@/testing';
 import {
   createTestAttachment,
   createTestEvent,
@@ -29,14 +29,10 @@ async function downloadAttachment(fileName: string) {
   const context = await openAppeal({ attachments: [attachment] });
   const { sourceFiles, device } = context.services;
   sourceFiles.setContent(TEST_API_URL + attachment.fileUrl, '%PDF-1.7');
-  pressButton(`Share ${fileName}`);
+  await pressButton(`Share ${fileName}`);
   await waitFor(() => expect(device.activity.sharedFiles).toHaveLength(1));
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
   return context;
-}
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('a reply shows its text, office, author, date and file', async () => {
@@ -100,7 +96,7 @@ test('a withdrawn appeal offers no addition, withdrawal or escalation', async ()
 test('a redirected appeal opens the linked one', async () => {
   const { navigation } = await openAppeal({ status: 'redirected', redirectedToAppealId: 'linked' });
 
-  pressButton('Follow the redirected appeal');
+  await pressButton('Follow the redirected appeal');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.params).toEqual({ appealId: 'linked' }));
 });
@@ -113,7 +109,7 @@ test('escalation opens a form that is addressed to the higher office and names t
     escalationOfficeId: TEST_OFFICE.id,
   });
 
-  pressButton('Escalate to a higher office');
+  await pressButton('Escalate to a higher office');
 
   await screen.findByDisplayValue(appeal.surname);
   expect(screen.getByDisplayValue(/No\. 2027-0000001.+answer of 20 March 2027/s)).toBeOnTheScreen();
@@ -130,7 +126,7 @@ test('an escalated appeal opens its escalation', async () => {
   });
   const { navigation } = await renderAppealDetail(appeal);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Open the escalation' }));
+  await pressButton('Open the escalation');
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()?.params).toEqual({ appealId: escalation.id }),
@@ -144,8 +140,8 @@ test('a confirmed withdrawal closes the appeal', async () => {
     return { data: { ...appeal } };
   };
 
-  pressButton('Withdraw appeal');
-  pressButton('Withdraw');
+  await pressButton('Withdraw appeal');
+  await pressButton('Withdraw');
 
   expect(await screen.findByText(/You withdrew this appeal/)).toBeOnTheScreen();
 });
@@ -153,8 +149,8 @@ test('a confirmed withdrawal closes the appeal', async () => {
 test('a withdrawal that fails says so in the dialog', async () => {
   await openAppeal();
 
-  pressButton('Withdraw appeal');
-  pressButton('Withdraw');
+  await pressButton('Withdraw appeal');
+  await pressButton('Withdraw');
 
   expect(await screen.findByText(/Check your internet connection/)).toBeOnTheScreen();
 });
@@ -163,7 +159,7 @@ test('a downloaded file is available offline', async () => {
   const { device } = (await downloadAttachment('Договор.pdf')).services;
   act(() => device.updateSettings({ isOnline: false }));
 
-  pressButton('Share Договор.pdf');
+  await pressButton('Share Договор.pdf');
 
   await waitFor(() => expect(device.activity.sharedFiles).toHaveLength(2));
 });
@@ -188,14 +184,14 @@ test('the receipt is downloaded again after the appeal has changed', async () =>
   const { exportedFiles, sharedFiles } = services.device.activity;
   const url = `${TEST_API_URL}/api/v1/appeals/${appeal.id}/receipt?language=en`;
   services.sourceFiles.setContent(url, 'without the reply');
-  pressButton('Share receipt');
+  await pressButton('Share receipt');
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
   services.sourceFiles.setContent(url, 'with the reply');
   Object.assign(appeal, { status: 'answered', reply: REPLY, updatedAt: REPLY.at });
   await act(() => queryClient.invalidateQueries());
   await screen.findByText(REPLY.text);
 
-  pressButton('Save receipt');
+  await pressButton('Save receipt');
 
   await screen.findByText('File saved');
   expect(await services.fileStorage.readText(exportedFiles[0]!.path)).toBe('with the reply');
