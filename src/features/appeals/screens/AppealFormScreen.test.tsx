@@ -1,34 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, TEST_USER, typeText } from '@/testing';
-import { installAppealsApi, renderAppealScreens } from '@/testing/appeals/renderAppealScreens';
+import { openAppealForm, openDraft } from '@/testing/appeals/openAppealForm';
+import { installAppealsApi } from '@/testing/appeals/renderAppealScreens';
 import { createTestAppeal, createTestValues, TEST_OFFICE } from '@/testing/appeals/testAppeals';
 
-import type { AppealValues } from '../storage/localAppeal';
-import { listLocalAppeals } from '../storage/localAppealStore';
-import { saveDraft, submitDraft } from '../storage/transitions';
-
-async function openForm(params: object = { type: 'general' }) {
-  const context = await renderAppealScreens('Appeals');
-  await waitFor(() => expect(context.queryClient.isFetching()).toBe(0));
-  await act(async () => context.navigation.navigate('AppealForm', { type: 'general', ...params }));
-  await screen.findByLabelText('Appeal text');
-  return context;
-}
-
-async function openDraft(values: Partial<AppealValues>) {
-  await saveDraft(TEST_USER.id, {
-    id: 'draft-id',
-    type: 'general',
-    values: createTestValues(values),
-  });
-  return openForm({ draftId: 'draft-id' });
-}
-
-function failNextWrite() {
-  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
-}
+import { submitDraft } from '../storage/transitions';
 
 beforeEach(() => installAppealsApi());
 
@@ -41,7 +18,7 @@ describe('fields', () => {
   });
 
   test('shows a phone error only after the field loses focus', async () => {
-    await openForm();
+    await openAppealForm();
     await typeText('Phone', '+7900');
     expect(screen.queryByText(/Enter \+7 and 10 digits/)).toBeNull();
 
@@ -57,7 +34,7 @@ describe('fields', () => {
   });
 
   test('keeps 4,500 pasted characters and says how many to remove', async () => {
-    await openForm();
+    await openAppealForm();
 
     await typeText('Appeal text', 'я'.repeat(4500));
 
@@ -66,7 +43,7 @@ describe('fields', () => {
   });
 
   test('hints at a wrong check digit in the tax ID', async () => {
-    await openForm({ type: 'entrepreneur' });
+    await openAppealForm({ type: 'entrepreneur' });
 
     await typeText('Tax ID', '0200 000 001');
 
@@ -74,7 +51,7 @@ describe('fields', () => {
   });
 
   test("lists only prosecutors' offices on the direct line", async () => {
-    await openForm({ type: 'entrepreneur' });
+    await openAppealForm({ type: 'entrepreneur' });
 
     await pressButton(/^Recipient/);
     await pressControl('radio', TEST_OFFICE.region);
@@ -83,7 +60,7 @@ describe('fields', () => {
   });
 
   test('an extremism report has a link field and an anonymity note instead of the recipient', async () => {
-    await openForm({ type: 'extremism' });
+    await openAppealForm({ type: 'extremism' });
 
     expect(screen.queryByRole('button', { name: /^Recipient/ })).toBeNull();
     expect(screen.getByLabelText('Link or location')).toBeOnTheScreen();
@@ -103,7 +80,7 @@ describe('fields', () => {
   });
 
   test('opens the consent text', async () => {
-    await openForm();
+    await openAppealForm();
 
     await pressButton('Read the consent text');
 
@@ -125,7 +102,7 @@ describe('autofill', () => {
       inspectionRegistryNo: '02270000000000000001',
       escalatesAppealId: 'original-id',
     };
-    await openForm({ type: 'entrepreneur', prefill });
+    await openAppealForm({ type: 'entrepreneur', prefill });
 
     await act(async () => fireEvent.press(screen.getByRole('checkbox')));
     await pressButton('Submit');
@@ -152,7 +129,7 @@ describe('autofill', () => {
       values: createTestValues({ surname: 'Ким' }),
     });
 
-    await openForm();
+    await openAppealForm();
 
     expect(await screen.findByDisplayValue('Ким')).toBeOnTheScreen();
   });
@@ -163,60 +140,5 @@ describe('autofill', () => {
     await openDraft({ surname: 'Сидорова' });
 
     expect(screen.getByLabelText('Surname')).toHaveDisplayValue('Сидорова');
-  });
-});
-
-describe('autosave', () => {
-  test('saves an edit at once', async () => {
-    await openForm();
-
-    await typeText('Appeal text', 'Прошу');
-
-    expect(await listLocalAppeals(TEST_USER.id)).toMatchObject([{ values: { text: 'Прошу' } }]);
-  });
-
-  test('saves no draft for a form that was only opened', async () => {
-    installAppealsApi([createTestAppeal({ surname: 'Ким' })]);
-
-    await openForm();
-    await screen.findByDisplayValue('Ким');
-
-    expect(await listLocalAppeals(TEST_USER.id)).toEqual([]);
-  });
-
-  test('shows a failed save until a retry succeeds', async () => {
-    await openForm();
-    failNextWrite();
-    await typeText('Appeal text', 'Прошу');
-    expect(await screen.findByText('The draft is not saved')).toBeOnTheScreen();
-
-    await pressButton('Try again');
-
-    expect(screen.queryByText('The draft is not saved')).toBeNull();
-  });
-
-  test('asks before leaving with an unsaved edit', async () => {
-    await openForm();
-    failNextWrite();
-    await typeText('Appeal text', 'Прошу');
-
-    await pressButton('Back');
-
-    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
-  });
-
-  test('stays on the form when Submit cannot store the appeal', async () => {
-    await openDraft({});
-    failNextWrite();
-
-    await pressButton('Submit');
-
-    expect(await screen.findByText(/could not be saved for sending/)).toBeOnTheScreen();
-  });
-
-  test('says that a draft no longer exists', async () => {
-    await renderAppealScreens('AppealForm', { type: 'general', draftId: 'deleted-id' });
-
-    expect(await screen.findByText('This draft no longer exists')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import type { Appeal, AppealEvent } from '@/src/api/generated/sdk';
-import { pressButton, TEST_API_URL } from '@/testing';
+import type { AppealEvent } from '@/src/api/generated/sdk';
+import { pressButton } from '@/testing';
+import { openAppeal, TEST_REPLY } from '@/testing/appeals/openAppeal';
 import {
   createTestAttachment,
   createTestEvent,
@@ -11,39 +12,15 @@ import {
 import { createTestAppeal, TEST_OFFICE } from '@/testing/appeals/testAppeals';
 import { createNotificationHandlers, createTestNotification } from '@/testing/testNotifications';
 
-const REPLY = {
-  text: 'Доводы подтвердились.',
-  officeName: 'Прокуратура области',
-  authorName: 'Соколова М. А.',
-  at: '2027-03-20T12:00:00Z',
-};
-
-async function openAppeal(overrides: Partial<Appeal> = {}, events: AppealEvent[] = []) {
-  const appeal = createTestAppeal(overrides);
-  const api = installTrackingApi(appeal, events);
-  return { appeal, api, ...(await renderAppealDetail(appeal)) };
-}
-
-async function downloadAttachment(fileName: string) {
-  const attachment = createTestAttachment(fileName);
-  const context = await openAppeal({ attachments: [attachment] });
-  const { sourceFiles, device } = context.services;
-  sourceFiles.setContent(TEST_API_URL + attachment.fileUrl, '%PDF-1.7');
-  await pressButton(`Share ${fileName}`);
-  await waitFor(() => expect(device.activity.sharedFiles).toHaveLength(1));
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
-  return context;
-}
-
 test('a reply shows its text, office, author, date and file', async () => {
   const attachment = createTestAttachment('Ответ.pdf');
 
-  await openAppeal({ status: 'answered', reply: { ...REPLY, attachment } });
+  await openAppeal({ status: 'answered', reply: { ...TEST_REPLY, attachment } });
 
   for (const text of [
-    REPLY.text,
-    REPLY.officeName,
-    REPLY.authorName,
+    TEST_REPLY.text,
+    TEST_REPLY.officeName,
+    TEST_REPLY.authorName,
     /^20 March 2027,/,
     'Ответ.pdf',
   ]) {
@@ -104,7 +81,7 @@ test('a redirected appeal opens the linked one', async () => {
 test('escalation opens a form that is addressed to the higher office and names the original', async () => {
   const { appeal, navigation } = await openAppeal({
     status: 'answered',
-    reply: REPLY,
+    reply: TEST_REPLY,
     recipientOfficeId: 'district',
     escalationOfficeId: TEST_OFFICE.id,
   });
@@ -119,7 +96,7 @@ test('escalation opens a form that is addressed to the higher office and names t
 });
 
 test('an escalated appeal opens its escalation', async () => {
-  const appeal = createTestAppeal({ status: 'answered', reply: REPLY });
+  const appeal = createTestAppeal({ status: 'answered', reply: TEST_REPLY });
   const escalation = createTestAppeal({ escalatesAppealId: appeal.id });
   installTrackingApi(appeal).handlers['GET /appeals'] = () => ({
     data: { items: [escalation, appeal], page: 1, hasMore: false },
@@ -153,48 +130,6 @@ test('a withdrawal that fails says so in the dialog', async () => {
   await pressButton('Withdraw');
 
   expect(await screen.findByText(/Check your internet connection/)).toBeOnTheScreen();
-});
-
-test('a downloaded file is available offline', async () => {
-  const { device } = (await downloadAttachment('Договор.pdf')).services;
-  act(() => device.updateSettings({ isOnline: false }));
-
-  await pressButton('Share Договор.pdf');
-
-  await waitFor(() => expect(device.activity.sharedFiles).toHaveLength(2));
-});
-
-test('a downloaded file gets the extension of its content', async () => {
-  const { device } = (await downloadAttachment('../Скан.jpg')).services;
-
-  expect(device.activity.sharedFiles[0]?.path).toMatch(/[0-9a-f]\/Скан\.pdf$/);
-});
-
-test('sign-out deletes a downloaded file', async () => {
-  const { services, sessionStore } = await downloadAttachment('Договор.pdf');
-  const { path } = services.device.activity.sharedFiles[0]!;
-
-  await act(() => sessionStore.actions.endSession('signedOut'));
-
-  expect(await services.fileStorage.getFileInfo(path)).toBeNull();
-});
-
-test('the receipt is downloaded again after the appeal has changed', async () => {
-  const { appeal, services, queryClient } = await openAppeal();
-  const { exportedFiles, sharedFiles } = services.device.activity;
-  const url = `${TEST_API_URL}/api/v1/appeals/${appeal.id}/receipt?language=en`;
-  services.sourceFiles.setContent(url, 'without the reply');
-  await pressButton('Share receipt');
-  await waitFor(() => expect(sharedFiles).toHaveLength(1));
-  services.sourceFiles.setContent(url, 'with the reply');
-  Object.assign(appeal, { status: 'answered', reply: REPLY, updatedAt: REPLY.at });
-  await act(() => queryClient.invalidateQueries());
-  await screen.findByText(REPLY.text);
-
-  await pressButton('Save receipt');
-
-  await screen.findByText('File saved');
-  expect(await services.fileStorage.readText(exportedFiles[0]!.path)).toBe('with the reply');
 });
 
 test('opening an appeal marks its notifications as read', async () => {
