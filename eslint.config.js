@@ -71,6 +71,7 @@ module.exports = defineConfig([
       'import/ignore': ['node_modules'],
     },
     rules: {
+      curly: 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       // Playwright requires `{}` as the first parameter of a fixture that uses no other.

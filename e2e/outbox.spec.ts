@@ -45,7 +45,9 @@ test('an app closed between two uploads sends only the second again', async ({
   let uploadCount = 0;
   await page.route(UPLOAD_URL, async (route) => {
     uploadCount += 1;
-    if (uploadCount !== 2) await route.continue();
+    if (uploadCount !== 2) {
+      await route.continue();
+    }
   });
   await appeals.submitForm();
   await expect.poll(() => uploadCount).toBe(2);

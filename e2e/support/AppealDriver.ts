@@ -45,7 +45,9 @@ export class AppealDriver {
     for (const name of ['text', 'surname', 'givenName', 'postalAddress'] as const) {
       await app.getField(t(`appealForm:fields.${name}`)).fill(APPEAL_FIELDS[name]);
     }
-    if (files.length > 0) await this.attachFiles(files);
+    if (files.length > 0) {
+      await this.attachFiles(files);
+    }
     await page.getByRole('checkbox', { name: t('appealForm:consent.label') }).check();
   }
 

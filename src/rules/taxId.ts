@@ -23,7 +23,9 @@ function isCheckDigitValid(digits: number[], index: number): boolean {
 /** Returns true for 10 or 12 digits that are probably mistyped, and false for any other text. */
 export function hasWrongCheckDigit(typedTaxId: string): boolean {
   const taxId = taxIdSchema.safeParse(typedTaxId).data;
-  if (!taxId) return false;
+  if (!taxId) {
+    return false;
+  }
   const digits = [...taxId].map(Number);
   const checkDigitIndexes = digits.length === 10 ? [9] : [10, 11];
   return !checkDigitIndexes.every((index) => isCheckDigitValid(digits, index));

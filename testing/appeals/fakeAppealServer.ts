@@ -71,7 +71,9 @@ export function installFakeAppealServer(fileStorage: FileStorage) {
   function deleteUnboundUploads(): void {
     const boundIds = [...appeals.values()].flatMap((appeal) => appeal.attachmentIds);
     for (const id of contentByAttachmentId.keys()) {
-      if (!boundIds.includes(id)) contentByAttachmentId.delete(id);
+      if (!boundIds.includes(id)) {
+        contentByAttachmentId.delete(id);
+      }
     }
   }
 

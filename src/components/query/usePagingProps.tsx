@@ -14,10 +14,14 @@ interface PagingProps {
 export function usePagingProps(query: UseInfiniteQueryResult | null | undefined): PagingProps {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (!query?.hasNextPage) return {};
+  if (!query?.hasNextPage) {
+    return {};
+  }
 
   const loadNextPage = (): void => {
-    if (!query.isFetching) void query.fetchNextPage();
+    if (!query.isFetching) {
+      void query.fetchNextPage();
+    }
   };
   return {
     onEndReached: query.isFetchNextPageError ? undefined : loadNextPage,

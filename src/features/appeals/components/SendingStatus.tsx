@@ -29,7 +29,9 @@ export function SendingStatus({ appeal }: { appeal: SendingAppeal }): ReactEleme
       </Column>
     );
   }
-  if (appeal.failureCount === 0) return <IconText icon="schedule" text={t('outbox.queued')} />;
+  if (appeal.failureCount === 0) {
+    return <IconText icon="schedule" text={t('outbox.queued')} />;
+  }
 
   return (
     <Column gap="xl">

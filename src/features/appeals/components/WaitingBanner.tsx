@@ -15,7 +15,9 @@ export function WaitingBanner({ rows }: { rows: MyAppealsRow[] }): ReactElement 
   const isWaiting = rows.some(
     (row) => row.status === 'sending' && (!isOnline || (row.failureCount > 0 && !isRetrying)),
   );
-  if (!isWaiting) return null;
+  if (!isWaiting) {
+    return null;
+  }
 
   return (
     <Banner

@@ -30,8 +30,9 @@ export function useApplicantAutofill(): void {
       const localAppeals = await listLocalAppeals(accountId).catch(() => []);
       const lastOutboxEntry = localAppeals.find(({ status }) => status === 'sending');
       const applicant = lastOutboxEntry?.values ?? lastFiledAppeal;
-      if (!applicant || hasFilledRef.current || getValues(APPLICANT_FIELD_NAMES).some(Boolean))
+      if (!applicant || hasFilledRef.current || getValues(APPLICANT_FIELD_NAMES).some(Boolean)) {
         return;
+      }
 
       hasFilledRef.current = true;
       for (const name of APPLICANT_FIELD_NAMES) {

@@ -46,7 +46,9 @@ export function useDraftAutosave(
 
   // The route is reopened after an expired session or a crash, and must then resume this draft.
   useEffect(() => {
-    if (isStored) navigation.setParams({ draftId: id });
+    if (isStored) {
+      navigation.setParams({ draftId: id });
+    }
   }, [id, isStored, navigation]);
 
   return { hasSaveFailed, saveValues };

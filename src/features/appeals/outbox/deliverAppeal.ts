@@ -54,7 +54,9 @@ async function fileAppeal(entry: SendingAppeal, options: DeliveryOptions): Promi
     ...request,
     body: buildAppealRequest(entry),
   }).catch((error: unknown) => {
-    if (!hasProblemCode(error, 'idempotency_conflict')) throw error;
+    if (!hasProblemCode(error, 'idempotency_conflict')) {
+      throw error;
+    }
     return getAppeal({ ...request, path: { id: entry.id } });
   });
   if (appeal.id !== entry.id || !appeal.registrationNo) {
@@ -71,7 +73,9 @@ export async function deliverAppeal(
   try {
     return await fileAppeal(entry, options);
   } catch (error) {
-    if (!hasProblemCode(error, 'attachment_missing')) throw error;
+    if (!hasProblemCode(error, 'attachment_missing')) {
+      throw error;
+    }
     // The server deletes an upload that no appeal has bound within 7 days.
     await recordUploads(options.accountId, entry.id, []);
     return fileAppeal({ ...entry, uploadedAttachmentIds: [] }, options);

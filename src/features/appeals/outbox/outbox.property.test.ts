@@ -30,7 +30,9 @@ class Simulation {
     const { accountId, submitAppeal } = this.activeOutbox;
     // When the write fails, the form says so and stays open: nothing was submitted.
     const id = await submitAppeal(fileContents).catch(() => null);
-    if (id) this.submissions.push({ id, accountId, fileContents });
+    if (id) {
+      this.submissions.push({ id, accountId, fileContents });
+    }
   }
 
   injectFaults(faultNames: FaultName[]) {
@@ -93,7 +95,9 @@ function injectWriteFailures<Args extends unknown[]>(
 ) {
   const writeToStorage = write.getMockImplementation()!;
   write.mockImplementation(async (...args) => {
-    if (failingWriteCount === 0) return writeToStorage(...args);
+    if (failingWriteCount === 0) {
+      return writeToStorage(...args);
+    }
     failingWriteCount -= 1;
     throw new Error('database or disk is full');
   });

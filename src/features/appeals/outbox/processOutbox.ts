@@ -43,7 +43,9 @@ async function processEntry(entry: SendingAppeal, options: OutboxOptions): Promi
     return null;
   } catch (error) {
     const isUnauthorized = error instanceof ProblemError && error.status === 401;
-    if (isUnauthorized || options.signal?.aborted) return null;
+    if (isUnauthorized || options.signal?.aborted) {
+      return null;
+    }
 
     const refusal = getRefusal(error);
     if (refusal) {
@@ -70,7 +72,9 @@ async function processEntries(options: OutboxOptions): Promise<number | null> {
   const deadlines: number[] = [];
   for (const entry of oldestFirst) {
     const deadline = await processEntry(entry, options).catch(getStorageFailureDeadline);
-    if (deadline !== null) deadlines.push(deadline);
+    if (deadline !== null) {
+      deadlines.push(deadline);
+    }
   }
   return deadlines.length > 0 ? Math.min(...deadlines) : null;
 }

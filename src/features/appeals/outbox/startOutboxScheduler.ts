@@ -32,10 +32,14 @@ export function startOutboxScheduler({ connectivity, ...options }: SchedulerOpti
 
   const unsubscribeFromQueue = appealQueued.subscribe(sendDueEntries);
   const unsubscribeFromConnectivity = connectivity.subscribe((isOnline) => {
-    if (isOnline) sendAllEntries();
+    if (isOnline) {
+      sendAllEntries();
+    }
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') sendAllEntries();
+    if (appState === 'active') {
+      sendAllEntries();
+    }
   });
   sendAllEntries();
 

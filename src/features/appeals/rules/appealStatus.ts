@@ -8,6 +8,8 @@ export function getAppealState(status: AppealStatus): AppealState {
 
 /** Returns the index of the step that an appeal has reached: filed, in review or decided. */
 export function getProgressStepIndex(status: AppealStatus): number {
-  if (getAppealState(status) === 'closed') return 2;
+  if (getAppealState(status) === 'closed') {
+    return 2;
+  }
   return status === 'inReview' ? 1 : 0;
 }

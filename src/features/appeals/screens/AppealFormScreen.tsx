@@ -13,7 +13,9 @@ export function AppealFormScreen({ route, navigation }: ScreenProps<'AppealForm'
   const { t } = useTranslation(['appealForm', 'appeals']);
   const draftQuery = useInitialDraft(route.params);
 
-  if (draftQuery.data) return <AppealForm key={draftQuery.data.id} draft={draftQuery.data} />;
+  if (draftQuery.data) {
+    return <AppealForm key={draftQuery.data.id} draft={draftQuery.data} />;
+  }
 
   return (
     <ScrollScreen>

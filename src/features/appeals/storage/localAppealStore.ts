@@ -47,7 +47,9 @@ export function updateLocalAppeal(
   const key = getKeyPrefix(accountId) + appealId;
   return enqueueAccess(async () => {
     const replacement = getReplacement(await readStoredValue(key, localAppealSchema));
-    if (!replacement) return;
+    if (!replacement) {
+      return;
+    }
     await writeStoredValue(key, localAppealSchema.parse(replacement));
     localAppealsChanged.emit();
   });

@@ -60,7 +60,9 @@ export function useAttachmentPicker({
       return { ...imported, isDenied: result.status === 'denied' };
     },
     onSuccess: ({ attachments }) => {
-      if (attachments.length > 0) onPick(attachments);
+      if (attachments.length > 0) {
+        onPick(attachments);
+      }
     },
   });
 

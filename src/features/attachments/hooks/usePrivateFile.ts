@@ -34,7 +34,9 @@ export function usePrivateFile(url: string, file: DocumentFile): PrivateFile {
 
   const download = useMutation<void, Error, FileAction>({
     mutationFn: async () => {
-      if (await fileStorage.getFileInfo(file.path)) return;
+      if (await fileStorage.getFileInfo(file.path)) {
+        return;
+      }
       await fileStorage.downloadFile({
         url,
         path: file.path,
@@ -52,12 +54,16 @@ export function usePrivateFile(url: string, file: DocumentFile): PrivateFile {
       case 'share':
         return sharing.shareFile(file);
       case 'save':
-        if (await sharing.exportFile(file)) showToast(t('saved'));
+        if (await sharing.exportFile(file)) {
+          showToast(t('saved'));
+        }
     }
   }
 
   function runAction(action: FileAction): void {
-    if (download.isPending) return;
+    if (download.isPending) {
+      return;
+    }
     // A callback of `mutate` is dropped on unmount, so no sheet opens over another screen.
     download.mutate(action, {
       onSuccess: () => applyAction(action).catch((error) => showToast(getErrorMessage(error))),

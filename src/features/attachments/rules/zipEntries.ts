@@ -19,9 +19,13 @@ function findDirectoryOffset(bytes: Uint8Array): number | null {
   const lastOffset = bytes.length - END_RECORD_SIZE;
   const firstOffset = Math.max(0, lastOffset - MAX_COMMENT_SIZE);
   for (let offset = lastOffset; offset >= firstOffset; offset -= 1) {
-    if (readInteger(bytes, offset, 4) !== END_RECORD_SIGNATURE) continue;
+    if (readInteger(bytes, offset, 4) !== END_RECORD_SIGNATURE) {
+      continue;
+    }
     const directoryOffset = readInteger(bytes, offset + 16, 4);
-    if (directoryOffset !== ZIP64_MARKER) return directoryOffset;
+    if (directoryOffset !== ZIP64_MARKER) {
+      return directoryOffset;
+    }
     const zip64RecordOffset = readInteger(bytes, offset - ZIP64_LOCATOR_SIZE + 8, 4);
     return readInteger(bytes, zip64RecordOffset + 48, 4);
   }

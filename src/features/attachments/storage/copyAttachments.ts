@@ -12,7 +12,9 @@ export async function copyAttachments(
 ): Promise<LocalAttachment[]> {
   const copies: LocalAttachment[] = [];
   for (const attachment of attachments) {
-    if (!(await fileStorage.getFileInfo(attachment.path))) continue;
+    if (!(await fileStorage.getFileInfo(attachment.path))) {
+      continue;
+    }
     const id = randomUUID();
     const storedName = parseFilePath(attachment.path).segments.at(-1);
     const path: FilePath = `${directoryPath}/${id}/${storedName}`;

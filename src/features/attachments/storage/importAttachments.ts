@@ -32,14 +32,18 @@ async function importAttachment(
   file: PickedFile,
   { fileStorage, directoryPath }: ImportOptions,
 ): Promise<LocalAttachment | RejectionReason> {
-  if (file.sizeBytes > MAX_ATTACHMENT_BYTES) return 'tooLarge';
+  if (file.sizeBytes > MAX_ATTACHMENT_BYTES) {
+    return 'tooLarge';
+  }
 
   const id = randomUUID();
   const temporaryPath: FilePath = `${directoryPath}/${id}.tmp`;
   try {
     await fileStorage.importFile(file.uri, temporaryPath);
     const type = detectAttachmentType(await fileStorage.readBytes(temporaryPath));
-    if (!type) return 'unsupportedType';
+    if (!type) {
+      return 'unsupportedType';
+    }
 
     const fileName = normalizeAttachmentName(file.fileName);
     const path = getAttachmentPath(directoryPath, { id, fileName, mime: type.mime });

@@ -13,7 +13,9 @@ export function RecentSearches({ onSelect }: RecentSearchesProps): ReactElement 
   const { t } = useTranslation(['inspections', 'common']);
   const showToast = useToast();
   const { searches, saveSearches } = useRecentSearches();
-  if (searches.length === 0) return null;
+  if (searches.length === 0) {
+    return null;
+  }
 
   function clearSearches(): void {
     saveSearches([]);

@@ -17,9 +17,13 @@ export function SubscriptionCard({ taxId }: { taxId: string }): ReactElement {
   const isSubscribed = subscriptions.data?.some((subscription) => subscription.taxId === taxId);
 
   function toggleSubscription(): void {
-    if (!user) navigate('Subscriptions', { taxId });
-    else if (isSubscribed) deletion.mutate(taxId);
-    else creation.mutate(taxId);
+    if (!user) {
+      navigate('Subscriptions', { taxId });
+    } else if (isSubscribed) {
+      deletion.mutate(taxId);
+    } else {
+      creation.mutate(taxId);
+    }
   }
 
   return (

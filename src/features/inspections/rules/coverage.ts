@@ -34,11 +34,15 @@ export function getEmptyReason(
   { scope, query, filters: { year } }: SearchCriteria,
   coverage: RegisterCoverage,
 ): EmptyReason {
-  if (coverage.years.length === 0) return 'registerNotLoaded';
+  if (coverage.years.length === 0) {
+    return 'registerNotLoaded';
+  }
   if (year !== undefined && !getLoadedYears(coverage, scope).includes(year)) {
     return scope === 'plan' ? 'planNotLoaded' : 'yearNotLoaded';
   }
   const digits = normalizeTaxId(query);
-  if (!/^\d+$/.test(digits)) return 'noMatches';
+  if (!/^\d+$/.test(digits)) {
+    return 'noMatches';
+  }
   return IDENTIFIER_LENGTHS.includes(digits.length) ? 'noNumberMatches' : 'incompleteNumber';
 }

@@ -46,7 +46,9 @@ test('a slow earlier response does not replace a later one', async () => {
   let releaseResponse: (() => void) | undefined;
   await renderSearch({
     'GET /inspections': async ({ query }) => {
-      if (query.query === 'slow') await new Promise<void>((resolve) => (releaseResponse = resolve));
+      if (query.query === 'slow') {
+        await new Promise<void>((resolve) => (releaseResponse = resolve));
+      }
       return createPageResponse([`Found ${query.query}`]);
     },
   });

@@ -35,13 +35,19 @@ export function subscribeToChanges({
         onChange();
       },
       onEvent: ({ name }) => {
-        if (name === 'invalidate') onChange();
+        if (name === 'invalidate') {
+          onChange();
+        }
       },
     });
-    if (abortController.signal.aborted) return;
+    if (abortController.signal.aborted) {
+      return;
+    }
 
     // The refetch receives the same 401 through the API client, which then ends the session.
-    if (result.reason === 'httpStatus' && result.httpStatus === 401) onChange();
+    if (result.reason === 'httpStatus' && result.httpStatus === 401) {
+      onChange();
+    }
 
     failureCount = Date.now() >= stableAtMs ? 1 : failureCount + 1;
     reconnectTimer = setTimeout(readStream, getReconnectDelayMs(failureCount, Math.random()));

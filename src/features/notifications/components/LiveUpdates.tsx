@@ -20,7 +20,9 @@ export function LiveUpdates(): null {
 
   // A change of `isOnline` reconnects at once, with no wait for the backoff.
   useEffect(() => {
-    if (!accountId || !isForeground) return;
+    if (!accountId || !isForeground) {
+      return;
+    }
 
     const queryKey = createPrivateKey(accountId);
     const onChange = (): void => void queryClient.invalidateQueries({ queryKey });

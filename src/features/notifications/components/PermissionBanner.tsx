@@ -14,7 +14,9 @@ export function PermissionBanner(): ReactElement | null {
   const { settings } = useSettings();
   const { status } = useNotificationPermission();
 
-  if (!settings.notifications || status !== 'denied') return null;
+  if (!settings.notifications || status !== 'denied') {
+    return null;
+  }
 
   return (
     <Banner

@@ -16,6 +16,8 @@ export function useMarkAppealRead(appealId: string): void {
   )?.id;
 
   useEffect(() => {
-    if (unreadId && isFocused && isForeground) markRead({ appealId });
+    if (unreadId && isFocused && isForeground) {
+      markRead({ appealId });
+    }
   }, [appealId, isFocused, isForeground, markRead, unreadId]);
 }

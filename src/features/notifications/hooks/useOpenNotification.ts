@@ -9,7 +9,9 @@ export function useOpenNotification(): (notification: Partial<Notification>) => 
   const { mutate: markRead } = useMarkRead();
 
   return ({ id, isRead, appealId, appointmentId, taxId }) => {
-    if (id && !isRead) markRead({ ids: [id] });
+    if (id && !isRead) {
+      markRead({ ids: [id] });
+    }
 
     if (appealId) {
       navigate('AppealDetail', { appealId });

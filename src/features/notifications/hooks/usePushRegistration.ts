@@ -58,16 +58,22 @@ export function usePushRegistration(): void {
 
   // `isOnline` repeats a registration that was made offline.
   useEffect(() => {
-    if (isEnabled && isGranted) registerDevice();
+    if (isEnabled && isGranted) {
+      registerDevice();
+    }
   }, [isEnabled, isGranted, isOnline, registerDevice]);
 
   useEffect(() => {
-    if (wasEnabledRef.current && !isEnabled) unregisterDevice();
+    if (wasEnabledRef.current && !isEnabled) {
+      unregisterDevice();
+    }
     wasEnabledRef.current = isEnabled;
   }, [isEnabled, unregisterDevice]);
 
   // A deletion that failed is repeated on reconnect, on return to the app and at the next launch.
   useEffect(() => {
-    if (accountId && !isEnabled && isForeground) deleteSentToken();
+    if (accountId && !isEnabled && isForeground) {
+      deleteSentToken();
+    }
   }, [accountId, isEnabled, isForeground, isOnline, deleteSentToken]);
 }

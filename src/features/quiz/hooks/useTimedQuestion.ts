@@ -34,7 +34,9 @@ export function useTimedQuestion(
   }
 
   useEffect(() => {
-    if (!answer || !isVisible) return;
+    if (!answer || !isVisible) {
+      return;
+    }
     const timeoutId = setTimeout(() => reportAnswer(answer), ANSWER_DISPLAY_MS);
     return () => clearTimeout(timeoutId);
   }, [answer, isVisible]);

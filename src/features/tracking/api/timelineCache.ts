@@ -17,7 +17,9 @@ export async function cacheTimelines(
   { apiClient, queryClient, signal }: CacheOptions,
 ): Promise<void> {
   for (const appeal of appeals) {
-    if (signal.aborted) return;
+    if (signal.aborted) {
+      return;
+    }
     const options = getTimelineQueryOptions(apiClient, appeal);
     const { appealUpdatedAt } = await queryClient.ensureQueryData(options);
     if (appealUpdatedAt !== appeal.updatedAt && !signal.aborted) {

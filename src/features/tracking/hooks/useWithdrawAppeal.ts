@@ -21,7 +21,9 @@ export function useWithdrawAppeal({ id, userId }: Appeal): UseMutationResult<App
     },
     onError: (error) => {
       // An officer closed the appeal first, so the refetch removes the dialog and its error.
-      if (hasProblemCode(error, 'appeal_closed')) showToast(t('problems:appeal_closed'));
+      if (hasProblemCode(error, 'appeal_closed')) {
+        showToast(t('problems:appeal_closed'));
+      }
     },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: createAppealsKey(userId) }),
   });

@@ -11,7 +11,9 @@ import { APPEAL_TYPE_APPEARANCES } from '../appealTypeAppearances';
 function EscalationNote(): ReactElement | null {
   const { t } = useTranslation('appealForm');
   const { value, onChange } = useController<AppealValues>({ name: 'escalatesAppealId' }).field;
-  if (!value) return null;
+  if (!value) {
+    return null;
+  }
 
   return (
     <Banner

@@ -34,7 +34,9 @@ export function FormTextField({
 
   function getSchemaError(): string | undefined {
     const code = fieldState.error?.message as FieldErrorCode | undefined;
-    if (!code) return undefined;
+    if (!code) {
+      return undefined;
+    }
     const isStillTyping = fieldState.isDirty && !IMMEDIATE_ERROR_CODES.includes(code);
     const isVisible = fieldState.isTouched || (value !== '' && !isStillTyping);
     return isVisible ? t(`errors.${code}`, { minLength: MIN_TEXT_LENGTH }) : undefined;

@@ -20,7 +20,9 @@ export function SaveFailureNotice({
   const { t } = useTranslation(['appealForm', 'common']);
   const styles = useStyles();
 
-  if (!hasSaveFailed) return null;
+  if (!hasSaveFailed) {
+    return null;
+  }
 
   return (
     <View style={styles.notice}>

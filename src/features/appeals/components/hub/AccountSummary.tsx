@@ -24,7 +24,9 @@ export function AccountSummary(): ReactElement {
 
   function formatCount(filter: AppealFilter): string | undefined {
     const rowCount = listAppealRows(filter, localAppeals, appeals, appointments).length;
-    if (filter === 'unsent') return loadStatus === 'loaded' ? `${rowCount}` : undefined;
+    if (filter === 'unsent') {
+      return loadStatus === 'loaded' ? `${rowCount}` : undefined;
+    }
     // The API gives no total, so with more pages to load the count is a lower bound.
     return query.data && `${rowCount}${query.hasNextPage ? '+' : ''}`;
   }

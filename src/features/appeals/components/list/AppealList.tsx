@@ -21,7 +21,9 @@ interface AppealListProps {
 }
 
 function renderRow({ item: row }: { item: MyAppealsRow }): ReactElement {
-  if ('slotStart' in row) return <AppointmentCard appointment={row} />;
+  if ('slotStart' in row) {
+    return <AppointmentCard appointment={row} />;
+  }
   return 'registrationNo' in row ? <AppealCard appeal={row} /> : <LocalAppealCard appeal={row} />;
 }
 
@@ -33,8 +35,12 @@ export function AppealList({ filter, header }: AppealListProps): ReactElement {
   const pagingProps = usePagingProps(query);
 
   function renderEmptyState(): ReactElement {
-    if (isLoading) return <SkeletonCards />;
-    if (loadError) return <QueryErrorState error={loadError} onRetry={refetchRows} />;
+    if (isLoading) {
+      return <SkeletonCards />;
+    }
+    if (loadError) {
+      return <QueryErrorState error={loadError} onRetry={refetchRows} />;
+    }
     return (
       <EmptyState
         icon="inbox"

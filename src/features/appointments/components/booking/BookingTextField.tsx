@@ -21,7 +21,9 @@ export function BookingTextField({ name, ...textFieldProps }: BookingTextFieldPr
 
   function getError(): string | undefined {
     const excessLength = countCodePoints(normalizeMultilineText(value)) - MAX_LENGTHS[name];
-    if (excessLength > 0) return t('form.excess', { count: excessLength });
+    if (excessLength > 0) {
+      return t('form.excess', { count: excessLength });
+    }
     return isTouched ? t('form.required') : undefined;
   }
 

@@ -32,7 +32,9 @@ export function OfficeAndTimeSections({ booking }: { booking: BookingMutation })
 
   function selectSlot(selectedSlotStart: string): void {
     setValue('slotStart', selectedSlotStart);
-    if (booking.isError) booking.reset();
+    if (booking.isError) {
+      booking.reset();
+    }
   }
 
   function selectOffice(selectedOfficeId: string): void {

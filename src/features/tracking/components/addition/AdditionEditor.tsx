@@ -38,7 +38,9 @@ export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
     return `${getErrorMessage(error)}\n${t('addition.keptAsDraft')}`;
   }
 
-  if (!draft) return <QueryPlaceholder query={draftQuery} />;
+  if (!draft) {
+    return <QueryPlaceholder query={draftQuery} />;
+  }
 
   return (
     <>

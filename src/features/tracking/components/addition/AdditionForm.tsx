@@ -42,8 +42,12 @@ export function AdditionForm({
   }
 
   function getDisabledReason(): string | undefined {
-    if (isClosed) return t('addition.closed');
-    if (excessLength > 0) return t('addition.tooLong');
+    if (isClosed) {
+      return t('addition.closed');
+    }
+    if (excessLength > 0) {
+      return t('addition.tooLong');
+    }
     return isDraftEmpty(draft) ? t('addition.empty') : undefined;
   }
   const disabledReason = getDisabledReason();

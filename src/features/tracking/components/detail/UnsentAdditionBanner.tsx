@@ -17,7 +17,9 @@ export function UnsentAdditionBanner({ appeal }: { appeal: Appeal }): ReactEleme
   const draft = useAdditionDraft(appeal).draftQuery.data;
   const isSending = useIsSendingAddition(appeal.id);
 
-  if (!isFocused || !draft || isDraftEmpty(draft)) return null;
+  if (!isFocused || !draft || isDraftEmpty(draft)) {
+    return null;
+  }
 
   return (
     <Banner

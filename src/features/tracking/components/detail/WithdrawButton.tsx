@@ -15,7 +15,9 @@ export function WithdrawButton({ appeal }: { appeal: Appeal }): ReactElement {
 
   function closeDialog(): void {
     // A sent request cannot be cancelled, so the dialog stays until its result is known.
-    if (withdrawal.isPending) return;
+    if (withdrawal.isPending) {
+      return;
+    }
     setIsDialogVisible(false);
     withdrawal.reset();
   }
