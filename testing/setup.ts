@@ -35,6 +35,9 @@ jest.mock('expo-crypto', () => {
 // The real module extends a native class on import, which jest-expo does not provide.
 jest.mock('expo-video', () => ({}));
 
+// It logs a deprecation warning of Reanimated's on each render, and animates every frame.
+jest.mock('react-native-circular-progress-indicator', () => ({ CircularProgressBase: () => null }));
+
 // axios reads this global on import, and Node's own would turn the phone's file part into text.
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 

@@ -6,9 +6,6 @@ import { TEST_QUIZ_SET } from '@/testing/testQuiz';
 import { QUESTION_DURATION_SEC } from '../rules/answer';
 import { quizScreens } from './quizScreens';
 
-// Under fake timers, its animation would render every frame.
-jest.mock('react-native-circular-progress-indicator', () => ({ CircularProgressBase: () => null }));
-
 async function expireQuestion() {
   jest.setSystemTime(Date.now() + QUESTION_DURATION_SEC * 1000);
   await act(() => jest.advanceTimersByTimeAsync(1000));
