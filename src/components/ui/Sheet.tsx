@@ -33,7 +33,9 @@ export function Sheet({
 
   // Otherwise the field under the sheet keeps its focus, and its keyboard can cover the sheet.
   useEffect(() => {
-    if (modalProps.isVisible) Keyboard.dismiss();
+    if (modalProps.isVisible) {
+      Keyboard.dismiss();
+    }
   }, [modalProps.isVisible]);
 
   return (

@@ -53,9 +53,7 @@ function emitProgress(sentBytes: number) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers();
 });
-afterEach(() => jest.useRealTimers());
 
 test('posts to the appeal with the session token', async () => {
   expect(await captureNativeRequest()).toMatchObject({

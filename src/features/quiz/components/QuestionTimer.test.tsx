@@ -3,8 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { QUESTION_DURATION_SEC } from '../rules/answer';
 import { QuestionTimer } from './QuestionTimer';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.unmock('react-native-circular-progress-indicator');
 
 // The ring's library calls `createAnimatedPropAdapter`, which Reanimated has deprecated. This test
 // runs both libraries, and fails on the upgrade that removes the function.
