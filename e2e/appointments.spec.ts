@@ -15,6 +15,7 @@ import {
   bookThroughApi,
   fillBookingForm,
   listSlotStarts,
+  selectLastDate,
   VISIT_FIELDS,
 } from './support/appointments';
 
@@ -44,22 +45,20 @@ test.describe('on a phone in Kaliningrad', () => {
 
   test('a booking in Kamchatka has one time everywhere', async ({ page, app, t }) => {
     const office = await getSeedOffice('R41');
-    // The office opens at 09:00, when it is 23:00 of the day before in Kaliningrad.
-    const date = dayjs((await listSlotStarts(office)).at(-1)!.slice(0, 10));
-    const dateText = date.format('D MMMM YYYY');
     const { user } = await app.signIn();
     await app.open('/appeals');
     await app.getButton('Book appointment').click();
     await app.getButton(/^Office:/).click();
     await page.getByRole('radio', { name: office.region }).click();
     await page.getByRole('radio', { name: office.name }).click();
-    await app.getButton(/^Date:/).click();
-    await app.getButton(dateText).click();
+    const date = dayjs(await selectLastDate({ app, t }, office));
     await expect(page.getByText('The office’s local time, 10 h ahead of your phone')).toBeVisible();
     await fillBookingForm({ page, app, t });
 
     await app.getButton('Confirm booking').click();
 
+    // The office opens at 09:00, when it is 23:00 of the day before in Kaliningrad.
+    const dateText = date.format('D MMMM YYYY');
     await expect(app.getHeading(`${dateText}, 09:00`)).toBeVisible();
 
     await expect
@@ -82,12 +81,9 @@ test('a slot that is taken meanwhile reloads the slots and keeps the reason', as
   t,
 }) => {
   const office = await getSeedOffice('R54');
-  const slotStarts = await listSlotStarts(office);
-  const date = slotStarts.at(-1)!.slice(0, 10);
   await app.signIn();
   await app.open(`/book-appointment?officeId=${office.id}`);
-  await app.getButton(/^Date:/).click();
-  await app.getButton(dayjs(date).format('D MMMM YYYY')).click();
+  const date = await selectLastDate({ app, t }, office);
   await fillBookingForm({ page, app, t });
   await bookThroughApi(await signInThroughApi(), office, `${date}T10:00:00+07:00`);
 

@@ -40,6 +40,12 @@ test('Acceptance check 6: a starred news item opens from Favorites offline', asy
   await expectLoadedImage(page.getByRole('img', { name: 'Photo 3 of 4' }).last());
 });
 
+test('with no favorites, a hint names the star', async ({ page, app }) => {
+  await app.open('/favorites');
+
+  await expect(page.getByText('Tap the star on a news item')).toBeVisible();
+});
+
 test("a favorite's photo is saved to the gallery offline", async ({ page, app, device, t }) => {
   await app.open(`/news/${(await getSeedNewsItem()).id}`);
   await saveFavorite(page, t);

@@ -27,6 +27,17 @@ test('an abbreviation finds the inspections published under the full name', asyn
   await expect(app.getButton(BAKERY.name)).toHaveCount(0);
 });
 
+test('the type filter keeps only preventive measures', async ({ page, app }) => {
+  await app.open('/register');
+  await page.getByText('Inspection', { exact: true }).first().waitFor();
+
+  await app.getButton('Type').click();
+  await page.getByRole('radio', { name: 'Preventive measure' }).click();
+
+  await expect(page.getByText('Inspection', { exact: true })).toHaveCount(0);
+  await expect(app.getButton(/Предостережение объявлено/).first()).toBeVisible();
+});
+
 test('the consolidated plan narrows to officials', async ({ page, app }) => {
   await app.open('/register');
   await app.getButton(/^Consolidated plan/).click();

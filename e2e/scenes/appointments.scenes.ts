@@ -1,7 +1,7 @@
 import { type Appointment, listAppointments } from '@/src/api/generated/sdk';
 
 import { type AppContext, defineScenes, getSeedOffice, SEED_EMAIL } from '../support';
-import { fillBookingForm } from '../support/appointments';
+import { fillBookingForm, selectLastDate } from '../support/appointments';
 
 async function openForm({ app }: AppContext, officeCode: string, email?: string) {
   await app.signIn(email);
@@ -10,6 +10,7 @@ async function openForm({ app }: AppContext, officeCode: string, email?: string)
 
 async function submitForm(context: AppContext, officeCode: string) {
   await openForm(context, officeCode);
+  await selectLastDate(context, await getSeedOffice(officeCode));
   await fillBookingForm(context);
   await context.app.getButton(context.t('appointments:form.submit')).click();
 }

@@ -24,8 +24,30 @@ export async function bookThroughApi(
   return (await bookAppointment({ client, body })).data;
 }
 
+/**
+ * Selects the office's last date with a free slot, and returns it as `YYYY-MM-DD`. A slot of the
+ * first date could begin, and so be refused, while a test runs.
+ */
+export async function selectLastDate(
+  { app, t }: Pick<AppContext, 'app' | 't'>,
+  office: Office,
+): Promise<string> {
+  const date = (await listSlotStarts(office)).at(-1)!.slice(0, 10);
+  const [year, , day] = date.split('-').map(Number);
+  await app.getButton(new RegExp(`^${t('appointments:form.date')}:`)).click();
+  await app
+    .getButton(new RegExp(`^${day} \\S+ ${year}$`))
+    .last()
+    .click();
+  return date;
+}
+
 /** Selects the first slot of the day that is showing, and fills in the visitor. */
-export async function fillBookingForm({ page, app, t }: Omit<AppContext, 'device'>): Promise<void> {
+export async function fillBookingForm({
+  page,
+  app,
+  t,
+}: Pick<AppContext, 'page' | 'app' | 't'>): Promise<void> {
   await page
     .getByRole('radiogroup', { name: t('appointments:fields.slotStart') })
     .getByRole('radio')
