@@ -21,7 +21,9 @@ test('Acceptance check 10: 7 correct answers score 70 plus the time bonus, and a
   await expect(app.getHeading(scoreText)).toBeVisible();
   await app.getButton('Open leaderboard').click();
   const ownRow = page.getByRole('group', { name: /^Your rank/ });
-  await expect(ownRow).toHaveAccessibleName(new RegExp(`, ${user.displayName}, ${scoreText}$`));
+  await expect(ownRow).toHaveAccessibleName(
+    new RegExp(`, ${user.displayName}, ${scoreText}, 40 s$`),
+  );
   const shownRank = Number((await ownRow.getAttribute('aria-label'))?.match(/\d+/));
   // Parallel tests add results, so the rank lies between the submitted one and the current one.
   const result: QuizResult = await response.json();
