@@ -51,6 +51,15 @@ defineScenes('appeal-form', {
   async filled(context) {
     await fillForm(context);
   },
+  async 'disk-full'(context) {
+    const { page, app, device, t } = context;
+    await openForm(context);
+    await device.configure({ isDiskFull: true });
+    await device.pickFiles(app.getButton(t('attachments:sources.files.label')), [PICTURE]);
+    await page
+      .getByText(t('attachments:rejections.diskFull', { fileName: PICTURE.name }))
+      .scrollIntoViewIfNeeded();
+  },
   async regions(context) {
     await (await openForm(context)).openPicker('recipientOfficeId');
     await context.page.getByRole('radio').first().waitFor();

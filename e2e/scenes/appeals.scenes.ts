@@ -62,6 +62,17 @@ defineScenes('appeals', {
     await context.app.getButton(context.t('appeals:hub.showRefused')).click();
     await context.app.getButton(context.t('appeals:list.resumeDraft')).waitFor();
   },
+  async 'draft-deletion'(context) {
+    const { page, app, t } = context;
+    await app.signIn();
+    await app.open('/appeals');
+    await new AppealDriver(context).openForm();
+    await app.getField(t('appealForm:fields.text')).fill('Третий месяц не платят зарплату');
+    await app.getButton(t('common:back')).click();
+    await app.getButton(new RegExp(`^${t('appeals:filters.unsent')}:`)).click();
+    await app.getButton(t('appeals:deletion.draft.label')).click();
+    await page.getByRole('dialog').waitFor();
+  },
   async 'list-empty'({ app, t }) {
     await app.signIn();
     await app.open('/my-appeals');

@@ -54,6 +54,24 @@ defineScenes('appointments', {
     await openForm(context, 'R77');
     await context.app.getButton(context.t('common:retry')).waitFor();
   },
+  'form-no-office': async ({ app, t }) => {
+    await app.signIn();
+    await app.open('/book-appointment');
+    await app.getButton(new RegExp(`^${t('appointments:fields.officeId')}:`)).waitFor();
+  },
+  'form-no-slots': async (context) => {
+    await context.page.route('**/api/v1/offices/*/slots', (route) =>
+      route.fulfill({ json: { items: [], firstDate: '2030-01-01', lastDate: '2030-01-31' } }),
+    );
+    await openForm(context, 'R77');
+    await context.page.getByText(context.t('appointments:noSlots.title')).waitFor();
+  },
+  'form-leave': async (context) => {
+    await openForm(context, 'D4101');
+    await fillBookingForm(context);
+    await context.app.getButton(context.t('common:back')).click();
+    await context.page.getByRole('dialog').waitFor();
+  },
   'form-already-booked': async (context) => {
     await openForm(context, 'F00', SEED_EMAIL);
     await context.app.getButton(context.t('appointments:existing.action')).waitFor();

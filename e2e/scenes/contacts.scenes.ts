@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { type AppContext, defineScenes, getSeedOffice } from '../support';
 
 async function openContacts({ page, app }: AppContext) {
@@ -51,5 +53,15 @@ defineScenes('contacts', {
     await openOffice(context, 'G66');
     await context.app.getButton(context.t('offices:route.label')).click();
     await context.app.getButton(context.t('offices:route.copy')).waitFor();
+  },
+  'route-no-apps': async (context) => {
+    await context.device.configure({ installedMapApps: [] });
+    await openOffice(context, 'G66');
+    await context.app.getButton(context.t('offices:route.label')).click();
+    await context.page.getByText(context.t('offices:route.noApps')).waitFor();
+  },
+  'office-not-listed': async ({ app, t }) => {
+    await app.open(`/offices/${randomUUID()}`);
+    await app.getHeading(t('offices:notListed.title')).waitFor();
   },
 });

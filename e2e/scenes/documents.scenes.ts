@@ -16,6 +16,27 @@ defineScenes('documents', {
     await app.open('/samples');
     await app.getHeading(t('documents:headings.recent')).waitFor();
   },
+
+  loading: async ({ page, app }) => {
+    await app.stallRequests('/documents');
+    await app.open('/library');
+    await page.getByRole('progressbar').waitFor();
+  },
+
+  empty: async ({ page, app, t }) => {
+    await page.route('**/api/v1/documents*', (route) =>
+      route.fulfill({ json: { items: [], categories: [] } }),
+    );
+    await app.open('/library');
+    await app.getHeading(t('documents:empty.title')).waitFor();
+  },
+
+  error: async ({ app, t }) => {
+    await app.failRequests('/documents');
+    await app.open('/library');
+    await app.getHeading(t('common:loadFailed')).waitFor();
+  },
+
   'category-offline': async ({ page, app, device, t }) => {
     await app.open('/library');
     await app.getButton('Памятки').click();

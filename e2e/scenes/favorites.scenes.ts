@@ -1,5 +1,11 @@
 import { defineScenes } from '../support';
-import { getSeedNewsItem, saveFavorite, waitForImages } from '../support/content';
+import {
+  findDocument,
+  getSeedNewsItem,
+  saveFavorite,
+  SEED_DOCUMENT_TITLE,
+  waitForImages,
+} from '../support/content';
 
 defineScenes('favorites', {
   empty: async ({ app, t }) => {
@@ -18,5 +24,13 @@ defineScenes('favorites', {
     await app.open('/favorites');
     await page.getByText(t('favorites:unsaved.title')).waitFor();
     await waitForImages(page);
+  },
+
+  library: async ({ page, app, t }) => {
+    await app.open(`/documents/${(await findDocument(SEED_DOCUMENT_TITLE)).id}`);
+    await saveFavorite(page, t);
+    await app.open('/favorites');
+    await page.getByText(t('favorites:kinds.library'), { exact: true }).click();
+    await page.getByText(SEED_DOCUMENT_TITLE).waitFor();
   },
 });

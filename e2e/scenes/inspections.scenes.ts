@@ -80,6 +80,7 @@ defineScenes('inspections', {
       .first()
       .waitFor();
   },
+
   detail: async ({ app, t }) => {
     await app.open('/register/tax-id/0077001014');
     await app

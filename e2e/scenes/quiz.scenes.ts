@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   type AppContext,
   defineScenes,
@@ -46,6 +48,17 @@ defineScenes('quiz', {
     const quiz = new QuizDriver(context);
     await quiz.startAttempt();
     await quiz.advanceClock(8);
+  },
+
+  leave: async (context) => {
+    await startQuiz(context);
+    await context.app.getButton(context.t('common:back')).click();
+    await context.page.getByRole('dialog').waitFor();
+  },
+
+  'set-unavailable': async ({ app, t }) => {
+    await app.open(`/quiz/sets/${randomUUID()}`);
+    await app.getHeading(t('quiz:unavailable.title')).waitFor();
   },
 
   result: async (context) => {

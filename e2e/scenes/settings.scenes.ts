@@ -24,6 +24,13 @@ defineScenes('settings', {
     await app.getHeading(t('settings:tabs.inMore')).waitFor();
   },
 
+  'tab-editor-full': async ({ page, app, t }) => {
+    await app.open('/settings/tabs');
+    const title = t('navigation:sections.Quiz.title');
+    await app.getButton(t('settings:tabs.add', { title })).click();
+    await page.getByText(t('settings:tabs.tooMany', { max: 5 })).waitFor();
+  },
+
   about: async ({ page, app, t }) => {
     await app.open('/about');
     await page.getByText(t('settings:about.operator'), { exact: true }).waitFor();

@@ -46,6 +46,12 @@ defineScenes('tracking', {
     await context.app.getButton(context.t('tracking:withdrawal.label')).click();
     await context.page.getByRole('dialog').waitFor();
   },
+  async escalation(context) {
+    const { page, app, t } = context;
+    await openSeededAppeal(context, ({ isOverdue }) => isOverdue);
+    await app.getButton(t('tracking:escalation.label')).click();
+    await page.getByText(t('appealForm:notes.escalation')).waitFor();
+  },
   async 'not-found'({ app, t }) {
     await app.signIn();
     await app.open('/my-appeals/5f0c8a1e-7b3d-4c29-8e61-2a9d4b7c3f10');

@@ -10,7 +10,7 @@ import {
 } from './pageChecks';
 
 /** Brings `page` to one state of one screen, and waits until that state shows. */
-type Scene = (context: TestFixtures & TestOptions & { page: Page }) => Promise<void>;
+export type Scene = (context: TestFixtures & TestOptions & { page: Page }) => Promise<void>;
 
 interface Variant extends ViewportSize {
   colorScheme: 'light' | 'dark';
