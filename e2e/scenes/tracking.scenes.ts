@@ -55,7 +55,7 @@ defineScenes('tracking', {
   async 'not-found'({ app, t }) {
     await app.signIn();
     await app.open('/my-appeals/5f0c8a1e-7b3d-4c29-8e61-2a9d4b7c3f10');
-    await app.getHeading(t('common:loadFailed')).waitFor();
+    await app.getHeading(t('common:notFound.title')).waitFor();
   },
   async 'addition-failed'(context) {
     await fillAddition(context);

@@ -45,6 +45,15 @@ test('a failed load is announced', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Could not load');
 });
 
+test('a missing record offers no retry', async () => {
+  installFakeApi({ [ROUTE]: () => createProblem(404, 'not_found') });
+
+  await renderWithProviders(<Regions />);
+  await screen.findByRole('heading', { name: 'Not available' });
+
+  expect(screen.queryByRole('button')).toBeNull();
+});
+
 test('Try again loads the content after a server error', async () => {
   const api = installFakeApi({ [ROUTE]: () => createProblem(500, 'internal_error') });
   await renderWithProviders(<Regions />);

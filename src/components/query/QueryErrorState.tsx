@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NetworkError } from '@/src/api';
+import { hasProblemCode, NetworkError } from '@/src/api';
 import { EmptyState } from '@/src/components/ui';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 
@@ -16,6 +16,16 @@ export function QueryErrorState({ error, onRetry }: QueryErrorStateProps): React
   const getErrorMessage = useErrorMessage();
   const isOffline = error instanceof NetworkError;
 
+  if (hasProblemCode(error, 'not_found')) {
+    return (
+      <EmptyState
+        icon="link-off"
+        tone="neutral"
+        title={t('notFound.title')}
+        hint={t('notFound.hint')}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={isOffline ? 'wifi-off' : 'error-outline'}

@@ -56,7 +56,7 @@ test('an unpublished document is no longer shown from the cache', async () => {
 
   await act(() => queryClient.refetchQueries());
 
-  expect(await screen.findByText(/was not found/)).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Not available' })).toBeOnTheScreen();
 });
 
 test('an unpublished favorite is shown with a warning', async () => {

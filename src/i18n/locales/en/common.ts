@@ -19,6 +19,10 @@ export const common = {
   openSettings: 'Open settings',
   noConnection: 'No connection',
   loadFailed: 'Could not load',
+  notFound: {
+    title: 'Not available',
+    hint: 'It may have been removed, or the link may be wrong. Go back and choose something else.',
+  },
   refreshFailed: 'Could not refresh',
   lastUpdated: 'Last updated {{time}}',
   units: { byte: 'B', kilobyte: 'KB', megabyte: 'MB', gigabyte: 'GB' },

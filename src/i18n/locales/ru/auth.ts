@@ -4,7 +4,7 @@ export const auth = {
     heading: 'Ваши обращения в\u00A0одном\u00A0месте',
     description: 'Укажите электронную почту, и мы пришлём код. Пароль не нужен.',
     label: 'Электронная почта',
-    invalid: 'Укажите один адрес, например name@example.org',
+    invalid: 'Введите один адрес, например name@example.org',
     submit: 'Получить код',
     privacyNotice: 'Как используются ваши данные',
   },

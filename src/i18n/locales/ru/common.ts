@@ -19,6 +19,10 @@ export const common = {
   openSettings: 'Открыть настройки',
   noConnection: 'Нет соединения',
   loadFailed: 'Не удалось загрузить',
+  notFound: {
+    title: 'Страница недоступна',
+    hint: 'Возможно, её удалили или в ссылке ошибка. Вернитесь назад и выберите другую.',
+  },
   refreshFailed: 'Не удалось обновить',
   lastUpdated: 'Обновлено {{time}}',
   units: { byte: 'Б', kilobyte: 'КБ', megabyte: 'МБ', gigabyte: 'ГБ' },

@@ -34,7 +34,7 @@ export const tracking = {
     messageAdded: 'Вы добавили сообщение',
     attachmentAdded: 'Вы добавили документ',
     extended: 'Срок продлён до {{date}}',
-    replyRetracted: 'Ведомство отозвало ответ',
+    replyRetracted: 'Орган отозвал свой ответ',
   },
   content: {
     title: 'Ваше обращение',
