@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasProblemCode } from '@/src/api';
+import { hasProblemCode, isRetryableError } from '@/src/api';
 import type { Appeal } from '@/src/api/generated/sdk';
 import { FormScreen } from '@/src/components/layout';
 import { QueryPlaceholder } from '@/src/components/query';
@@ -35,7 +35,8 @@ export function AdditionEditor({ appeal }: { appeal: Appeal }): ReactElement {
     if (hasProblemCode(error, 'idempotency_conflict')) {
       return t('addition.earlierTextArrived');
     }
-    return `${getErrorMessage(error)}\n${t('addition.keptAsDraft')}`;
+    const reason = getErrorMessage(error);
+    return isRetryableError(error) ? `${reason}\n${t('addition.keptAsDraft')}` : reason;
   }
 
   if (!draft) {
