@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { zAppointmentRequest } from '@/src/api/generated/schemas/zod.gen';
-import { normalizeMultilineText, normalizeSingleLineText } from '@/src/utils/text';
+import { countCodePoints, normalizeMultilineText, normalizeSingleLineText } from '@/src/utils/text';
 
 const contract = zAppointmentRequest.shape;
 
-export const MAX_LENGTHS = {
+const MAX_LENGTHS = {
   visitorName: contract.visitorName.unwrap().maxLength ?? Infinity,
   reason: contract.reason.maxLength ?? Infinity,
 };
@@ -19,6 +19,14 @@ export const bookingSchema = z.object({
 });
 
 export type BookingValues = z.infer<typeof bookingSchema>;
+
+export type TextFieldName = keyof typeof MAX_LENGTHS;
+
+/** Returns the number of code points to remove from `text`, which is not positive if it fits. */
+export function getExcessLength(name: TextFieldName, text: string): number {
+  const normalizeText = name === 'reason' ? normalizeMultilineText : normalizeSingleLineText;
+  return countCodePoints(normalizeText(text)) - MAX_LENGTHS[name];
+}
 
 /** Lists the fields that keep the button disabled. */
 export function listInvalidFields(values: BookingValues): (keyof BookingValues)[] {

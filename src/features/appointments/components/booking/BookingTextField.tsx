@@ -3,12 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/src/components/ui';
-import { countCodePoints, normalizeMultilineText } from '@/src/utils/text';
 
-import { type BookingValues, MAX_LENGTHS } from '../../rules/bookingSchema';
+import { type BookingValues, getExcessLength, type TextFieldName } from '../../rules/bookingSchema';
 
 interface BookingTextFieldProps extends Omit<TextFieldProps, 'label'> {
-  name: keyof typeof MAX_LENGTHS;
+  name: TextFieldName;
 }
 
 /** Has no `maxLength`, which would silently truncate a long pasted text. */
@@ -20,7 +19,7 @@ export function BookingTextField({ name, ...textFieldProps }: BookingTextFieldPr
   } = useController<BookingValues>({ name });
 
   function getError(): string | undefined {
-    const excessLength = countCodePoints(normalizeMultilineText(value)) - MAX_LENGTHS[name];
+    const excessLength = getExcessLength(name, value);
     if (excessLength > 0) {
       return t('form.excess', { count: excessLength });
     }
