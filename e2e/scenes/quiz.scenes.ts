@@ -51,7 +51,7 @@ defineScenes('quiz', {
   },
 
   leave: async (context) => {
-    await startQuiz(context);
+    await new QuizDriver(context).startAttempt();
     await context.app.getButton(context.t('common:back')).click();
     await context.page.getByRole('dialog').waitFor();
   },

@@ -6,6 +6,8 @@ import type { FakeServices } from '../fakes';
 import { pressButton, typeText } from '../interactions';
 import { openAppeal } from './openAppeal';
 
+export const MESSAGE_TEXT = 'Часть долга выплатили.';
+
 export async function openAdditionForm(overrides: Partial<Appeal> = {}) {
   const { api, ...context } = await openAppeal(overrides);
   await pressButton('Add a message or document');

@@ -19,7 +19,6 @@ import { countAdditionDrafts } from '../storage/additionDraftStore';
 
 const MESSAGE_ROUTE = 'POST /appeals/:id/messages';
 const UPLOAD_ROUTE = 'POST /appeals/:id/attachments';
-const MESSAGE_TEXT = 'Часть долга выплатили.';
 
 function getFormField({ body }: FakeRequest, name: string) {
   return (body as FormData).getAll(name)[0];
