@@ -23,6 +23,9 @@ func allowLocalOrigins(router *gin.Engine) {
 	router.Use(func(c *gin.Context) {
 		// The back office keeps its own cross-origin protection.
 		if strings.HasPrefix(c.Request.URL.Path, contract.BasePath) {
+			// An <img> sends no Origin. Without Vary, the browser would reuse that response,
+			// which has no CORS header, for a later download of the same file.
+			c.Header("Vary", "Origin")
 			handleCORS(c)
 		}
 	})
