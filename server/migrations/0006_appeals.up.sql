@@ -60,6 +60,8 @@ CREATE TABLE appeals (
     status                 text NOT NULL DEFAULT 'submitted' CHECK (status IN
         ('submitted', 'registered', 'inReview', 'answered', 'redirected', 'rejected', 'withdrawn')),
     assignee_id            uuid REFERENCES staff (id),
+    -- The office of the current reply's author: office_id, or one above it.
+    reply_office_id        uuid REFERENCES offices (id),
     has_unread_additions   boolean NOT NULL DEFAULT false,
     -- Incremented by each change, so that an action on a stale page is refused.
     version                integer NOT NULL DEFAULT 1,

@@ -29,11 +29,10 @@ type Appeal struct {
 	TimeZone           string
 	AssigneeID         *uuid.UUID
 	AssigneeName       string
+	ReplyOfficeID      *uuid.UUID
 	HasUnreadAdditions bool
 	RedirectedFromID   *uuid.UUID
 	RedirectedToID     *uuid.UUID
-	// EscalationOfficeID is the parent office or, at the top, the federal office itself.
-	EscalationOfficeID uuid.UUID
 	CreatedAt          time.Time
 	UpdatedAt          time.Time
 
@@ -41,6 +40,10 @@ type Appeal struct {
 	Attachments []Attachment `db:"-"`
 	// Reply is the event that answered, rejected or redirected the appeal, unless it was retracted.
 	Reply *Event `db:"-"`
+	// EscalationOfficeID is the office above responsibleOfficeID or, at the top, the federal office
+	// itself. Both are uuid.Nil while no escalation is allowed.
+	EscalationOfficeID  uuid.UUID `db:"-"`
+	responsibleOfficeID uuid.UUID
 
 	location *time.Location
 	// today is the date in the office's time zone at which the appeal was read.
@@ -81,10 +84,6 @@ func (a *Appeal) isOwnedBy(userID uuid.UUID) bool {
 
 func (a *Appeal) isAssignedTo(memberID uuid.UUID) bool {
 	return a.AssigneeID != nil && *a.AssigneeID == memberID
-}
-
-func (a *Appeal) canEscalate() bool {
-	return a.Status == StatusAnswered || a.Status == StatusRejected || a.IsOverdue()
 }
 
 func (a *Appeal) getRemainingAttachmentCount() int {

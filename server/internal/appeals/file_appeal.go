@@ -3,14 +3,11 @@ package appeals
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 
-	"otklik/server/internal/offices"
-	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/problem"
 )
@@ -67,31 +64,6 @@ func buildAppeal(ctx context.Context, tx pgx.Tx, submission *Submission, state *
 		return appeal, nil
 	}
 	return appeal, applyEscalation(ctx, tx, appeal)
-}
-
-func applyEscalation(ctx context.Context, tx pgx.Tx, appeal *Appeal) error {
-	original, err := getOwnAppeal(ctx, tx, *appeal.UserID, *appeal.EscalatesID, appeal.CreatedAt)
-	if errors.Is(err, problem.ErrNotFound) {
-		return ErrEscalationNotAllowed.WithDetail("escalatesAppealId names none of the user's appeals")
-	}
-	if err != nil {
-		return err
-	}
-	if !original.canEscalate() {
-		return ErrEscalationNotAllowed.WithDetail("the appeal is not answered, rejected or overdue")
-	}
-	if appeal.Type == openapi.AppealTypeExtremism {
-		// The usual routing would return the report to the office that it complains of.
-		office, err := offices.GetOffice(ctx, tx, original.EscalationOfficeID)
-		if err != nil {
-			return err
-		}
-		appeal.OfficeID, appeal.OfficeName, appeal.TimeZone = office.ID, office.Name, office.TimeZone
-	}
-	if appeal.OfficeID == original.OfficeID && appeal.OfficeID != original.EscalationOfficeID {
-		return ErrEscalationNotAllowed.WithDetail("the recipient is the office that the escalation complains of")
-	}
-	return nil
 }
 
 // bindAttachments locks the uploads, so that the cleanup job cannot delete them.

@@ -19,15 +19,13 @@ const selectAppealsSQL = `
 	       a.surname, a.given_name, a.patronymic, a.email, a.phone, a.postal_address,
 	       a.company_name, a.tax_id, a.inspection_registry_no, a.link_or_location, a.text,
 	       a.consent_version, a.escalates_id, a.redirected_from_id,
-	       a.status, a.version, a.assignee_id, a.has_unread_additions,
+	       a.status, a.version, a.assignee_id, a.reply_office_id, a.has_unread_additions,
 	       a.submitted_on, a.registered_on, a.extended_until, a.registration_days, a.answer_days,
 	       a.registration_due_date, a.due_date, a.created_at, a.updated_at,
 	       o.name AS office_name, o.time_zone,
 	       coalesce((SELECT coalesce(nullif(s.name, ''), s.email) FROM staff s WHERE s.id = a.assignee_id), '')
 	           AS assignee_name,
-	       (SELECT linked.id FROM appeals linked WHERE linked.redirected_from_id = a.id) AS redirected_to_id,
-	       coalesce((SELECT parent.id FROM offices parent WHERE parent.id = o.parent_id AND parent.is_active),
-	                (SELECT id FROM federal_office), o.id) AS escalation_office_id
+	       (SELECT linked.id FROM appeals linked WHERE linked.redirected_from_id = a.id) AS redirected_to_id
 	FROM appeals a JOIN offices o ON o.id = a.office_id `
 
 // GetAppeal returns one of the user's appeals.
@@ -85,7 +83,7 @@ func queryAppeals(ctx context.Context, db database.Querier, now time.Time, where
 	return appeals, nil
 }
 
-// loadDetails sets Attachments and Reply, with a number of queries that does not grow with appeals.
+// loadDetails sets Attachments, Reply and EscalationOfficeID, with a number of queries that does not grow with appeals.
 func loadDetails(ctx context.Context, db database.Querier, appeals []*Appeal) error {
 	appealsByID := make(map[uuid.UUID]*Appeal, len(appeals))
 	var ids, repliedIDs []uuid.UUID
@@ -105,8 +103,8 @@ func loadDetails(ctx context.Context, db database.Querier, appeals []*Appeal) er
 		appeal := appealsByID[attachment.AppealID]
 		appeal.Attachments = append(appeal.Attachments, attachment)
 	}
-	if len(repliedIDs) == 0 {
-		return nil
+	if err := loadEscalationOffices(ctx, db, appeals); err != nil || len(repliedIDs) == 0 {
+		return err
 	}
 	replies, err := queryEvents(ctx, db,
 		`e.appeal_id = ANY ($1) AND e.status = ANY ($2) AND NOT e.is_retracted`, repliedIDs, replyStatuses)

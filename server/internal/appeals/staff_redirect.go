@@ -21,7 +21,7 @@ func (s *Service) RedirectAppeal(
 ) (linkedID uuid.UUID, err error) {
 	linkedID = uuid.New()
 	err = s.runAction(ctx, member, ref, ActionRedirect, func(c *change) error {
-		office, err := getRedirectTarget(ctx, c.tx, c.appeal, officeID)
+		office, err := s.getRedirectTarget(ctx, c.tx, c.appeal, officeID)
 		if err != nil {
 			return err
 		}
@@ -46,11 +46,11 @@ func (s *Service) RedirectAppeal(
 
 // CheckRedirectTarget returns the error with which RedirectAppeal would refuse officeID.
 func (s *Service) CheckRedirectTarget(ctx context.Context, appeal *Appeal, officeID uuid.UUID) error {
-	_, err := getRedirectTarget(ctx, s.pool, appeal, officeID)
+	_, err := s.getRedirectTarget(ctx, s.pool, appeal, officeID)
 	return err
 }
 
-func getRedirectTarget(ctx context.Context, db database.Querier, appeal *Appeal, officeID uuid.UUID) (offices.Office, error) {
+func (s *Service) getRedirectTarget(ctx context.Context, db database.Querier, appeal *Appeal, officeID uuid.UUID) (offices.Office, error) {
 	office, err := offices.GetOffice(ctx, db, officeID)
 	if err != nil && !errors.Is(err, problem.ErrNotFound) {
 		return office, err
@@ -58,16 +58,17 @@ func getRedirectTarget(ctx context.Context, db database.Querier, appeal *Appeal,
 	if !office.IsActive {
 		return office, ErrOfficeUnavailable
 	}
-	var isEscalatedOffice bool
-	err = db.QueryRow(ctx, `SELECT EXISTS (SELECT FROM appeals WHERE id = $1 AND office_id = $2)`,
-		appeal.EscalatesID, officeID).Scan(&isEscalatedOffice)
-	if err != nil {
-		return office, fmt.Errorf("check the escalated appeal's office: %w", err)
-	}
-	if isEscalatedOffice || officeID == appeal.OfficeID {
+	if officeID == appeal.OfficeID {
 		return office, ErrRedirectNotAllowed
 	}
-	return office, nil
+	if appeal.EscalatesID == nil {
+		return office, nil
+	}
+	original, err := getAppeal(ctx, db, *appeal.EscalatesID, s.clock.Now())
+	if err == nil && original.isHandledBy(officeID) {
+		return office, ErrRedirectNotAllowed
+	}
+	return office, err
 }
 
 func copyFilesAndMessages(ctx context.Context, tx pgx.Tx, linked *Appeal) error {

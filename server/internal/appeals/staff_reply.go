@@ -77,6 +77,7 @@ func (s *Service) RetractReply(ctx context.Context, member staff.Member, ref Ref
 		if err != nil {
 			return err
 		}
+		c.appeal.ReplyOfficeID = nil
 		return c.save(ctx)
 	})
 }
@@ -98,6 +99,7 @@ func (c *change) saveReply(ctx context.Context, member staff.Member, reply Reply
 		}
 		c.event.Attachment = &attachment
 	}
+	c.appeal.ReplyOfficeID = &member.OfficeID
 	return c.save(ctx)
 }
 

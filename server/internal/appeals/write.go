@@ -70,10 +70,11 @@ func updateAppeal(ctx context.Context, tx pgx.Tx, a *Appeal, now time.Time) erro
 	_, err := tx.Exec(ctx, `
 		UPDATE appeals
 		SET status = $2, assignee_id = $3, has_unread_additions = $4, version = $5, registered_on = $6,
-		    extended_until = $7, registration_due_date = $8, due_date = $9, updated_at = $10, closed_at = $11
+		    extended_until = $7, registration_due_date = $8, due_date = $9, updated_at = $10, closed_at = $11,
+		    reply_office_id = $12
 		WHERE id = $1`,
 		a.ID, a.Status, a.AssigneeID, a.HasUnreadAdditions, a.Version, a.RegisteredOn,
-		a.ExtendedUntil, a.RegistrationDueDate, a.DueDate, now, closedAt)
+		a.ExtendedUntil, a.RegistrationDueDate, a.DueDate, now, closedAt, a.ReplyOfficeID)
 	if err != nil {
 		return fmt.Errorf("update appeal %s: %w", a.ID, err)
 	}
