@@ -18,9 +18,6 @@ import (
 	"otklik/server/migrations"
 )
 
-// maxConnections lets parallel tests fit PostgreSQL's default of 100 connections.
-const maxConnections = "4"
-
 // CreateDatabase returns the URL of a migrated database that is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
@@ -29,7 +26,7 @@ func CreateDatabase(t testing.TB) string {
 	clone := template.WithRandomName("otklik_test")
 	require.NoError(t, clone.Create(t.Context(), template.Name()))
 	t.Cleanup(func() { require.NoError(t, clone.Drop(t.Context())) })
-	return clone.WithParameter("pool_max_conns", maxConnections).WithParameter("synchronous_commit", "off").URL()
+	return clone.WithParameter("pool_max_conns", maxConnectionsPerPool).WithParameter("synchronous_commit", "off").URL()
 }
 
 // OpenPool connects to databaseURL until the test ends.
@@ -61,6 +58,10 @@ func createTemplate(ctx context.Context, template localdb.Database) error {
 		return err
 	}
 	defer pool.Close()
+	pool.Reset() // A process that waits for the lock holds no connection.
+	if err := acquireProcessLock(ctx, pool.Config().ConnConfig); err != nil {
+		return err
+	}
 	return database.RunInTransaction(ctx, pool, func(tx pgx.Tx) error {
 		// Test packages run as parallel processes.
 		if _, err := tx.Exec(ctx, "SELECT pg_advisory_xact_lock(hashtext($1))", template.Name()); err != nil {
