@@ -1,7 +1,6 @@
 package web
 
 import (
-	"context"
 	"errors"
 	"net/http"
 	"slices"
@@ -24,9 +23,6 @@ func (r *Request) renderError(err error) {
 		return
 	}
 	refusal := problem.FromError(err)
-	if errors.Is(err, context.Canceled) {
-		refusal = problem.ErrRequestTimeout
-	}
 	page := errorPage{Kind: "refused", Icon: "alert"}
 	switch {
 	case refusal.Status == http.StatusNotFound:

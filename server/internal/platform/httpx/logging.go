@@ -1,12 +1,11 @@
 package httpx
 
 import (
+	"context"
 	"crypto/rand"
-	"fmt"
 	"log/slog"
 	"net/http"
 	"regexp"
-	"runtime/debug"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -23,19 +22,20 @@ var requestIDPattern = regexp.MustCompile(`^[A-Za-z0-9-]{16,64}$`)
 // The line has the route's pattern, never the path, the query or the client's address.
 func LogRequests(logger *slog.Logger) gin.HandlerFunc {
 	return func(c *gin.Context) {
-		startedAt := time.Now()
+		// This context ends with the connection; the one that LimitRequest sets ends with the handler.
+		ctx, startedAt := c.Request.Context(), time.Now()
 		requestID := c.GetHeader(RequestIDHeader)
 		if !requestIDPattern.MatchString(requestID) {
 			requestID = rand.Text()
 		}
 		c.Header(RequestIDHeader, requestID)
 		// Deferred, so that an aborted response is logged too.
-		defer func() { logRequest(c, logger, requestID, time.Since(startedAt)) }()
+		defer func() { logRequest(ctx, c, logger, requestID, time.Since(startedAt)) }()
 		c.Next()
 	}
 }
 
-func logRequest(c *gin.Context, logger *slog.Logger, requestID string, duration time.Duration) {
+func logRequest(ctx context.Context, c *gin.Context, logger *slog.Logger, requestID string, duration time.Duration) {
 	level := slog.LevelInfo
 	method, route := getRouteLabels(c)
 	attributes := []slog.Attr{
@@ -46,15 +46,16 @@ func logRequest(c *gin.Context, logger *slog.Logger, requestID string, duration 
 		slog.Int64("duration_ms", duration.Milliseconds()),
 	}
 	if last := c.Errors.Last(); last != nil {
-		refusal := classifyError(last.Err)
+		err := redactDisconnection(ctx, last.Err)
+		refusal := problem.FromError(err)
 		attributes = append(attributes, slog.String("code", refusal.Code))
 		// A refusal's wrapped text can quote the input, so only a server error's text is logged.
 		if refusal.Status >= http.StatusInternalServerError {
 			level = slog.LevelError
-			attributes = append(attributes, slog.String("error", last.Error()))
+			attributes = append(attributes, slog.String("error", err.Error()))
 		}
 	}
-	logger.LogAttrs(c.Request.Context(), level, "request", attributes...)
+	logger.LogAttrs(ctx, level, "request", attributes...)
 }
 
 // getRouteLabels returns values from a fixed set, whatever the client sent.
@@ -63,18 +64,4 @@ func getRouteLabels(c *gin.Context) (method, route string) {
 		return "unmatched", "unmatched"
 	}
 	return c.Request.Method, c.FullPath()
-}
-
-// RecoverPanics turns a handler's panic into a 500, with the stack in the log.
-func RecoverPanics(c *gin.Context) {
-	defer func() {
-		switch recovered := recover(); recovered {
-		case nil:
-		case http.ErrAbortHandler:
-			panic(recovered)
-		default:
-			WriteProblem(c, fmt.Errorf("%w: panic: %v\n%s", problem.ErrInternal, recovered, debug.Stack()))
-		}
-	}()
-	c.Next()
 }

@@ -25,17 +25,14 @@ type problemBody struct {
 // WriteProblem aborts the request with err as RFC 9457 problem details,
 // and records err for the request's log line.
 func WriteProblem(c *gin.Context, err error) {
-	if _, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError && c.Request.Context().Err() != nil {
-		// The text of a failed write holds the client's address.
-		err = c.Request.Context().Err()
-	}
+	err = redactDisconnection(c.Request.Context(), err)
 	_ = c.Error(err)
 	c.Abort()
 	if c.Writer.Written() {
 		// Closing the connection keeps the client from taking a truncated body for a whole one.
 		panic(http.ErrAbortHandler)
 	}
-	refusal := classifyError(err)
+	refusal := problem.FromError(err)
 
 	header := c.Writer.Header()
 	header.Del("Content-Length")
@@ -57,10 +54,11 @@ func WriteProblem(c *gin.Context, err error) {
 	})
 }
 
-func classifyError(err error) *problem.Error {
-	if errors.Is(err, context.Canceled) {
-		// The client disconnected, which is not a server error.
-		return problem.ErrRequestTimeout
+// redactDisconnection replaces a network error of an ended request: the text of a failed write
+// holds the client's address.
+func redactDisconnection(ctx context.Context, err error) error {
+	if _, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError && ctx.Err() != nil {
+		return ctx.Err()
 	}
-	return problem.FromError(err)
+	return err
 }

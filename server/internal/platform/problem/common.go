@@ -33,6 +33,10 @@ var (
 // FromError returns the Error in err's chain. Without one, it returns ErrUnavailable
 // for a timeout or an unreachable dependency, and otherwise ErrInternal.
 func FromError(err error) *Error {
+	if errors.Is(err, context.Canceled) {
+		// The client disconnected, which is not a server error.
+		return ErrRequestTimeout
+	}
 	if known, ok := errors.AsType[*Error](err); ok {
 		return known
 	}
