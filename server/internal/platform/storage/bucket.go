@@ -7,9 +7,7 @@ import (
 	"fmt"
 	"io"
 	"net/url"
-	"os"
 	"path"
-	"path/filepath"
 
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/google/uuid"
@@ -65,19 +63,14 @@ func GenerateKey(prefix string) string {
 // Write stores content under key. The blob is durable when Write returns nil,
 // and a failed write publishes no partial blob.
 func (b *Bucket) Write(ctx context.Context, key, contentType string, content io.Reader) error {
-	if err := b.copyContent(ctx, key, contentType, content); err != nil {
+	err := b.copyContent(ctx, key, contentType, content)
+	if err == nil && b.directory != "" {
+		err = syncBlob(b.directory, key)
+	}
+	if err != nil {
 		return fmt.Errorf("write blob %s: %w: %w", key, problem.ErrUnavailable, err)
 	}
-	if b.directory == "" {
-		return nil
-	}
-	// fileblob never calls fsync, and it may have created any directory on the key's path.
-	for name := key; name != path.Dir(name); name = path.Dir(name) {
-		if err := syncPath(filepath.Join(b.directory, name)); err != nil {
-			return err
-		}
-	}
-	return syncPath(b.directory)
+	return nil
 }
 
 // copyContent avoids blob.Bucket.Upload, which publishes a partial file when content fails.
@@ -132,12 +125,4 @@ func (b *Bucket) Delete(ctx context.Context, key string) error {
 // Close releases the bucket's resources.
 func (b *Bucket) Close() error {
 	return b.blobs.Close()
-}
-
-func syncPath(name string) error {
-	file, err := os.Open(filepath.Clean(name))
-	if err != nil {
-		return fmt.Errorf("sync blob: %w", err)
-	}
-	return errors.Join(file.Sync(), file.Close())
 }
