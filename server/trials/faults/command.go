@@ -24,6 +24,7 @@ func NewCommand() *cli.Command {
 			&cli.Uint64Flag{Name: "seed", Usage: "seed of the faults' order and durations", Value: 1},
 			&cli.StringFlag{Name: "bucket", Usage: "s3 for SeaweedFS, whose weed must be on PATH, or file", Value: "s3"},
 			&cli.DurationFlag{Name: "timeout", Usage: "time after which the trial fails", Value: 30 * time.Minute},
+			&cli.BoolFlag{Name: "no-idempotency", Usage: "discard each appeal's id, which must fail the check; implies --files 0"},
 			&cli.BoolFlag{Name: "verbose", Usage: "print the replicas' warnings and errors"},
 		},
 		Action: runCommand,
@@ -42,6 +43,10 @@ func runCommand(ctx context.Context, command *cli.Command) error {
 		binary.ErrorLog = io.Discard
 	}
 	options := options{appealCount: int(command.Uint32("appeals")), filesPerAppeal: int(command.Uint8("files")), seed: command.Uint64("seed")}
+	if command.Bool("no-idempotency") {
+		// A file is bound to its appeal's id.
+		options.removesIdempotency, options.filesPerAppeal = true, 0
+	}
 	switch kind := command.String("bucket"); kind {
 	case "file":
 		bucket, err := createDirectoryBucket(ctx, binary.Directory)

@@ -11,14 +11,25 @@ import (
 )
 
 type options struct {
-	appealCount    int
-	filesPerAppeal int
-	seed           uint64
+	appealCount        int
+	filesPerAppeal     int
+	seed               uint64
+	removesIdempotency bool
 }
+
+// removeIdempotencySQL discards the client's id, so the server cannot recognise a repeat.
+const removeIdempotencySQL = `
+	CREATE FUNCTION replace_id() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN NEW.id = gen_random_uuid(); RETURN NEW; END';
+	CREATE TRIGGER replace_id BEFORE INSERT ON appeals FOR EACH ROW EXECUTE FUNCTION replace_id()`
 
 // runTrial files appeals under faults, lets the mail queue drain, and checks the result.
 func (d *deployment) runTrial(ctx context.Context, options options) (result report, err error) {
 	result.options = options
+	if options.removesIdempotency {
+		if _, err := d.database.Pool.Exec(ctx, removeIdempotencySQL); err != nil {
+			return result, fmt.Errorf("remove idempotency: %w", err)
+		}
+	}
 	appeals, err := workload.GenerateAppeals(ctx, d.database, options.appealCount, options.filesPerAppeal)
 	if err != nil {
 		return result, err

@@ -55,12 +55,8 @@ func TestRunTrial_EveryFault_LosesAndDoublesNothing(t *testing.T) {
 	require.NoError(t, result.checkResult(), result.String())
 }
 
-// The trigger discards the client's id, so the server cannot recognise a repeat.
 func TestRunTrial_IdempotencyRemoved_FindsDuplicates(t *testing.T) {
-	result := runShortTrial(t, `
-		CREATE FUNCTION replace_id() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN NEW.id = gen_random_uuid(); RETURN NEW; END';
-		CREATE TRIGGER replace_id BEFORE INSERT ON appeals FOR EACH ROW EXECUTE FUNCTION replace_id()`,
-		options{appealCount: 20})
+	result := runShortTrial(t, "", options{appealCount: 20, removesIdempotency: true})
 
 	require.Positive(t, result.DuplicatedAppealCount)
 	require.ErrorIs(t, result.checkResult(), errCheckFailed)
