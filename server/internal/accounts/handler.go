@@ -7,7 +7,7 @@ import (
 	"otklik/server/internal/platform/httpx"
 )
 
-// AccountsHandler implements the operations tagged accounts.
+// AccountsHandler implements the API operations of this package.
 type AccountsHandler struct {
 	service *Service
 }

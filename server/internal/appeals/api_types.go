@@ -9,6 +9,7 @@ import (
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/contract"
 	"otklik/server/internal/platform/optional"
+	"otklik/server/internal/platform/slicesx"
 )
 
 func toSubmission(userID uuid.UUID, request *openapi.AppealRequest) Submission {
@@ -60,8 +61,8 @@ func toAPIAppeal(a *Appeal) openapi.Appeal {
 		InspectionRegistryNo:     optional.OmitZero(a.InspectionRegistryNo),
 		LinkOrLocation:           optional.OmitZero(a.LinkOrLocation),
 		Text:                     a.Text,
-		AttachmentIds:            mapSlice(a.Attachments, func(attachment Attachment) uuid.UUID { return attachment.ID }),
-		Attachments:              mapSlice(a.Attachments, toAPIAttachment),
+		AttachmentIds:            slicesx.MapItems(a.Attachments, func(attachment Attachment) uuid.UUID { return attachment.ID }),
+		Attachments:              slicesx.MapItems(a.Attachments, toAPIAttachment),
 		RemainingAttachmentCount: a.getRemainingAttachmentCount(),
 		Consent:                  true,
 		ConsentVersion:           a.ConsentVersion,
@@ -116,13 +117,4 @@ func toAPIAttachment(attachment Attachment) openapi.Attachment {
 		Sha256:    attachment.SHA256,
 		FileURL:   fmt.Sprintf("%s/appeals/%s/attachments/%s", contract.BasePath, attachment.AppealID, attachment.ID),
 	}
-}
-
-// mapSlice never returns nil, which JSON would encode as null.
-func mapSlice[From, To any](items []From, convert func(From) To) []To {
-	converted := make([]To, len(items))
-	for index, item := range items {
-		converted[index] = convert(item)
-	}
-	return converted
 }

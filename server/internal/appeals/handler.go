@@ -6,9 +6,10 @@ import (
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/paging"
+	"otklik/server/internal/platform/slicesx"
 )
 
-// AppealsHandler implements the API operations tagged "appeals".
+// AppealsHandler implements the API operations of this package.
 type AppealsHandler struct {
 	service *Service
 }
@@ -45,7 +46,7 @@ func (h *AppealsHandler) ListAppeals(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListAppeals200JSONResponse{Items: mapSlice(appeals, toAPIAppeal), Page: page.Number, HasMore: hasMore}, nil
+	return openapi.ListAppeals200JSONResponse{Items: slicesx.MapItems(appeals, toAPIAppeal), Page: page.Number, HasMore: hasMore}, nil
 }
 
 // GetAppeal implements GET /appeals/{id}.
@@ -67,7 +68,7 @@ func (h *AppealsHandler) ListAppealEvents(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListAppealEvents200JSONResponse{Items: mapSlice(events, toAPIEvent)}, nil
+	return openapi.ListAppealEvents200JSONResponse{Items: slicesx.MapItems(events, toAPIEvent)}, nil
 }
 
 // AddAppealMessage implements POST /appeals/{id}/messages.

@@ -7,13 +7,13 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"otklik/server/internal/accounts"
-	"otklik/server/internal/offices"
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/optional"
 	"otklik/server/internal/platform/paging"
+	"otklik/server/internal/platform/slicesx"
 )
 
-// AppointmentsHandler implements the API operations tagged "appointments".
+// AppointmentsHandler implements the API operations of this package.
 type AppointmentsHandler struct {
 	service *Service
 }
@@ -35,10 +35,7 @@ func (h *AppointmentsHandler) ListSlots(
 	if err != nil {
 		return nil, err
 	}
-	items := make([]openapi.Slot, len(slots.Starts))
-	for index, start := range slots.Starts {
-		items[index].SlotStart = start
-	}
+	items := slicesx.MapItems(slots.Starts, func(start time.Time) openapi.Slot { return openapi.Slot{SlotStart: start} })
 	return openapi.ListSlots200JSONResponse{
 		Items: items, FirstDate: types.Date{Time: slots.FirstDate}, LastDate: types.Date{Time: slots.LastDate},
 	}, nil
@@ -71,7 +68,8 @@ func (h *AppointmentsHandler) ListAppointments(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListAppointments200JSONResponse{Items: h.service.toAPIAppointments(appointments), Page: page.Number, HasMore: hasMore}, nil
+	items := slicesx.MapItems(appointments, h.service.toAPIAppointment)
+	return openapi.ListAppointments200JSONResponse{Items: items, Page: page.Number, HasMore: hasMore}, nil
 }
 
 // GetAppointment implements GET /appointments/{id}.
@@ -93,23 +91,4 @@ func (h *AppointmentsHandler) CancelAppointment(
 		return nil, err
 	}
 	return openapi.CancelAppointment204Response{}, nil
-}
-
-func (s *Service) toAPIAppointment(appointment *Appointment) openapi.Appointment {
-	return openapi.Appointment{
-		ID: appointment.ID, UserID: appointment.UserID.UUID, OfficeID: appointment.OfficeID,
-		Office:    offices.ToAPIOffice(appointment.Office, appointment.OfficeAcceptsBookings),
-		SlotStart: appointment.SlotStart, CancellableUntil: appointment.getCancellableUntil(),
-		Reason: appointment.Reason, VisitorName: optional.OmitZero(appointment.VisitorName),
-		Status: appointment.Status, CancellationReason: optional.OmitZero(appointment.CancellationReason),
-		CanCancel: appointment.canVisitorCancel(s.clock.Now()), CreatedAt: appointment.CreatedAt,
-	}
-}
-
-func (s *Service) toAPIAppointments(appointments []*Appointment) []openapi.Appointment {
-	items := make([]openapi.Appointment, len(appointments))
-	for index, appointment := range appointments {
-		items[index] = s.toAPIAppointment(appointment)
-	}
-	return items
 }

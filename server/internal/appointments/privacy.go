@@ -9,12 +9,13 @@ import (
 
 	"otklik/server/internal/accounts"
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/slicesx"
 )
 
 // ExportUserAppointments returns all of the user's appointments, earliest slot first.
 func (s *Service) ExportUserAppointments(ctx context.Context, userID uuid.UUID) ([]openapi.Appointment, error) {
 	appointments, err := queryAppointments(ctx, s.pool, `WHERE a.user_id = $1 ORDER BY a.slot_start, a.created_at`, userID)
-	return s.toAPIAppointments(appointments), err
+	return slicesx.MapItems(appointments, s.toAPIAppointment), err
 }
 
 // AnonymizeUserAppointments cancels the user's upcoming appointments, however near, and erases

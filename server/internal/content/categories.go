@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"otklik/server/internal/platform/database"
+	"otklik/server/internal/platform/optional"
 	"otklik/server/internal/platform/text"
 )
 
@@ -48,10 +49,7 @@ func (n CategoryNode) CanContain(child Category) bool {
 
 // getParentKey returns a comparable form of ParentID: uuid.Nil at the top level.
 func (c Category) getParentKey() uuid.UUID {
-	if c.ParentID == nil {
-		return uuid.Nil
-	}
-	return *c.ParentID
+	return optional.GetOrZero(c.ParentID)
 }
 
 const selectCategoriesSQL = `SELECT id, collection, parent_id, title FROM document_categories `

@@ -6,40 +6,40 @@ import (
 
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/httpx"
+	"otklik/server/internal/platform/optional"
 	"otklik/server/internal/platform/paging"
+	"otklik/server/internal/platform/slicesx"
 )
 
 // mediaCacheControl bounds how long a shared cache keeps a file after its entry is unpublished.
 const mediaCacheControl = "public, max-age=300"
 
-// ContentHandler implements the API's content operations.
+// ContentHandler implements the API operations of this package.
 type ContentHandler struct {
 	service *Service
 }
 
-// NewHandler returns the handler of service.
+// NewHandler returns the API handler of service.
 func NewHandler(service *Service) *ContentHandler {
 	return &ContentHandler{service: service}
 }
 
 // ListNews implements GET /news.
 func (h *ContentHandler) ListNews(ctx context.Context, request openapi.ListNewsRequestObject) (openapi.ListNewsResponseObject, error) {
-	query := FeedQuery{Page: paging.NewPage(request.Params.Page, request.Params.Size)}
-	if request.Params.Region != nil {
-		query.Region = *request.Params.Region
-	}
-	if request.Params.Cursor != nil {
-		query.Cursor = *request.Params.Cursor
+	query := FeedQuery{
+		Page:   paging.NewPage(request.Params.Page, request.Params.Size),
+		Region: optional.GetOrZero(request.Params.Region),
+		Cursor: optional.GetOrZero(request.Params.Cursor),
 	}
 	page, err := h.service.ListFeed(ctx, query)
 	if err != nil {
 		return nil, err
 	}
 	return openapi.ListNews200JSONResponse{
-		Items:      convertEach(page.Items, h.toAPINewsItem),
+		Items:      slicesx.MapItems(page.Items, h.toAPINewsItem),
 		Page:       query.Page.Number,
 		HasMore:    page.NextCursor != "",
-		NextCursor: omitEmpty(page.NextCursor),
+		NextCursor: optional.OmitZero(page.NextCursor),
 	}, nil
 }
 
@@ -71,17 +71,14 @@ func (h *ContentHandler) ListStories(ctx context.Context, _ openapi.ListStoriesR
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListStories200JSONResponse{Items: convertEach(stories, toAPIStory)}, nil
+	return openapi.ListStories200JSONResponse{Items: slicesx.MapItems(stories, toAPIStory)}, nil
 }
 
 // ListDocuments implements GET /documents.
 func (h *ContentHandler) ListDocuments(
 	ctx context.Context, request openapi.ListDocumentsRequestObject,
 ) (openapi.ListDocumentsResponseObject, error) {
-	var collection Collection
-	if request.Params.Collection != nil {
-		collection = Collection(*request.Params.Collection)
-	}
+	collection := Collection(optional.GetOrZero(request.Params.Collection))
 	documents, err := h.service.listPublishedDocuments(ctx, collection)
 	if err != nil {
 		return nil, err
@@ -91,8 +88,8 @@ func (h *ContentHandler) ListDocuments(
 		return nil, err
 	}
 	return openapi.ListDocuments200JSONResponse{
-		Items:      convertEach(documents, toAPIDocument),
-		Categories: convertEach(removeEmptyCategories(categories, documents), toAPICategory),
+		Items:      slicesx.MapItems(documents, toAPIDocument),
+		Categories: slicesx.MapItems(removeEmptyCategories(categories, documents), toAPICategory),
 	}, nil
 }
 

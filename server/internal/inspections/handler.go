@@ -4,20 +4,19 @@ import (
 	"cmp"
 	"context"
 
-	"github.com/oapi-codegen/runtime/types"
-
 	"otklik/server/internal/openapi"
 	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/optional"
 	"otklik/server/internal/platform/paging"
+	"otklik/server/internal/platform/slicesx"
 )
 
-// InspectionsHandler implements the register's API operations.
+// InspectionsHandler implements the API operations of this package.
 type InspectionsHandler struct {
 	service *Service
 }
 
-// NewHandler returns an InspectionsHandler.
+// NewHandler returns the API handler of service.
 func NewHandler(service *Service) *InspectionsHandler {
 	return &InspectionsHandler{service: service}
 }
@@ -53,7 +52,7 @@ func (h *InspectionsHandler) GetInspection(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetInspection200JSONResponse(convertInspection(inspection)), nil
+	return openapi.GetInspection200JSONResponse(toAPIInspection(inspection)), nil
 }
 
 // GetRegisterCoverage implements GET /inspections/coverage.
@@ -82,23 +81,5 @@ func (h *InspectionsHandler) searchPage(
 		return openapi.InspectionPage{}, err
 	}
 	found, hasMore := paging.TrimRows(found, page)
-	items := make([]openapi.Inspection, len(found))
-	for index, inspection := range found {
-		items[index] = convertInspection(inspection)
-	}
-	return openapi.InspectionPage{Items: items, Page: page.Number, HasMore: hasMore}, nil
-}
-
-func convertInspection(inspection Inspection) openapi.Inspection {
-	converted := openapi.Inspection{
-		ID: inspection.ID, RegistryNo: inspection.RegistryNo, TaxID: inspection.TaxID,
-		SubjectName: inspection.SubjectName, Region: inspection.Region, Kind: inspection.Kind,
-		SupervisingBody: inspection.SupervisingBody, StartDate: types.Date{Time: inspection.StartDate},
-		LegalBasis: inspection.LegalBasis, Status: inspection.Status, PlanYear: inspection.PlanYear,
-		SubjectType: optional.OmitZero(inspection.SubjectType),
-	}
-	if inspection.EndDate != nil {
-		converted.EndDate = &types.Date{Time: *inspection.EndDate}
-	}
-	return converted
+	return openapi.InspectionPage{Items: slicesx.MapItems(found, toAPIInspection), Page: page.Number, HasMore: hasMore}, nil
 }

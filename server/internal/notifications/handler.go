@@ -9,7 +9,7 @@ import (
 	"otklik/server/internal/platform/paging"
 )
 
-// NotificationsHandler implements the API operations tagged "notifications".
+// NotificationsHandler implements the API operations of this package.
 type NotificationsHandler struct {
 	service *Service
 }

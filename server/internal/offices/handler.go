@@ -7,12 +7,12 @@ import (
 	"otklik/server/internal/openapi"
 )
 
-// OfficesHandler implements the directory's API operation.
+// OfficesHandler implements the API operations of this package.
 type OfficesHandler struct {
 	directory *Directory
 }
 
-// NewHandler returns an OfficesHandler.
+// NewHandler returns the API handler of directory.
 func NewHandler(directory *Directory) *OfficesHandler {
 	return &OfficesHandler{directory: directory}
 }

@@ -6,7 +6,7 @@ import (
 	"otklik/server/internal/openapi"
 )
 
-// OperatorHandler implements the API operations tagged "operator".
+// OperatorHandler implements the API operations of this package.
 type OperatorHandler struct {
 	service *Service
 }

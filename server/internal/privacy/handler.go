@@ -11,7 +11,7 @@ import (
 	"otklik/server/internal/platform/httpx"
 )
 
-// PrivacyHandler implements the operations tagged privacy.
+// PrivacyHandler implements the API operations of this package.
 type PrivacyHandler struct {
 	service *Service
 }

@@ -7,7 +7,7 @@ import (
 	"otklik/server/internal/openapi"
 )
 
-// QuizHandler implements the operations tagged quiz.
+// QuizHandler implements the API operations of this package.
 type QuizHandler struct {
 	service *Service
 }

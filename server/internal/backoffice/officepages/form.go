@@ -12,6 +12,7 @@ import (
 	"otklik/server/internal/backoffice/web"
 	"otklik/server/internal/offices"
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/optional"
 )
 
 const (
@@ -82,11 +83,8 @@ func (p *pages) readForm(request *web.Request, office offices.Office) (offices.O
 	office.Region = form.Get("region")
 	office.TimeZone = form.Get("timeZone")
 	readContactFields(form, &office)
-	office.ParentID = nil
 	parent, err := p.picker.ReadField(request, "parentId")
-	if parent.ID != uuid.Nil {
-		office.ParentID = &parent.ID
-	}
+	office.ParentID = optional.OmitZero(parent.ID)
 	return office, err
 }
 

@@ -1,9 +1,8 @@
 package operatorpages
 
 import (
-	"github.com/google/uuid"
-
 	"otklik/server/internal/backoffice/web"
+	"otklik/server/internal/platform/optional"
 )
 
 func (p *pages) showRouting(request *web.Request) error {
@@ -27,11 +26,7 @@ func (p *pages) updateRouting(request *web.Request) error {
 	if request.Form.HasErrors() {
 		return request.Render("routing.html", request.Form)
 	}
-	var officeID *uuid.UUID
-	if office.ID != uuid.Nil {
-		officeID = &office.ID
-	}
-	err = p.operator.SetExtremismOffice(request.Context(), request.Member.ID, officeID)
+	err = p.operator.SetExtremismOffice(request.Context(), request.Member.ID, optional.OmitZero(office.ID))
 	if request.Form.AddProblem(err) {
 		return request.Render("routing.html", request.Form)
 	}

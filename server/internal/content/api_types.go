@@ -4,11 +4,14 @@ import (
 	"github.com/google/uuid"
 
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/contract"
+	"otklik/server/internal/platform/optional"
+	"otklik/server/internal/platform/slicesx"
 )
 
 // GetMediaPath returns the public path of a file or thumbnail.
 func GetMediaPath(fileID uuid.UUID) string {
-	return "/api/v1/media/" + fileID.String()
+	return contract.BasePath + "/media/" + fileID.String()
 }
 
 // GetSharePath returns the path of a news item's public page.
@@ -22,9 +25,9 @@ func (h *ContentHandler) toAPINewsItem(item NewsItem) openapi.NewsItem {
 		Title:       item.Title,
 		Body:        item.Body,
 		PublishedAt: *item.PublishedAt,
-		Region:      omitEmpty(item.Region),
+		Region:      optional.OmitZero(item.Region),
 		CoverURL:    GetMediaPath(*item.Media[0].ThumbnailID),
-		Media:       convertEach(item.Media, toAPIMediaItem),
+		Media:       slicesx.MapItems(item.Media, toAPIMediaItem),
 		ShareURL:    h.service.GetAbsoluteURL(GetSharePath(item.ID)),
 	}
 }
@@ -45,7 +48,7 @@ func toAPIStory(story Story) openapi.Story {
 		Title:       story.Title,
 		ThumbURL:    GetMediaPath(*story.Media[0].ThumbnailID),
 		PublishedAt: *story.PublishedAt,
-		Slides: convertEach(story.Media, func(media Media) openapi.StorySlide {
+		Slides: slicesx.MapItems(story.Media, func(media Media) openapi.StorySlide {
 			return openapi.StorySlide{ImageURL: GetMediaPath(media.ID), Caption: media.Caption}
 		}),
 	}
@@ -63,7 +66,7 @@ func toAPIDocument(document Document) openapi.Document {
 		FileURL:    GetMediaPath(file.ID),
 		Mime:       file.Mime,
 		SizeBytes:  int(file.SizeBytes),
-		AppealText: omitEmpty(document.AppealText),
+		AppealText: optional.OmitZero(document.AppealText),
 		UpdatedAt:  document.UpdatedAt,
 	}
 }
@@ -75,19 +78,4 @@ func toAPICategory(node CategoryNode) openapi.DocumentCategory {
 		ParentID:   node.ParentID,
 		Title:      node.Title,
 	}
-}
-
-func convertEach[From, To any](items []From, convert func(From) To) []To {
-	converted := make([]To, len(items))
-	for index, item := range items {
-		converted[index] = convert(item)
-	}
-	return converted
-}
-
-func omitEmpty(value string) *string {
-	if value == "" {
-		return nil
-	}
-	return &value
 }
