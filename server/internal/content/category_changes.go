@@ -63,18 +63,18 @@ func validateCategory(category Category, nodes []CategoryNode) error {
 			node.getParentKey() == category.getParentKey() && text.FoldForSearch(node.Title) == text.FoldForSearch(category.Title)
 	}
 
-	var refusals fieldErrors
-	refusals.checkText("title", category.Title, true, MaxCategoryTitleLength)
+	var validator text.Validator
+	validator.CheckText("title", category.Title, 1, MaxCategoryTitleLength)
 	if slices.ContainsFunc(nodes, isDuplicate) {
-		refusals.addError("title", FieldDuplicateTitle)
+		validator.AddError("title", FieldDuplicateTitle)
 	}
 	if !slices.Contains(Collections, category.Collection) || slices.ContainsFunc(nodes, isStoredInOtherCollection) {
-		refusals.addError("collection", problem.FieldInvalid)
+		validator.AddError("collection", problem.FieldInvalid)
 	}
 	if category.ParentID != nil && !slices.ContainsFunc(nodes, isValidParent) {
-		refusals.addError("parentId", problem.FieldInvalid)
+		validator.AddError("parentId", problem.FieldInvalid)
 	}
-	return refusals.toError()
+	return validator.Err()
 }
 
 // DeleteCategory deletes an empty category, and returns ErrCategoryNotEmpty for any other.

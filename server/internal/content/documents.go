@@ -76,16 +76,16 @@ func (s *Service) SaveDocument(ctx context.Context, staffID uuid.UUID, document 
 }
 
 func (s *Service) validateDocument(ctx context.Context, document Document) error {
-	refusals := validateEntry(KindDocument, document.Entry)
-	refusals.checkText("appealText", document.AppealText, false, MaxAppealTextLength)
+	validator := validateEntry(KindDocument, document.Entry)
+	validator.CheckText("appealText", document.AppealText, 0, MaxAppealTextLength)
 	category, err := s.GetCategory(ctx, document.CategoryID)
 	switch {
 	case errors.Is(err, problem.ErrNotFound):
-		refusals.addError("categoryId", problem.FieldRequired)
+		validator.AddError("categoryId", problem.FieldRequired)
 	case err != nil:
 		return err
 	case document.AppealText != "" && category.Collection != CollectionSamples:
-		refusals.addError("appealText", FieldSamplesOnly)
+		validator.AddError("appealText", FieldSamplesOnly)
 	}
-	return refusals.toError()
+	return validator.Err()
 }

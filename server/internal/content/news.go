@@ -46,10 +46,11 @@ func (s *Service) GetPublishedNewsItem(ctx context.Context, id uuid.UUID) (NewsI
 // SaveNewsItem creates or replaces the item with item.ID.
 func (s *Service) SaveNewsItem(ctx context.Context, staffID uuid.UUID, item NewsItem) error {
 	body, region := strings.TrimSpace(item.Body), text.CollapseSpaces(item.Region)
-	refusals := validateEntry(KindNews, item.Entry)
-	refusals.checkText("body", body, item.IsPublished, MaxBodyLength)
-	refusals.checkText("region", region, false, maxRegionLength)
-	if err := refusals.toError(); err != nil {
+	validator := validateEntry(KindNews, item.Entry)
+	validator.CheckField("body", body != "" || !item.IsPublished, problem.FieldRequired)
+	validator.CheckText("body", body, 0, MaxBodyLength)
+	validator.CheckText("region", region, 0, maxRegionLength)
+	if err := validator.Err(); err != nil {
 		return err
 	}
 	return s.saveEntry(ctx, staffID, entryChange{

@@ -30,8 +30,8 @@ func (s *Service) listPublishedStories(ctx context.Context) ([]Story, error) {
 
 // SaveStory creates or replaces the story with story.ID.
 func (s *Service) SaveStory(ctx context.Context, staffID uuid.UUID, story Story) error {
-	refusals := validateEntry(KindStory, story.Entry)
-	if err := refusals.toError(); err != nil {
+	validator := validateEntry(KindStory, story.Entry)
+	if err := validator.Err(); err != nil {
 		return err
 	}
 	return s.saveEntry(ctx, staffID, entryChange{

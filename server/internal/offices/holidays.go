@@ -3,9 +3,7 @@ package offices
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/jackc/pgx/v5"
 
@@ -33,15 +31,11 @@ func ListHolidays(ctx context.Context, db database.Querier) ([]Holiday, error) {
 
 // SaveHoliday adds a holiday, or renames the one on the same date.
 func SaveHoliday(ctx context.Context, db database.Querier, holiday Holiday) error {
-	switch {
-	case holiday.Date.IsZero():
-		return problem.NewFieldError("date", problem.FieldRequired)
-	case strings.TrimSpace(holiday.Name) == "":
-		return problem.NewFieldError("name", problem.FieldRequired)
-	case !text.IsStorable(holiday.Name):
-		return problem.NewFieldError("name", problem.FieldInvalid)
-	case utf8.RuneCountInString(holiday.Name) > maxTextLength:
-		return problem.NewFieldError("name", problem.FieldTooLong)
+	var validator text.Validator
+	validator.CheckField("date", !holiday.Date.IsZero(), problem.FieldRequired)
+	validator.CheckText("name", holiday.Name, 1, maxTextLength)
+	if err := validator.Err(); err != nil {
+		return err
 	}
 	_, err := db.Exec(ctx, `
 		INSERT INTO holidays (date, name) VALUES ($1, $2)

@@ -55,7 +55,10 @@ func parseOfficeRow(row *csvfile.Row, storedByCode map[string]officeRecord) impo
 		}
 	}
 	record := officeRecord{office: parseOffice(row, stored.office), schedule: parseSchedule(row, stored.schedule)}
-	for _, fieldError := range slices.Concat(validateOffice(record.office), validateSchedule(record.schedule)) {
+	var validator text.Validator
+	validateOffice(&validator, record.office)
+	validateSchedule(&validator, record.schedule)
+	for _, fieldError := range validator.ListErrors() {
 		if fieldError.Code == problem.FieldTooLong {
 			row.RefuseValue(fieldError.Field, "the value is too long")
 		} else {

@@ -9,7 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/platform/database"
-	"otklik/server/internal/platform/problem"
+	"otklik/server/internal/platform/text"
 )
 
 // ScheduleDay is the booking hours of one weekday, in the office's time zone.
@@ -55,8 +55,10 @@ func GetSchedule(ctx context.Context, db database.Querier, officeID uuid.UUID) (
 // ReplaceSchedule sets an office's weekly schedule, or refuses it with problem.ErrValidationFailed.
 // Existing bookings are not affected.
 func ReplaceSchedule(ctx context.Context, db database.Querier, officeID uuid.UUID, schedule []ScheduleDay) error {
-	if fieldErrors := validateSchedule(schedule); len(fieldErrors) > 0 {
-		return problem.ErrValidationFailed.WithFields(fieldErrors...)
+	var validator text.Validator
+	validateSchedule(&validator, schedule)
+	if err := validator.Err(); err != nil {
+		return err
 	}
 	batch := &pgx.Batch{}
 	queueScheduleReplacement(batch, officeID, schedule)
@@ -74,23 +76,6 @@ func ParseTimeOfDay(value string) (time.Duration, error) {
 		}
 	}
 	return 0, fmt.Errorf("parse time of day %q: expected HH:MM", value)
-}
-
-// validateSchedule returns the error of the first invalid day.
-func validateSchedule(schedule []ScheduleDay) []problem.FieldError {
-	seenWeekdays := map[int]bool{}
-	for _, day := range schedule {
-		switch {
-		case day.Weekday < 1 || day.Weekday > 7 || seenWeekdays[day.Weekday]:
-			return []problem.FieldError{{Field: "bookingWeekdays", Code: problem.FieldInvalid}}
-		case day.Start < 0:
-			return []problem.FieldError{{Field: "bookingStart", Code: problem.FieldOutOfRange}}
-		case day.End <= day.Start || day.End >= 24*time.Hour:
-			return []problem.FieldError{{Field: "bookingEnd", Code: problem.FieldOutOfRange}}
-		}
-		seenWeekdays[day.Weekday] = true
-	}
-	return nil
 }
 
 func queueScheduleReplacement(batch *pgx.Batch, officeID uuid.UUID, schedule []ScheduleDay) {

@@ -116,7 +116,7 @@ func TestUpdateOffice_AnotherOfficesCode_IsRefused(t *testing.T) {
 	tree := officestest.CreateTree(t, pool)
 	tree.District.Code = tree.Regional.Code
 
-	requireFieldError(t, updateOffice(t, pool, tree.District), "code", offices.FieldTaken)
+	requireFieldError(t, updateOffice(t, pool, tree.District), "code", problem.FieldTaken)
 }
 
 func TestUpdateOffice_UnknownTimeZone_IsRefused(t *testing.T) {

@@ -2,8 +2,7 @@ package offices
 
 import (
 	"regexp"
-	"strings"
-	"unicode/utf8"
+	"time"
 
 	"otklik/server/internal/platform/problem"
 	"otklik/server/internal/platform/text"
@@ -23,41 +22,35 @@ var (
 	exponentPattern = regexp.MustCompile(`\d[Ee]\+\d`)
 )
 
-// validateOffice returns the refused fields under their API names. The forms and the import share it.
-func validateOffice(office Office) []problem.FieldError {
-	var fieldErrors []problem.FieldError
-	checkField := func(field string, isValid bool, code string) {
-		if !isValid {
-			fieldErrors = append(fieldErrors, problem.FieldError{Field: field, Code: code})
-		}
-	}
-	checkText := func(field, value string, maxLength int) {
-		checkField(field, text.IsStorable(value), problem.FieldInvalid)
-		checkField(field, utf8.RuneCountInString(value) <= maxLength, problem.FieldTooLong)
-	}
-	checkRequiredText := func(field, value string, maxLength int) {
-		checkField(field, strings.TrimSpace(value) != "", problem.FieldRequired)
-		checkText(field, value, maxLength)
-	}
-
-	checkRequiredText("code", office.Code, maxCodeLength)
-	checkRequiredText("name", office.Name, maxTextLength)
-	checkField("kind", office.Kind.Valid(), problem.FieldInvalid)
-	checkField("level", office.Level.Valid(), problem.FieldInvalid)
-	checkRequiredText("region", office.Region, maxTextLength)
-	checkRequiredText("address", office.Address, maxTextLength)
-	checkField("lat", office.Lat >= -90 && office.Lat <= 90, problem.FieldOutOfRange)
-	checkField("lng", office.Lng >= -180 && office.Lng <= 180, problem.FieldOutOfRange)
+// validateOffice refuses fields under their API names. The forms and the import share it.
+func validateOffice(validator *text.Validator, office Office) {
+	validator.CheckText("code", office.Code, 1, maxCodeLength)
+	validator.CheckText("name", office.Name, 1, maxTextLength)
+	validator.CheckField("kind", office.Kind.Valid(), problem.FieldInvalid)
+	validator.CheckField("level", office.Level.Valid(), problem.FieldInvalid)
+	validator.CheckText("region", office.Region, 1, maxTextLength)
+	validator.CheckText("address", office.Address, 1, maxTextLength)
+	validator.CheckField("lat", office.Lat >= -90 && office.Lat <= 90, problem.FieldOutOfRange)
+	validator.CheckField("lng", office.Lng >= -180 && office.Lng <= 180, problem.FieldOutOfRange)
 	_, timeZoneErr := LoadTimeZone(office.TimeZone)
-	checkField("timeZone", timeZoneErr == nil, problem.FieldInvalid)
-	checkField("phones", len(office.Phones) <= maxPhoneCount, problem.FieldTooLong)
+	validator.CheckField("timeZone", timeZoneErr == nil, problem.FieldInvalid)
+	validator.CheckField("phones", len(office.Phones) <= maxPhoneCount, problem.FieldTooLong)
 	for _, phone := range office.Phones {
-		checkText("phones", phone, maxPhoneLength)
-		checkField("phones", phonePattern.MatchString(phone) && !exponentPattern.MatchString(phone), problem.FieldInvalid)
+		validator.CheckText("phones", phone, 0, maxPhoneLength)
+		validator.CheckField("phones", phonePattern.MatchString(phone) && !exponentPattern.MatchString(phone), problem.FieldInvalid)
 	}
 	_, emailErr := text.NormalizeEmail(office.Email)
-	checkField("email", office.Email == "" || emailErr == nil, problem.FieldInvalid)
-	checkText("hours", office.Hours, maxTextLength)
-	checkField("slotMinutes", office.SlotMinutes >= MinSlotMinutes && office.SlotMinutes <= MaxSlotMinutes, problem.FieldOutOfRange)
-	return fieldErrors
+	validator.CheckField("email", office.Email == "" || emailErr == nil, problem.FieldInvalid)
+	validator.CheckText("hours", office.Hours, 0, maxTextLength)
+	validator.CheckField("slotMinutes", office.SlotMinutes >= MinSlotMinutes && office.SlotMinutes <= MaxSlotMinutes, problem.FieldOutOfRange)
+}
+
+func validateSchedule(validator *text.Validator, schedule []ScheduleDay) {
+	seenWeekdays := map[int]bool{}
+	for _, day := range schedule {
+		validator.CheckField("bookingWeekdays", day.Weekday >= 1 && day.Weekday <= 7 && !seenWeekdays[day.Weekday], problem.FieldInvalid)
+		validator.CheckField("bookingStart", day.Start >= 0, problem.FieldOutOfRange)
+		validator.CheckField("bookingEnd", day.End > day.Start && day.End < 24*time.Hour, problem.FieldOutOfRange)
+		seenWeekdays[day.Weekday] = true
+	}
 }

@@ -10,10 +10,8 @@ import (
 
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/problem"
+	"otklik/server/internal/platform/text"
 )
-
-// FieldTaken is the field code of an office code that another office has.
-const FieldTaken = "taken"
 
 // CreateOffice stores office under a new id and returns it. A refusal is
 // problem.ErrValidationFailed with fields; after any error, tx must be rolled back.
@@ -32,8 +30,10 @@ func UpdateOffice(ctx context.Context, tx pgx.Tx, office Office) error {
 }
 
 func saveOffice(ctx context.Context, tx pgx.Tx, office Office) error {
-	if fieldErrors := validateOffice(office); len(fieldErrors) > 0 {
-		return problem.ErrValidationFailed.WithFields(fieldErrors...)
+	var validator text.Validator
+	validateOffice(&validator, office)
+	if err := validator.Err(); err != nil {
+		return err
 	}
 	return changeTree(ctx, tx, func() error {
 		subtreeIDs, err := ListSubtreeIDs(ctx, tx, office.ID)
@@ -49,7 +49,7 @@ func saveOffice(ctx context.Context, tx pgx.Tx, office Office) error {
 		err = tx.SendBatch(ctx, batch).Close()
 		switch {
 		case database.IsUniqueViolation(err):
-			return problem.NewFieldError("code", FieldTaken)
+			return problem.NewFieldError("code", problem.FieldTaken)
 		case database.IsForeignKeyViolation(err):
 			return problem.NewFieldError("parentId", problem.FieldInvalid)
 		case err != nil:

@@ -4,8 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"slices"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -16,32 +14,16 @@ import (
 	"otklik/server/internal/platform/text"
 )
 
-const maxNameLength = 200
-
-// FieldTaken is the field code of an address that another member has.
-const FieldTaken = "taken"
-
 // ErrLastAdmin refuses a change that would leave no active admin.
 var ErrLastAdmin = problem.New(http.StatusUnprocessableEntity, "last_admin")
 
-// Profile is the part of a Member that can be changed. The address cannot: it is the
-// member's identity in the audit log.
-type Profile struct {
-	Name string
-	Role Role
-	// OfficeID is required for an officer, and ignored for the other roles.
-	OfficeID uuid.UUID
-}
-
 // CreateMember adds an active member. actorID is uuid.Nil when the command line acts.
 func (s *Service) CreateMember(ctx context.Context, actorID uuid.UUID, email string, profile Profile) (Member, error) {
-	fieldErrors := validateProfile(profile)
+	validator := validateProfile(profile)
 	email, err := text.NormalizeEmail(email)
-	if err != nil {
-		fieldErrors = append(fieldErrors, problem.FieldError{Field: "email", Code: problem.FieldInvalid})
-	}
-	if len(fieldErrors) > 0 {
-		return Member{}, problem.ErrValidationFailed.WithFields(fieldErrors...)
+	validator.CheckField("email", err == nil, problem.FieldInvalid)
+	if err := validator.Err(); err != nil {
+		return Member{}, err
 	}
 	member := Member{ID: uuid.New(), Email: email}
 	err = database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
@@ -58,8 +40,8 @@ func (s *Service) CreateMember(ctx context.Context, actorID uuid.UUID, email str
 
 // UpdateProfile changes a member's name, role and office, with effect on their next request.
 func (s *Service) UpdateProfile(ctx context.Context, actorID, memberID uuid.UUID, profile Profile) error {
-	if fieldErrors := validateProfile(profile); len(fieldErrors) > 0 {
-		return problem.ErrValidationFailed.WithFields(fieldErrors...)
+	if err := validateProfile(profile).Err(); err != nil {
+		return err
 	}
 	return s.changeMember(ctx, actorID, memberID, actionUpdate, func(tx pgx.Tx, member Member) error {
 		return s.saveProfile(ctx, tx, member, profile)
@@ -114,37 +96,4 @@ func (s *Service) changeMember(
 		return fmt.Errorf("apply %s to member %s: %w", action, memberID, err)
 	}
 	return nil
-}
-
-func (s *Service) saveProfile(ctx context.Context, tx pgx.Tx, member Member, profile Profile) error {
-	name := text.CollapseSpaces(profile.Name)
-	officeID := uuid.NullUUID{UUID: profile.OfficeID, Valid: profile.Role == RoleOfficer}
-	_, err := tx.Exec(ctx, `
-		INSERT INTO staff (id, email, name, role, office_id, search_text, created_at)
-		VALUES ($1, $2, $3, $4, $5, $6, $7)
-		ON CONFLICT (id) DO UPDATE SET name = $3, role = $4, office_id = $5, search_text = $6`,
-		member.ID, member.Email, name, profile.Role, officeID, text.FoldForSearch(name+" "+member.Email), s.clock.Now())
-	switch {
-	case database.IsUniqueViolation(err):
-		return problem.NewFieldError("email", FieldTaken)
-	case database.IsForeignKeyViolation(err):
-		return problem.NewFieldError("office", problem.FieldInvalid)
-	case err != nil:
-		return fmt.Errorf("save staff member %s: %w", member.ID, err)
-	}
-	return nil
-}
-
-func validateProfile(profile Profile) []problem.FieldError {
-	var fieldErrors []problem.FieldError
-	if utf8.RuneCountInString(profile.Name) > maxNameLength {
-		fieldErrors = append(fieldErrors, problem.FieldError{Field: "name", Code: problem.FieldTooLong})
-	}
-	if !slices.Contains(Roles, profile.Role) {
-		fieldErrors = append(fieldErrors, problem.FieldError{Field: "role", Code: problem.FieldInvalid})
-	}
-	if profile.Role == RoleOfficer && profile.OfficeID == uuid.Nil {
-		fieldErrors = append(fieldErrors, problem.FieldError{Field: "office", Code: problem.FieldRequired})
-	}
-	return fieldErrors
 }

@@ -31,6 +31,8 @@ const (
 	FieldTooShort   = "too_short"
 	FieldTooLong    = "too_long"
 	FieldOutOfRange = "out_of_range"
+	// FieldTaken refuses a unique value that another record has.
+	FieldTaken = "taken"
 )
 
 // New returns an error with an HTTP status and a snake_case code.

@@ -17,6 +17,13 @@ func (v *Validator) AddError(field, code string) {
 	v.fields = append(v.fields, problem.FieldError{Field: field, Code: code})
 }
 
+// CheckField refuses field with code unless isValid.
+func (v *Validator) CheckField(field string, isValid bool, code string) {
+	if !isValid {
+		v.AddError(field, code)
+	}
+}
+
 // CheckText refuses a value that is not storable, or whose length in code points is out of
 // range. White space around the value does not count. A minLength of 0 makes it optional.
 func (v *Validator) CheckText(field, value string, minLength, maxLength int) {
@@ -32,15 +39,15 @@ func (v *Validator) CheckText(field, value string, minLength, maxLength int) {
 	}
 }
 
+// ListErrors returns the collected errors, in the order of the checks.
+func (v *Validator) ListErrors() []problem.FieldError {
+	return v.fields
+}
+
 // Err returns problem.ErrValidationFailed with the collected errors, or nil without any.
 func (v *Validator) Err() error {
 	if len(v.fields) == 0 {
 		return nil
 	}
 	return problem.ErrValidationFailed.WithFields(v.fields...)
-}
-
-// NormalizeMultiline trims value and replaces the CRLF line breaks that browsers send with LF.
-func NormalizeMultiline(value string) string {
-	return strings.TrimSpace(strings.ReplaceAll(value, "\r\n", "\n"))
 }

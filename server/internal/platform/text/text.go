@@ -25,3 +25,8 @@ func CollapseSpaces(value string) string {
 func IsStorable(value string) bool {
 	return utf8.ValidString(value) && !strings.Contains(value, "\x00")
 }
+
+// NormalizeMultiline trims value and replaces the CRLF line breaks that browsers send with LF.
+func NormalizeMultiline(value string) string {
+	return strings.TrimSpace(strings.ReplaceAll(value, "\r\n", "\n"))
+}
