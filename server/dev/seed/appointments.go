@@ -10,6 +10,7 @@ import (
 
 	"otklik/server/internal/appointments"
 	"otklik/server/internal/offices"
+	"otklik/server/internal/platform/clock"
 )
 
 const (
@@ -62,7 +63,7 @@ func seedOfficeVisitors(ctx context.Context, env environment) (err error) {
 	if err := offices.SetDailyBreak(ctx, env.Pool, last.OfficeID, lunchBreak); err != nil {
 		return err
 	}
-	closedDay := offices.ClosedDay{Date: appointments.GetDate(last.SlotStart), Reason: "Ремонт в приёмной"}
+	closedDay := offices.ClosedDay{Date: clock.GetDate(last.SlotStart), Reason: "Ремонт в приёмной"}
 	return offices.SaveClosedDay(ctx, env.Pool, last.OfficeID, closedDay)
 }
 
@@ -114,7 +115,7 @@ func bookVisit(ctx context.Context, env environment, visit visit) (*appointments
 		return nil, err
 	}
 	for _, start := range slots.Starts {
-		if !appointments.GetDate(start).Before(appointments.GetDate(env.Now.In(start.Location())).AddDate(0, 0, visit.dayOffset)) {
+		if !clock.GetDate(start).Before(clock.GetDate(env.Now.In(start.Location())).AddDate(0, 0, visit.dayOffset)) {
 			appointment, _, err := env.Services.Appointments.BookAppointment(ctx, appointments.Booking{
 				ID: uuid.New(), UserID: userID, OfficeID: office.ID, SlotStart: start, Reason: visit.reason, VisitorName: visit.name,
 			})

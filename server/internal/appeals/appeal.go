@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"otklik/server/internal/offices"
+	"otklik/server/internal/platform/clock"
 )
 
 const (
@@ -74,7 +75,7 @@ func (a *Appeal) setCurrentTime(now time.Time) (err error) {
 	if a.location, err = offices.LoadTimeZone(a.TimeZone); err != nil {
 		return err
 	}
-	a.today = toLocalDate(now, a.location)
+	a.today = clock.GetDate(now.In(a.location))
 	return nil
 }
 

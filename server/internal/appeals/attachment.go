@@ -53,7 +53,7 @@ type attachmentRow struct {
 // OpenAttachment returns a file of one of the user's appeals, or of its current reply.
 // The caller closes the content.
 func (s *Service) OpenAttachment(ctx context.Context, userID, appealID, id uuid.UUID) (Attachment, io.ReadCloser, error) {
-	attachment, err := findAttachment(ctx, s.pool, selectAttachmentsSQL+`
+	attachment, err := database.FindRow[Attachment](ctx, s.pool, selectAttachmentsSQL+`
 		WHERE appeal_id = $1 AND id = $2
 		  AND EXISTS (SELECT FROM appeals WHERE id = $1 AND user_id = $3)
 		  AND (role = 'applicant' OR EXISTS (
@@ -73,18 +73,6 @@ func queryAttachments(ctx context.Context, db database.Querier, sql string, args
 		return nil, fmt.Errorf("query attachments: %w", err)
 	}
 	return attachments, nil
-}
-
-// findAttachment returns the first row of sql, or problem.ErrNotFound.
-func findAttachment(ctx context.Context, db database.Querier, sql string, args ...any) (Attachment, error) {
-	attachments, err := queryAttachments(ctx, db, sql, args...)
-	if err != nil {
-		return Attachment{}, err
-	}
-	if len(attachments) == 0 {
-		return Attachment{}, problem.ErrNotFound
-	}
-	return attachments[0], nil
 }
 
 func insertAttachment(ctx context.Context, db database.Querier, row attachmentRow) error {

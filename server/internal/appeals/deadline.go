@@ -4,12 +4,6 @@ import "time"
 
 // In this package a calendar date is a time.Time at midnight UTC, as pgx scans the date type.
 
-// toLocalDate returns the calendar date of instant in location.
-func toLocalDate(instant time.Time, location *time.Location) time.Time {
-	year, month, day := instant.In(location).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
-}
-
 // calendar is the set of holidays, keyed by the Unix time of each date.
 type calendar map[int64]bool
 

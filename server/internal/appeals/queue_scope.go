@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 
+	"otklik/server/internal/offices"
 	"otklik/server/internal/staff"
 )
 
@@ -40,16 +41,10 @@ type queueScope []officeGroup
 // one of the offices that the member can read.
 func (s *Service) loadScope(ctx context.Context, member staff.Member, scope Scope, officeID uuid.UUID) (queueScope, error) {
 	isOneOffice := officeID != uuid.Nil
-	rows, _ := s.pool.Query(ctx, `
-		WITH RECURSIVE scope AS (
-			SELECT $1::uuid AS id
-			UNION
-			SELECT child.id FROM scope parent JOIN office_tree child ON child.parent_id = parent.id
-			WHERE $2 OR NOT EXISTS (SELECT FROM staff WHERE office_id = child.id AND is_active)
-		)
+	rows, _ := s.pool.Query(ctx, offices.FormatSubtreeSQL(`$2 OR `+offices.IsUnstaffedSQL)+`
 		SELECT ($3::timestamptz AT TIME ZONE time_zone)::date AS today, array_agg(id) AS office_ids,
 		       sum(count(*)) OVER () = (SELECT count(*) FROM offices) AS is_nationwide
-		FROM scope JOIN offices USING (id)
+		FROM subtree JOIN offices USING (id)
 		WHERE NOT $4 OR id = $5
 		GROUP BY today ORDER BY today`,
 		member.OfficeID, scope == ScopeAll || isOneOffice, s.clock.Now(), isOneOffice, officeID)

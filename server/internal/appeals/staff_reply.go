@@ -104,7 +104,7 @@ func (c *change) saveReply(ctx context.Context, member staff.Member, reply Reply
 }
 
 func findStagedFile(ctx context.Context, db database.Querier, sql string, args ...any) (Attachment, error) {
-	attachment, err := findAttachment(ctx, db, sql, args...)
+	attachment, err := database.FindRow[Attachment](ctx, db, sql, args...)
 	if errors.Is(err, problem.ErrNotFound) {
 		return Attachment{}, ErrAttachmentMissing
 	}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/platform/database"
 	"otklik/server/internal/staff"
 )
 
@@ -74,7 +75,7 @@ func (s *Service) OpenStaffAttachment(
 	ctx context.Context, member staff.Member, appealID, id uuid.UUID,
 ) (attachment Attachment, content io.ReadCloser, err error) {
 	err = s.runAsOfficer(ctx, member, appealID, "download", func(tx pgx.Tx, _ *Appeal) (err error) {
-		attachment, err = findAttachment(ctx, tx, selectAttachmentsSQL+`
+		attachment, err = database.FindRow[Attachment](ctx, tx, selectAttachmentsSQL+`
 			WHERE appeal_id = $1 AND id = $2 AND (role <> 'unbound' OR staff_id = $3)`, appealID, id, member.ID)
 		return err
 	})

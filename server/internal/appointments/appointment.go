@@ -8,6 +8,7 @@ import (
 	"otklik/server/internal/notifications"
 	"otklik/server/internal/offices"
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/clock"
 )
 
 // cancellationNotice is how long before the slot a visitor can last cancel.
@@ -47,7 +48,7 @@ func (a *Appointment) CanRecordAttendance(status openapi.AppointmentStatus, now 
 		return false
 	}
 	if status == openapi.AppointmentStatusAttended {
-		return !GetDate(now.In(a.SlotStart.Location())).Before(GetDate(a.SlotStart))
+		return !clock.GetDate(now.In(a.SlotStart.Location())).Before(clock.GetDate(a.SlotStart))
 	}
 	return status == openapi.AppointmentStatusMissed && !now.Before(a.SlotStart)
 }
@@ -67,12 +68,6 @@ func (a *Appointment) buildNotification(kind notifications.Kind, calendarFile []
 			AppointmentID: a.ID, SlotStart: a.SlotStart, OfficeName: a.Office.Name, OfficeAddress: a.Office.Address,
 		},
 	}
-}
-
-// GetDate returns the calendar date that instant has in its own location, as midnight UTC.
-func GetDate(instant time.Time) time.Time {
-	year, month, day := instant.Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
 }
 
 // getInstant returns the instant at which location's clocks show timeOfDay on date.

@@ -16,13 +16,7 @@ import (
 
 // managedOfficesSQL selects office $1, and each office below it that has no active officer there
 // or in between. Every booking is therefore managed by exactly one office.
-const managedOfficesSQL = `
-	WITH RECURSIVE managed AS (
-		SELECT $1::uuid AS id
-		UNION
-		SELECT child.id FROM managed parent JOIN office_tree child ON child.parent_id = parent.id
-		WHERE NOT EXISTS (SELECT FROM staff WHERE office_id = child.id AND is_active)
-	) `
+var managedOfficesSQL = offices.FormatSubtreeSQL(offices.IsUnstaffedSQL)
 
 // UnstaffedOffice has bookings and no officer of its own.
 type UnstaffedOffice struct {
@@ -46,7 +40,7 @@ func (s *Service) GetManagedOffice(ctx context.Context, member staff.Member, off
 func (s *Service) ListUnstaffedOffices(ctx context.Context, member staff.Member) ([]UnstaffedOffice, error) {
 	rows, _ := s.pool.Query(ctx, managedOfficesSQL+`
 		SELECT o.id, o.name, count(*), (min(a.slot_start) AT TIME ZONE o.time_zone)::date
-		FROM managed JOIN offices o USING (id) JOIN appointments a ON a.office_id = o.id
+		FROM subtree JOIN offices o USING (id) JOIN appointments a ON a.office_id = o.id
 		WHERE o.id <> $1 AND a.slot_start > $2 AND a.status = 'booked'
 		GROUP BY o.id ORDER BY min(a.slot_start), o.code`, member.OfficeID, s.clock.Now().Add(-24*time.Hour))
 	unstaffed, err := pgx.CollectRows(rows, pgx.RowToStructByPos[UnstaffedOffice])
@@ -58,7 +52,7 @@ func (s *Service) ListUnstaffedOffices(ctx context.Context, member staff.Member)
 
 func checkOfficeAccess(ctx context.Context, db database.Querier, member staff.Member, officeID uuid.UUID) error {
 	var isManaged bool
-	err := db.QueryRow(ctx, managedOfficesSQL+`SELECT EXISTS (SELECT FROM managed WHERE id = $2)`, member.OfficeID, officeID).Scan(&isManaged)
+	err := db.QueryRow(ctx, managedOfficesSQL+`SELECT EXISTS (SELECT FROM subtree WHERE id = $2)`, member.OfficeID, officeID).Scan(&isManaged)
 	if err != nil {
 		return fmt.Errorf("check access to office %s: %w", officeID, err)
 	}

@@ -9,6 +9,7 @@ import (
 
 	"otklik/server/internal/audit"
 	"otklik/server/internal/offices"
+	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/staff"
 )
@@ -69,7 +70,7 @@ func (s *Service) GetSummary(ctx context.Context, officeID uuid.UUID) (Summary, 
 	upcoming, conflicts, err := s.listUpcoming(ctx, officeID)
 	summary := Summary{OfficeID: officeID, ConflictCount: len(conflicts)}
 	for _, appointment := range upcoming {
-		if date := GetDate(appointment.SlotStart); len(summary.Days) == 0 || !summary.Days[len(summary.Days)-1].Date.Equal(date) {
+		if date := clock.GetDate(appointment.SlotStart); len(summary.Days) == 0 || !summary.Days[len(summary.Days)-1].Date.Equal(date) {
 			summary.Days = append(summary.Days, BookedDay{Date: date})
 		}
 		summary.Days[len(summary.Days)-1].BookingCount++

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"otklik/server/internal/offices"
+	"otklik/server/internal/platform/clock"
 	"otklik/server/internal/platform/database"
 )
 
@@ -45,7 +46,7 @@ func loadTimetable(ctx context.Context, db database.Querier, officeID uuid.UUID,
 	if table.location, err = offices.LoadTimeZone(office.TimeZone); err != nil {
 		return nil, err
 	}
-	table.firstDate = GetDate(now.In(table.location))
+	table.firstDate = clock.GetDate(now.In(table.location))
 	table.lastDate = table.firstDate.AddDate(0, 0, bookingPeriodDays-1)
 	if table.schedule, err = offices.GetSchedule(ctx, db, officeID); err != nil {
 		return nil, err
@@ -62,10 +63,10 @@ func loadTimetable(ctx context.Context, db database.Querier, officeID uuid.UUID,
 		return nil, err
 	}
 	for _, holiday := range holidays {
-		table.conflictsByDate[GetDate(holiday.Date)] = ConflictHoliday
+		table.conflictsByDate[clock.GetDate(holiday.Date)] = ConflictHoliday
 	}
 	for _, day := range closedDays {
-		table.conflictsByDate[GetDate(day.Date)] = ConflictClosedDay
+		table.conflictsByDate[clock.GetDate(day.Date)] = ConflictClosedDay
 	}
 	return table, nil
 }
@@ -100,13 +101,13 @@ func (t *timetable) listSlotStarts(date, now time.Time) []time.Time {
 }
 
 func (t *timetable) hasSlot(start, now time.Time) bool {
-	return slices.ContainsFunc(t.listSlotStarts(GetDate(start.In(t.location)), now), start.Equal)
+	return slices.ContainsFunc(t.listSlotStarts(clock.GetDate(start.In(t.location)), now), start.Equal)
 }
 
 // findConflict accepts a booking that is within the day's hours, even if a change of the
 // slot length has left it off the grid.
 func (t *timetable) findConflict(appointment *Appointment) Conflict {
-	date, start := GetDate(appointment.SlotStart), getTimeOfDay(appointment.SlotStart)
+	date, start := clock.GetDate(appointment.SlotStart), getTimeOfDay(appointment.SlotStart)
 	end := start + appointment.SlotEnd.Sub(appointment.SlotStart)
 	switch hours := t.getHours(date); {
 	case !t.office.IsActive:

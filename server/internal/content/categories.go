@@ -56,7 +56,7 @@ const selectCategoriesSQL = `SELECT id, collection, parent_id, title FROM docume
 
 // GetCategory returns one category, or problem.ErrNotFound.
 func (s *Service) GetCategory(ctx context.Context, id uuid.UUID) (Category, error) {
-	return queryRowByID[Category](ctx, s.pool, selectCategoriesSQL+`WHERE id = @id`, id)
+	return database.FindRow[Category](ctx, s.pool, selectCategoriesSQL+`WHERE id = $1`, id)
 }
 
 // ListCategories returns both trees depth first, with siblings ordered by title.

@@ -80,8 +80,8 @@ func validateCategory(category Category, nodes []CategoryNode) error {
 // DeleteCategory deletes an empty category, and returns ErrCategoryNotEmpty for any other.
 func (s *Service) DeleteCategory(ctx context.Context, staffID, id uuid.UUID) error {
 	return database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
-		category, err := queryRowByID[Category](ctx, tx,
-			`DELETE FROM document_categories WHERE id = @id RETURNING id, collection, parent_id, title`, id)
+		category, err := database.FindRow[Category](ctx, tx,
+			`DELETE FROM document_categories WHERE id = $1 RETURNING id, collection, parent_id, title`, id)
 		if database.IsForeignKeyViolation(err) {
 			return fmt.Errorf("delete category %s: %w", id, ErrCategoryNotEmpty)
 		}

@@ -33,7 +33,7 @@ var selectDocumentsSQL = `
 
 // GetDocument returns a document in any status.
 func (s *Service) GetDocument(ctx context.Context, id uuid.UUID) (Document, error) {
-	return queryRowByID[Document](ctx, s.pool, selectDocumentsSQL+`WHERE entry.id = @id`, id)
+	return database.FindRow[Document](ctx, s.pool, selectDocumentsSQL+`WHERE entry.id = $1`, id)
 }
 
 func (s *Service) getPublishedDocument(ctx context.Context, id uuid.UUID) (Document, error) {

@@ -1,16 +1,9 @@
 package content
 
 import (
-	"context"
-	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
-
-	"otklik/server/internal/platform/database"
-	"otklik/server/internal/platform/problem"
 )
 
 // Kind describes one of the three things that an editor publishes.
@@ -90,27 +83,4 @@ func (k Kind) getEntryColumns() string {
 	return `entry.id, entry.version, entry.title, entry.is_published, entry.published_at, entry.updated_at,
 		array(SELECT ROW(` + mediaColumns + `) FROM media
 			WHERE ` + k.ownerColumn + ` = entry.id ORDER BY position) AS media`
-}
-
-// queryRows scans each row into the fields of T that have its columns' names.
-func queryRows[T any](ctx context.Context, db database.Querier, sql string, args pgx.NamedArgs) ([]T, error) {
-	rows, _ := db.Query(ctx, sql, args)
-	items, err := pgx.CollectRows(rows, pgx.RowToStructByName[T])
-	if err != nil {
-		return nil, fmt.Errorf("query %T: %w", items, err)
-	}
-	return items, nil
-}
-
-// queryRowByID runs sql with @id, and returns problem.ErrNotFound when it selects no row.
-func queryRowByID[T any](ctx context.Context, db database.Querier, sql string, id uuid.UUID) (T, error) {
-	rows, _ := db.Query(ctx, sql, pgx.NamedArgs{"id": id})
-	item, err := pgx.CollectOneRow(rows, pgx.RowToStructByName[T])
-	if errors.Is(err, pgx.ErrNoRows) {
-		err = problem.ErrNotFound
-	}
-	if err != nil {
-		return item, fmt.Errorf("get %T %s: %w", item, id, err)
-	}
-	return item, nil
 }

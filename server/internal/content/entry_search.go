@@ -2,13 +2,11 @@ package content
 
 import (
 	"context"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/paging"
-	"otklik/server/internal/platform/text"
 )
 
 // EntryFilter narrows an editor's list. A zero field matches every entry.
@@ -39,10 +37,7 @@ func (s *Service) SearchEntries(
 	if statusCondition, isKnown := statusConditions[filter.Status]; isKnown {
 		condition += ` AND ` + statusCondition
 	}
-	patterns := []string{}
-	for word := range strings.FieldsSeq(text.FoldForSearch(filter.Query)) {
-		patterns = append(patterns, "%"+database.EscapeLikePattern(word)+"%")
-	}
+	patterns := database.BuildWordPatterns(filter.Query)
 	entries, err = queryRows[EntrySummary](ctx, s.pool, `
 		SELECT `+kind.getEntryColumns()+`, `+kind.groupSQL+` AS group FROM `+kind.table+` entry
 		WHERE id = ANY (array(

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/httpx"
 	"otklik/server/internal/platform/problem"
 	"otklik/server/internal/platform/upload"
@@ -38,20 +39,17 @@ func (s *Service) openPublicMedia(ctx context.Context, fileID uuid.UUID) (*Media
 }
 
 func (s *Service) openMediaWhere(ctx context.Context, fileID uuid.UUID, condition string) (*MediaFile, error) {
-	matches, err := queryRows[Media](ctx, s.pool,
+	media, err := database.FindRow[Media](ctx, s.pool,
 		`SELECT `+mediaColumns+` FROM media WHERE (id = @id OR thumbnail_id = @id) AND `+condition,
 		pgx.NamedArgs{"id": fileID, "now": s.clock.Now()})
 	if err != nil {
 		return nil, err
 	}
-	if len(matches) == 0 {
-		return nil, fmt.Errorf("open media %s: %w", fileID, problem.ErrNotFound)
-	}
 	content, err := s.bucket.Open(ctx, getBlobKey(fileID))
 	if err != nil {
 		return nil, err
 	}
-	return &MediaFile{fileID: fileID, media: matches[0], content: content}, nil
+	return &MediaFile{fileID: fileID, media: media, content: content}, nil
 }
 
 // SendResponse sends the file, honouring Range and the conditional headers, and closes it.

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/problem"
 	"otklik/server/internal/platform/text"
 )
@@ -31,7 +32,7 @@ var selectNewsSQL = `SELECT ` + KindNews.getEntryColumns() + `, body, region FRO
 
 // GetNewsItem returns an item in any status.
 func (s *Service) GetNewsItem(ctx context.Context, id uuid.UUID) (NewsItem, error) {
-	return queryRowByID[NewsItem](ctx, s.pool, selectNewsSQL+`WHERE id = @id`, id)
+	return database.FindRow[NewsItem](ctx, s.pool, selectNewsSQL+`WHERE id = $1`, id)
 }
 
 // GetPublishedNewsItem returns problem.ErrNotFound for a draft or a scheduled item.

@@ -5,6 +5,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+
+	"otklik/server/internal/platform/database"
 )
 
 // maxListedStories is the length of the app's story strip.
@@ -19,7 +21,7 @@ var selectStoriesSQL = `SELECT ` + KindStory.getEntryColumns() + ` FROM stories 
 
 // GetStory returns a story in any status.
 func (s *Service) GetStory(ctx context.Context, id uuid.UUID) (Story, error) {
-	return queryRowByID[Story](ctx, s.pool, selectStoriesSQL+`WHERE id = @id`, id)
+	return database.FindRow[Story](ctx, s.pool, selectStoriesSQL+`WHERE id = $1`, id)
 }
 
 func (s *Service) listPublishedStories(ctx context.Context) ([]Story, error) {

@@ -2,14 +2,12 @@ package inspections
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
-	"otklik/server/internal/platform/problem"
+	"otklik/server/internal/platform/database"
 )
 
 // Coverage says what the register holds.
@@ -24,15 +22,7 @@ type Coverage struct {
 
 // GetInspection returns an inspection, or problem.ErrNotFound.
 func (s *Service) GetInspection(ctx context.Context, id uuid.UUID) (Inspection, error) {
-	rows, _ := s.pool.Query(ctx, `SELECT `+inspectionColumns+` FROM inspections WHERE id = $1`, id)
-	inspection, err := pgx.CollectOneRow(rows, pgx.RowToStructByPos[Inspection])
-	if errors.Is(err, pgx.ErrNoRows) {
-		err = problem.ErrNotFound
-	}
-	if err != nil {
-		return Inspection{}, fmt.Errorf("get inspection %s: %w", id, err)
-	}
-	return inspection, nil
+	return database.FindRow[Inspection](ctx, s.pool, `SELECT `+inspectionColumns+` FROM inspections WHERE id = $1`, id)
 }
 
 // GetCoverage returns the loaded years and regions, and the time of the last change.

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/database"
 )
 
 // Directory serves the list of active offices. Every app fetches the whole list and it rarely
@@ -30,9 +31,9 @@ func NewDirectory(pool *pgxpool.Pool) *Directory {
 // GetJSON returns an openapi.OfficeList. The caller must not modify the bytes.
 func (d *Directory) GetJSON(ctx context.Context) ([]byte, error) {
 	// The version is read before the offices, so a concurrent write can only cause one more reload.
-	var version uuid.UUID
-	if err := d.pool.QueryRow(ctx, `SELECT version FROM office_directory`).Scan(&version); err != nil {
-		return nil, fmt.Errorf("get the office directory's version: %w", err)
+	version, err := GetDirectoryVersion(ctx, d.pool)
+	if err != nil {
+		return nil, err
 	}
 	d.mutex.Lock()
 	defer d.mutex.Unlock()
@@ -62,4 +63,12 @@ func (d *Directory) encodeOffices(ctx context.Context) ([]byte, error) {
 		}
 	}
 	return json.Marshal(openapi.OfficeList{Items: items})
+}
+
+// GetDirectoryVersion returns a value that changes with each write to an office or a schedule.
+func GetDirectoryVersion(ctx context.Context, db database.Querier) (version uuid.UUID, err error) {
+	if err := db.QueryRow(ctx, `SELECT version FROM office_directory`).Scan(&version); err != nil {
+		return version, fmt.Errorf("get the office directory's version: %w", err)
+	}
+	return version, nil
 }

@@ -2,14 +2,12 @@ package offices
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/platform/database"
-	"otklik/server/internal/platform/problem"
 )
 
 const selectOfficesSQL = `
@@ -19,17 +17,17 @@ const selectOfficesSQL = `
 
 // GetOffice returns an office, active or not, or problem.ErrNotFound.
 func GetOffice(ctx context.Context, db database.Querier, id uuid.UUID) (Office, error) {
-	return findOffice(ctx, db, `WHERE id = $1`, id)
+	return database.FindRow[Office](ctx, db, selectOfficesSQL+`WHERE id = $1`, id)
 }
 
 // GetOfficeByCode returns an office, active or not, or problem.ErrNotFound.
 func GetOfficeByCode(ctx context.Context, db database.Querier, code string) (Office, error) {
-	return findOffice(ctx, db, `WHERE code = $1`, code)
+	return database.FindRow[Office](ctx, db, selectOfficesSQL+`WHERE code = $1`, code)
 }
 
 // GetFederalOffice returns the root of the tree, or problem.ErrNotFound before one is created.
 func GetFederalOffice(ctx context.Context, db database.Querier) (Office, error) {
-	return findOffice(ctx, db, `WHERE id = (SELECT id FROM federal_office)`)
+	return database.FindRow[Office](ctx, db, selectOfficesSQL+`WHERE id = (SELECT id FROM federal_office)`)
 }
 
 // ListOffices returns every office, active or not, by region and name.
@@ -40,16 +38,4 @@ func ListOffices(ctx context.Context, db database.Querier) ([]Office, error) {
 		return nil, fmt.Errorf("list offices: %w", err)
 	}
 	return offices, nil
-}
-
-func findOffice(ctx context.Context, db database.Querier, whereSQL string, args ...any) (Office, error) {
-	rows, _ := db.Query(ctx, selectOfficesSQL+whereSQL, args...)
-	office, err := pgx.CollectOneRow(rows, pgx.RowToStructByName[Office])
-	if errors.Is(err, pgx.ErrNoRows) {
-		err = problem.ErrNotFound
-	}
-	if err != nil {
-		return Office{}, fmt.Errorf("get office %v: %w", args, err)
-	}
-	return office, nil
 }

@@ -35,15 +35,23 @@ func ListAncestorIDs(ctx context.Context, db database.Querier, id uuid.UUID) ([]
 	return ids, nil
 }
 
-// ListSubtreeIDs returns id and every office below it, in no particular order.
-func ListSubtreeIDs(ctx context.Context, db database.Querier, id uuid.UUID) ([]uuid.UUID, error) {
-	rows, _ := db.Query(ctx, `
+// IsUnstaffedSQL is the condition of FormatSubtreeSQL that stops at each office with an active officer.
+const IsUnstaffedSQL = `NOT EXISTS (SELECT FROM staff WHERE office_id = child.id AND is_active)`
+
+// FormatSubtreeSQL returns the CTE subtree: office $1, and recursively each child that meets conditionSQL.
+func FormatSubtreeSQL(conditionSQL string) string {
+	return `
 		WITH RECURSIVE subtree AS (
-			SELECT id FROM offices WHERE id = $1
+			SELECT $1::uuid AS id
 			UNION
 			SELECT child.id FROM subtree parent JOIN office_tree child ON child.parent_id = parent.id
-		)
-		SELECT id FROM subtree`, id)
+			WHERE ` + conditionSQL + `
+		) `
+}
+
+// ListSubtreeIDs returns id and every office below it, in no particular order.
+func ListSubtreeIDs(ctx context.Context, db database.Querier, id uuid.UUID) ([]uuid.UUID, error) {
+	rows, _ := db.Query(ctx, FormatSubtreeSQL(`true`)+`SELECT id FROM subtree`, id)
 	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 	if err != nil {
 		return nil, fmt.Errorf("list offices below %s: %w", id, err)

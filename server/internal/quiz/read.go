@@ -2,13 +2,13 @@ package quiz
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/openapi"
+	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/paging"
 	"otklik/server/internal/platform/problem"
 )
@@ -28,15 +28,11 @@ func (s *Service) ListSets(ctx context.Context, page paging.Page) (sets []*Set, 
 
 // GetSet returns a set with its answers, published or not.
 func (s *Service) GetSet(ctx context.Context, id uuid.UUID) (*Set, error) {
-	rows, _ := s.pool.Query(ctx, selectSetsSQL+`WHERE id = $1`, id)
-	set, err := pgx.CollectOneRow(rows, pgx.RowToAddrOfStructByName[Set])
-	if errors.Is(err, pgx.ErrNoRows) {
-		err = problem.ErrNotFound
-	}
+	set, err := database.FindRow[Set](ctx, s.pool, selectSetsSQL+`WHERE id = $1`, id)
 	if err != nil {
-		return nil, fmt.Errorf("read quiz set %s: %w", id, err)
+		return nil, err
 	}
-	return set, nil
+	return &set, nil
 }
 
 func (s *Service) getPublishedSet(ctx context.Context, id uuid.UUID) (*Set, error) {

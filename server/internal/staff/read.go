@@ -2,17 +2,13 @@ package staff
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"otklik/server/internal/platform/database"
 	"otklik/server/internal/platform/paging"
-	"otklik/server/internal/platform/problem"
-	"otklik/server/internal/platform/text"
 )
 
 const selectMembersSQL = `
@@ -31,20 +27,17 @@ type Filter struct {
 
 // GetMember returns a member, active or not, or problem.ErrNotFound.
 func (s *Service) GetMember(ctx context.Context, id uuid.UUID) (Member, error) {
-	return queryMember(ctx, s.pool, selectMembersSQL+`WHERE staff.id = $1`, id)
+	return database.FindRow[Member](ctx, s.pool, selectMembersSQL+`WHERE staff.id = $1`, id)
 }
 
 // GetMemberByEmail returns the member with a normalised address, active or not, or problem.ErrNotFound.
 func (s *Service) GetMemberByEmail(ctx context.Context, email string) (Member, error) {
-	return queryMember(ctx, s.pool, selectMembersSQL+`WHERE staff.email = $1`, email)
+	return database.FindRow[Member](ctx, s.pool, selectMembersSQL+`WHERE staff.email = $1`, email)
 }
 
 // ListMembers returns a page of members by name, the active ones first, and whether more follow.
 func (s *Service) ListMembers(ctx context.Context, filter Filter, page paging.Page) ([]Member, bool, error) {
-	patterns := []string{}
-	for word := range strings.FieldsSeq(text.FoldForSearch(filter.Query)) {
-		patterns = append(patterns, "%"+database.EscapeLikePattern(word)+"%")
-	}
+	patterns := database.BuildWordPatterns(filter.Query)
 	rows, _ := s.pool.Query(ctx, selectMembersSQL+`
 		WHERE staff.search_text LIKE ALL ($1) AND ($2 = '' OR staff.role = $2) AND ($3 OR staff.office_id = $4)
 		ORDER BY staff.is_active DESC, staff.search_text, staff.id
@@ -62,16 +55,4 @@ func (s *Service) ListMembers(ctx context.Context, filter Filter, page paging.Pa
 func (s *Service) HasActiveMember(ctx context.Context, filter Filter) (bool, error) {
 	members, _, err := s.ListMembers(ctx, filter, paging.Page{Number: 1, Size: 1})
 	return len(members) > 0 && members[0].IsActive, err
-}
-
-func queryMember(ctx context.Context, db database.Querier, sql string, args ...any) (Member, error) {
-	rows, _ := db.Query(ctx, sql, args...)
-	member, err := pgx.CollectOneRow(rows, pgx.RowToStructByName[Member])
-	if errors.Is(err, pgx.ErrNoRows) {
-		err = problem.ErrNotFound
-	}
-	if err != nil {
-		return Member{}, fmt.Errorf("get staff member: %w", err)
-	}
-	return member, nil
 }

@@ -29,7 +29,8 @@ func (s *Service) CreateSession(ctx context.Context, email string) (uuid.UUID, e
 	sessionID, now := uuid.New(), s.clock.Now()
 	err := database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
 		// The row lock makes a concurrent DisableMember see, and end, this session.
-		member, err := queryMember(ctx, tx, selectMembersSQL+`WHERE staff.email = $1 AND staff.is_active FOR SHARE OF staff`, email)
+		member, err := database.FindRow[Member](ctx, tx,
+			selectMembersSQL+`WHERE staff.email = $1 AND staff.is_active FOR SHARE OF staff`, email)
 		if err != nil {
 			return err
 		}
@@ -46,7 +47,7 @@ func (s *Service) CreateSession(ctx context.Context, email string) (uuid.UUID, e
 // RefreshSession restarts a session's idle timeout and returns its member, or ErrSessionExpired.
 func (s *Service) RefreshSession(ctx context.Context, sessionID uuid.UUID) (Member, error) {
 	now := s.clock.Now()
-	member, err := queryMember(ctx, s.pool, `
+	member, err := database.FindRow[Member](ctx, s.pool, `
 		WITH session AS (
 			UPDATE staff_sessions SET expires_at = least($3, created_at + $4::interval)
 			WHERE id = $1 AND expires_at > $2

@@ -75,7 +75,7 @@ func (s *Service) changeMember(
 		if _, err := tx.Exec(ctx, `LOCK TABLE staff IN SHARE ROW EXCLUSIVE MODE`); err != nil {
 			return err
 		}
-		member, err := queryMember(ctx, tx, selectMembersSQL+`WHERE staff.id = $1 FOR NO KEY UPDATE OF staff`, memberID)
+		member, err := database.FindRow[Member](ctx, tx, selectMembersSQL+`WHERE staff.id = $1 FOR NO KEY UPDATE OF staff`, memberID)
 		if err != nil {
 			return err
 		}

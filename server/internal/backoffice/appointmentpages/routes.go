@@ -50,5 +50,5 @@ func Register(site *web.Site, service *appointments.Service, pool *pgxpool.Pool,
 }
 
 func (p *pages) getToday(location *time.Location) time.Time {
-	return appointments.GetDate(p.clock.Now().In(location))
+	return clock.GetDate(p.clock.Now().In(location))
 }

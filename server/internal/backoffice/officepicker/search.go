@@ -3,7 +3,6 @@ package officepicker
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"regexp"
 	"slices"
 	"strings"
@@ -66,9 +65,9 @@ func (index *searchIndex) findOffices(prefixes []string) []*offices.Office {
 }
 
 func (p *Picker) loadIndex(ctx context.Context) (*searchIndex, error) {
-	var version uuid.UUID
-	if err := p.pool.QueryRow(ctx, `SELECT version FROM office_directory`).Scan(&version); err != nil {
-		return nil, fmt.Errorf("get office directory version: %w", err)
+	version, err := offices.GetDirectoryVersion(ctx, p.pool)
+	if err != nil {
+		return nil, err
 	}
 	if index := p.index.Load(); index != nil && index.version == version {
 		return index, nil

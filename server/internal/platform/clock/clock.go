@@ -19,3 +19,9 @@ type System struct{}
 func (System) Now() time.Time {
 	return time.Now().UTC().Truncate(time.Microsecond)
 }
+
+// GetDate returns the calendar date that instant has in its own location, as midnight UTC.
+func GetDate(instant time.Time) time.Time {
+	year, month, day := instant.Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC)
+}

@@ -2,11 +2,14 @@ package database
 
 import (
 	"context"
-	"strings"
+	"errors"
+	"fmt"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"otklik/server/internal/platform/problem"
 )
 
 // Querier runs SQL. Both *pgxpool.Pool and pgx.Tx implement it.
@@ -23,9 +26,16 @@ func RunInTransaction(ctx context.Context, pool *pgxpool.Pool, operation func(tx
 	return pgx.BeginFunc(ctx, pool, operation)
 }
 
-var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
-
-// EscapeLikePattern returns a LIKE pattern that matches exactly text.
-func EscapeLikePattern(text string) string {
-	return likeEscaper.Replace(text)
+// FindRow scans the first row of sql into the fields of T that have its columns' names.
+// It returns problem.ErrNotFound if there is no row.
+func FindRow[T any](ctx context.Context, db Querier, sql string, args ...any) (T, error) {
+	rows, _ := db.Query(ctx, sql, args...)
+	row, err := pgx.CollectOneRow(rows, pgx.RowToStructByName[T])
+	if errors.Is(err, pgx.ErrNoRows) {
+		err = problem.ErrNotFound
+	}
+	if err != nil {
+		return row, fmt.Errorf("find %T: %w", row, err)
+	}
+	return row, nil
 }
