@@ -47,6 +47,11 @@ func FindUserID(ctx context.Context) (userID uuid.UUID, isSignedIn bool) {
 	return current.userID, isSignedIn
 }
 
+// GetSessionID returns the session of an operation that requires a token.
+func GetSessionID(ctx context.Context) uuid.UUID {
+	return getSession(ctx).id
+}
+
 func getSession(ctx context.Context) session {
 	current, ok := ctx.Value(sessionKey).(session)
 	if !ok {

@@ -46,10 +46,8 @@ func NewServices(deps Dependencies) Services {
 	services.Quiz = quiz.NewService(deps.Pool, deps.Clock)
 	services.Offices = offices.NewDirectory(deps.Pool)
 	services.Inspections = inspections.NewService(deps.Pool, deps.Clock)
-	services.Privacy = &privacy.Service{
-		Pool: deps.Pool, Clock: deps.Clock,
-		Appeals: services.Appeals, Appointments: services.Appointments, Inspections: services.Inspections, Quiz: services.Quiz,
-	}
+	services.Privacy = privacy.NewService(
+		deps.Pool, deps.Clock, services.Appeals, services.Appointments, services.Inspections, services.Quiz)
 	return services
 }
 

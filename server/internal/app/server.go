@@ -77,7 +77,15 @@ func newRouter(deps Dependencies, metrics *metrics) (*gin.Engine, error) {
 	)
 	router.With(deps.RouterOptions...)
 	router.Use(httpx.RejectUnstorableURL)
-	router.NoRoute(func(c *gin.Context) { httpx.WriteProblem(c, problem.ErrNotFound) })
 	router.NoMethod(func(c *gin.Context) { httpx.WriteProblem(c, problem.ErrMethodNotAllowed) })
 	return router, nil
+}
+
+// ListRoutes returns each registered route as "METHOD path".
+func (s *Server) ListRoutes() []string {
+	var routes []string
+	for _, route := range s.router.Routes() {
+		routes = append(routes, route.Method+" "+route.Path)
+	}
+	return routes
 }

@@ -18,9 +18,6 @@ const (
 	MaxQueueCount = 10000
 )
 
-// QueueItem is an appeal without its files and reply.
-type QueueItem = *Appeal
-
 // QueueCounts counts the open appeals in the queue's scope, whatever the other filters are.
 type QueueCounts struct {
 	New     int
@@ -30,7 +27,8 @@ type QueueCounts struct {
 
 // Queue is one page of an officer's appeals.
 type Queue struct {
-	Items   []QueueItem
+	// Items have no files and no reply.
+	Items   []*Appeal
 	HasMore bool
 	Counts  QueueCounts
 }

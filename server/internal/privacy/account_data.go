@@ -23,21 +23,21 @@ type accountData struct {
 }
 
 func (s *Service) readAccountData(ctx context.Context, userID uuid.UUID) (data *accountData, err error) {
-	data = &accountData{ExportedAt: s.Clock.Now()}
-	if data.Appeals, err = s.Appeals.ExportUserAppeals(ctx, userID); err != nil {
+	data = &accountData{ExportedAt: s.clock.Now()}
+	if data.Appeals, err = s.appeals.ExportUserAppeals(ctx, userID); err != nil {
 		return nil, err
 	}
-	if data.Appointments, err = s.Appointments.ExportUserAppointments(ctx, userID); err != nil {
+	if data.Appointments, err = s.appointments.ExportUserAppointments(ctx, userID); err != nil {
 		return nil, err
 	}
-	if data.QuizResults, err = s.Quiz.ListBestResults(ctx, userID); err != nil {
+	if data.QuizResults, err = s.quiz.ListBestResults(ctx, userID); err != nil {
 		return nil, err
 	}
-	if data.Subscriptions, err = s.Inspections.ListSubscriptions(ctx, userID); err != nil {
+	if data.Subscriptions, err = s.inspections.ListSubscriptions(ctx, userID); err != nil {
 		return nil, err
 	}
 	// The profile is last, so that a deletion during the other reads is an error, not an empty export.
-	if data.Profile, err = accounts.GetUser(ctx, s.Pool, userID); err != nil {
+	if data.Profile, err = accounts.GetUser(ctx, s.pool, userID); err != nil {
 		return nil, err
 	}
 	return data, nil

@@ -24,7 +24,7 @@ type archiveWriter struct {
 
 // writeArchive omits the ZIP's central directory after an error, so that no program opens the part.
 func (s *Service) writeArchive(ctx context.Context, output io.Writer, data *accountData) error {
-	writer := archiveWriter{zip: zip.NewWriter(output), appeals: s.Appeals, data: data, labels: labelsByLanguage[data.Profile.Language]}
+	writer := archiveWriter{zip: zip.NewWriter(output), appeals: s.appeals, data: data, labels: labelsByLanguage[data.Profile.Language]}
 	// Nearly all the bytes are in formats that are compressed already. zip.Store is no alternative:
 	// readers that stream an archive refuse a stored entry whose size follows its data.
 	writer.zip.RegisterCompressor(zip.Deflate, func(entry io.Writer) (io.WriteCloser, error) {

@@ -13,11 +13,11 @@ import (
 // deleteAccount detaches the records that the operator must keep, and deletes the user.
 // Foreign keys cascade to notifications, queued mail, subscriptions and quiz results.
 func (s *Service) deleteAccount(ctx context.Context, userID uuid.UUID) error {
-	return database.RunInTransaction(ctx, s.Pool, func(tx pgx.Tx) error {
-		if err := s.Appeals.ArchiveUserAppeals(ctx, tx, userID); err != nil {
+	return database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
+		if err := s.appeals.ArchiveUserAppeals(ctx, tx, userID); err != nil {
 			return err
 		}
-		if err := s.Appointments.AnonymizeUserAppointments(ctx, tx, userID); err != nil {
+		if err := s.appointments.AnonymizeUserAppointments(ctx, tx, userID); err != nil {
 			return err
 		}
 		return accounts.DeleteUser(ctx, tx, userID)

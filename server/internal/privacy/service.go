@@ -13,10 +13,18 @@ import (
 
 // Service joins the features that hold an account's data.
 type Service struct {
-	Pool         *pgxpool.Pool
-	Clock        clock.Clock
-	Appeals      *appeals.Service
-	Appointments *appointments.Service
-	Inspections  *inspections.Service
-	Quiz         *quiz.Service
+	pool         *pgxpool.Pool
+	clock        clock.Clock
+	appeals      *appeals.Service
+	appointments *appointments.Service
+	inspections  *inspections.Service
+	quiz         *quiz.Service
+}
+
+// NewService returns a Service.
+func NewService(
+	pool *pgxpool.Pool, clock clock.Clock,
+	appeals *appeals.Service, appointments *appointments.Service, inspections *inspections.Service, quiz *quiz.Service,
+) *Service {
+	return &Service{pool: pool, clock: clock, appeals: appeals, appointments: appointments, inspections: inspections, quiz: quiz}
 }

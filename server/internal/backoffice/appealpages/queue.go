@@ -25,7 +25,7 @@ type queuePage struct {
 	Member                      staff.Member
 	Counters                    []counter
 	Statuses, Assignees, Scopes []web.Choice
-	Items                       []appeals.QueueItem
+	Items                       []*appeals.Appeal
 	TopicTitles                 map[string]string
 	IsFiltered                  bool
 	Pager                       web.Pager

@@ -77,8 +77,6 @@ func (s *Site) respondNotFound(c *gin.Context) {
 func setSecurityHeaders(c *gin.Context) {
 	c.Header("Content-Security-Policy",
 		"default-src 'self'; media-src 'self' blob:; object-src 'none'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'")
-	c.Header("Cache-Control", "no-store")
 	c.Header("Cross-Origin-Resource-Policy", "same-origin")
 	c.Header("Referrer-Policy", "same-origin")
-	c.Header("X-Content-Type-Options", "nosniff")
 }
