@@ -74,11 +74,11 @@ func seedAppeals(ctx context.Context, env environment) error {
 			return fmt.Errorf("replay appeal of %s aged %d days: %w", record.Email, record.AgeDays, err)
 		}
 	}
-	return settleNotifications(ctx, env)
+	return markNotificationsDelivered(ctx, env)
 }
 
-// settleNotifications discards the queued mail of replayed history, and marks old notifications as read.
-func settleNotifications(ctx context.Context, env environment) error {
+// markNotificationsDelivered discards the queued mail of replayed history, and marks old notifications as read.
+func markNotificationsDelivered(ctx context.Context, env environment) error {
 	_, err := env.Pool.Exec(ctx, `
 		WITH sent AS (DELETE FROM mail_queue)
 		UPDATE notifications SET is_read = true WHERE created_at < $1`, env.Now.AddDate(0, 0, -unreadNotificationDays))

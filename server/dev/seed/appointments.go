@@ -45,7 +45,7 @@ func seedAppointments(ctx context.Context, env environment) error {
 			return err
 		}
 	}
-	return settleNotifications(ctx, env)
+	return markNotificationsDelivered(ctx, env)
 }
 
 func seedOfficeVisitors(ctx context.Context, env environment) (err error) {

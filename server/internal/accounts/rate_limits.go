@@ -30,11 +30,11 @@ var addressLimits = []rateLimit{
 	{name: "address per hour", maxCount: 10, window: time.Hour},
 }
 
-func (s *Service) consumeLimit(ctx context.Context, querier database.Querier, limit rateLimit, keyHash []byte) error {
+func (s *Service) consumeLimit(ctx context.Context, db database.Querier, limit rateLimit, keyHash []byte) error {
 	now := s.clock.Now()
 	var requestCount int
 	var windowEndsAt time.Time
-	err := querier.QueryRow(ctx, `
+	err := db.QueryRow(ctx, `
 		INSERT INTO rate_limits AS stored (key_hash, request_count, window_ends_at) VALUES ($1, 1, $3)
 		ON CONFLICT (key_hash) DO UPDATE SET
 			request_count = CASE WHEN stored.window_ends_at > $2 THEN stored.request_count + 1 ELSE 1 END,
@@ -58,9 +58,9 @@ func (s *Service) consumeIPLimit(ctx context.Context, clientIP string) error {
 	return s.consumeLimit(ctx, s.pool, s.ipLimit, s.computeHash(s.ipLimit.name, subscriber))
 }
 
-func (s *Service) consumeAddressLimits(ctx context.Context, querier database.Querier, owner codeOwner) error {
+func (s *Service) consumeAddressLimits(ctx context.Context, db database.Querier, owner codeOwner) error {
 	for index, keyHash := range s.listAddressLimitKeys(owner) {
-		if err := s.consumeLimit(ctx, querier, addressLimits[index], keyHash); err != nil {
+		if err := s.consumeLimit(ctx, db, addressLimits[index], keyHash); err != nil {
 			return err
 		}
 	}

@@ -91,7 +91,7 @@ func (s *Service) deliverCode(ctx context.Context, owner codeOwner, code string,
 }
 
 // revokeCode undoes an undelivered code, so that a mail outage neither delays nor locks out anyone.
-// A code that was guessed at stays counted: a refund would make the guesses free.
+// A code with attempts stays counted; otherwise those attempts would bypass the limit.
 func (s *Service) revokeCode(ctx context.Context, owner codeOwner, code string) error {
 	ctx, cancel := context.WithTimeout(ctx, revokeTimeout)
 	defer cancel()

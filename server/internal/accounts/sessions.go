@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	// lastUsedPrecision spares most requests a write.
+	// lastUsedPrecision lets most requests skip the update of last_used_at.
 	lastUsedPrecision = time.Hour
 	// sessionLifetime is at least 180 days from the true last use.
 	sessionLifetime = 180*24*time.Hour + lastUsedPrecision

@@ -25,8 +25,8 @@ func scanUser(row pgx.Row) (openapi.User, error) {
 }
 
 // GetUser returns the profile, or ErrAccountDeleted.
-func GetUser(ctx context.Context, querier database.Querier, userID uuid.UUID) (openapi.User, error) {
-	user, err := scanUser(querier.QueryRow(ctx, `SELECT `+userColumns+` FROM users WHERE id = $1`, userID))
+func GetUser(ctx context.Context, db database.Querier, userID uuid.UUID) (openapi.User, error) {
+	user, err := scanUser(db.QueryRow(ctx, `SELECT `+userColumns+` FROM users WHERE id = $1`, userID))
 	if err != nil {
 		return user, fmt.Errorf("read user %s: %w", userID, err)
 	}

@@ -9,7 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-// VerifyCode uses up the address's code, and returns the normalised address.
+// VerifyCode consumes the address's code, and returns the normalised address.
 // It fails with ErrCodeIncorrect, or with ErrCodeExpired when no usable code exists.
 func (s *Service) VerifyCode(ctx context.Context, audience Audience, typedEmail, code string) (string, error) {
 	owner, err := newCodeOwner(audience, typedEmail)

@@ -65,7 +65,7 @@ func buildText(length uint64) string {
 	return strings.Repeat("x", int(length))
 }
 
-// listInvalidValues returns values that each break schema in one place.
+// listInvalidValues returns values that each violate one constraint of schema.
 func listInvalidValues(schema *openapi3.Schema) []any {
 	switch {
 	case schema.Type.Is(openapi3.TypeObject):

@@ -24,7 +24,7 @@ func TestParseSerialNo_TypedNumber_ReturnsSerialNo(t *testing.T) {
 	}
 }
 
-func FuzzParseSerialNo(f *testing.F) {
+func FuzzParseSerialNo_AcceptedQuery_EndsInSerialNo(f *testing.F) {
 	for _, seed := range []string{"№ 2027-0000123", "Иванов", "99999999999999999999", "2027-"} {
 		f.Add(seed)
 	}
@@ -35,7 +35,7 @@ func FuzzParseSerialNo(f *testing.F) {
 	})
 }
 
-func FuzzNormalizeFileName(f *testing.F) {
+func FuzzNormalizeFileName_AcceptedName_HasNoPathOrControlCharacter(f *testing.F) {
 	for _, seed := range []string{"Жалоба №1 (копия).PDF", `../..\scan.pdf`, "scan\r\n.pdf", "scan\u202efdp.exe"} {
 		f.Add(seed)
 	}
@@ -47,7 +47,7 @@ func FuzzNormalizeFileName(f *testing.F) {
 	})
 }
 
-func FuzzReadUpload(f *testing.F) {
+func FuzzReadUpload_AnyBody_CausesNoServerError(f *testing.F) {
 	const partFormat = "--b\r\nContent-Disposition: form-data; name=%q\r\n\r\n%s\r\n"
 	f.Add(fmt.Sprintf(partFormat+partFormat+partFormat+"--b--", "id", uuid.Max, "fileName", "scan.pdf", "file", "%PDF-1.4"))
 	f.Add(fmt.Sprintf(partFormat, "id", "1"))

@@ -64,7 +64,7 @@ func (s *Service) ListQueue(ctx context.Context, member staff.Member, filter Que
 
 // The best index depends on the number of offices in the scope, so these queries are planned
 // with their arguments each time.
-const planEachTime = pgx.QueryExecModeCacheDescribe
+const customPlanMode = pgx.QueryExecModeCacheDescribe
 
 // findQueueSerialNos selects no other column, so that the skipped rows are read from an index alone.
 func (s *Service) findQueueSerialNos(ctx context.Context, scope queueScope, filter QueueFilter, page paging.Page) ([]int64, error) {
@@ -72,7 +72,7 @@ func (s *Service) findQueueSerialNos(ctx context.Context, scope queueScope, filt
 	conditionSQL, orderSQL := filter.buildSQL(scope, args)
 	rows, _ := s.pool.Query(ctx,
 		`SELECT serial_no FROM appeals WHERE `+conditionSQL+` ORDER BY `+orderSQL+` LIMIT @limit OFFSET @offset`,
-		planEachTime, args)
+		customPlanMode, args)
 	serialNos, err := pgx.CollectRows(rows, pgx.RowTo[int64])
 	if err != nil {
 		return nil, fmt.Errorf("list queue page %d: %w", page.Number, err)
@@ -88,7 +88,7 @@ func (s *Service) countQueue(ctx context.Context, scope queueScope) (counts Queu
 		subqueries = append(subqueries,
 			`(SELECT count(*) FROM (SELECT FROM appeals WHERE `+conditionSQL+` LIMIT @limit) matching)`)
 	}
-	err = s.pool.QueryRow(ctx, `SELECT `+strings.Join(subqueries, ", "), planEachTime, args).
+	err = s.pool.QueryRow(ctx, `SELECT `+strings.Join(subqueries, ", "), customPlanMode, args).
 		Scan(&counts.New, &counts.DueSoon, &counts.Overdue)
 	if err != nil {
 		return counts, fmt.Errorf("count queue: %w", err)

@@ -55,7 +55,7 @@ func (f QueueFilter) buildSQL(scope queueScope, args pgx.NamedArgs) (conditionSQ
 		conditions = append(conditions, `assignee_id = @assigneeID`)
 	}
 	if f.IsUnassigned {
-		// The other statuses always have an assignee. Saying so spares a scan that finds nothing.
+		// The other statuses always have an assignee. Excluding them avoids a scan with no result.
 		conditions = append(conditions, `assignee_id IS NULL AND status IN ('submitted', 'registered', 'withdrawn')`)
 	}
 	if f.HasUnreadAdditions {

@@ -34,7 +34,7 @@ func TestRedirectAppeal_OtherOffice_OpensLinkedAppealThere(t *testing.T) {
 	require.Equal(t, original.Text, linked.Text)
 }
 
-func TestRedirectAppeal_WithFileAndMessage_PassesThemOn(t *testing.T) {
+func TestRedirectAppeal_WithFileAndMessage_CopiesThemToLinkedAppeal(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	file, message := appealstest.NewPDF("scan.pdf"), newMessage()

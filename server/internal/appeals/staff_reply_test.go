@@ -74,7 +74,7 @@ func TestAnswerAppeal_FileStagedForAnotherAppeal_IsRefused(t *testing.T) {
 	require.ErrorIs(t, err, appeals.ErrAttachmentMissing)
 }
 
-func TestAnswerAppeal_TwoOfficersInParallel_OneIsToldOfChange(t *testing.T) {
+func TestAnswerAppeal_TwoOfficersInParallel_OneGetsAppealChanged(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	ref := f.createAppealInReview(t)
@@ -90,7 +90,7 @@ func TestAnswerAppeal_TwoOfficersInParallel_OneIsToldOfChange(t *testing.T) {
 	require.Equal(t, 1, f.CountRows(t, "appeal_events WHERE status = 'answered'"))
 }
 
-func TestAnswerAppeal_ApplicantAddedMessageMeanwhile_IsToldOfChange(t *testing.T) {
+func TestAnswerAppeal_ApplicantAddedMessageMeanwhile_ReturnsAppealChanged(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 	ref := f.createAppealInReview(t)

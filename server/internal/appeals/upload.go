@@ -74,7 +74,7 @@ func (s *Service) storeUpload(
 			attachmentRow{Attachment: attachment, role: roleUnbound, userID: &userID, createdAt: s.clock.Now()})
 	})
 	if err == nil && target.stored != nil {
-		// A parallel repeat won. If this fails, DeleteExpiredData removes the duplicate.
+		// A parallel repeat committed first. If this fails, DeleteExpiredData removes the duplicate.
 		_ = s.bucket.Delete(ctx, attachment.BlobKey)
 	}
 	return target, err

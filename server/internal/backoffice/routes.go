@@ -50,7 +50,7 @@ func RegisterRoutes(router *gin.Engine, deps Dependencies) error {
 	if err != nil {
 		return err
 	}
-	picker := officepicker.New(deps.Pool)
+	picker := officepicker.NewPicker(deps.Pool)
 
 	signinpages.Register(site, deps.Accounts, deps.Staff)
 	contentpages.Register(site, deps.Content, deps.Pool, deps.Clock)

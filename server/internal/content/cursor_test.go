@@ -10,7 +10,7 @@ import (
 	"otklik/server/internal/platform/problem"
 )
 
-func FuzzParseCursor(f *testing.F) {
+func FuzzParseCursor_AcceptedCursor_RoundTrips(f *testing.F) {
 	f.Add(formatCursor(feedPosition{publishedAt: time.UnixMicro(1_800_000_000_123_456), id: uuid.Max}))
 	f.Add("9223372036854775807_" + uuid.Nil.String())
 	f.Add("-1_")

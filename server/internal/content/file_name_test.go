@@ -21,7 +21,7 @@ func TestNormalizeFileName_TypedName_EndsInTheExtensionOfItsType(t *testing.T) {
 	}
 }
 
-func FuzzNormalizeFileName(f *testing.F) {
+func FuzzNormalizeFileName_AnyName_IsValidFileName(f *testing.F) {
 	f.Add("a\x00/b\xFF.pdf")
 	f.Add(strings.Repeat("я", 300))
 	f.Add(strings.Repeat("📄", 300))

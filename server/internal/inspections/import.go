@@ -42,7 +42,7 @@ func (s *Service) ImportInspections(ctx context.Context, reader *csvfile.Reader,
 		if err := run.rebuildNames(ctx); err != nil {
 			return err
 		}
-		return run.announceChanges(ctx, s.clock.Now())
+		return run.recordAndNotify(ctx, s.clock.Now())
 	})
 	return summary, err
 }

@@ -36,7 +36,7 @@ func parseInspectionRow(row *csvfile.Row) importedInspection {
 	row.RequireValues(ImportColumns.Required...)
 	inspection := Inspection{
 		RegistryNo:      row.ParseDigits("registryNo", shortRegistryNoLength, longRegistryNoLength),
-		TaxID:           row.ParseDigits("taxId", organisationTaxIDLength, personTaxIDLength),
+		TaxID:           row.ParseDigits("taxId", organizationTaxIDLength, personTaxIDLength),
 		SubjectName:     parseText(row, "subjectName", maxTextLength),
 		SubjectType:     csvfile.ParseChoice(row, "subjectType", allSubjectTypes...),
 		Region:          text.CollapseSpaces(parseText(row, "region", maxRegionLength)),

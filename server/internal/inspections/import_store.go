@@ -55,8 +55,8 @@ func formatCountUpdateSQL(table string, sign int) string {
 		sign, table)
 }
 
-// announceChanges records the import, and sends one notification for each subscription to a changed subject.
-func (r importRun) announceChanges(ctx context.Context, now time.Time) error {
+// recordAndNotify records the import, and sends one notification for each subscription to a changed subject.
+func (r importRun) recordAndNotify(ctx context.Context, now time.Time) error {
 	if _, err := r.tx.Exec(ctx, `INSERT INTO inspection_imports (finished_at) VALUES ($1)`, now); err != nil {
 		return fmt.Errorf("record the import: %w", err)
 	}

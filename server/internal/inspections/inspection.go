@@ -16,7 +16,7 @@ import (
 
 // The lengths of the identifiers, in digits.
 const (
-	organisationTaxIDLength = 10
+	organizationTaxIDLength = 10
 	personTaxIDLength       = 12
 	shortRegistryNoLength   = 20
 	longRegistryNoLength    = 21

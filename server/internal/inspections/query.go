@@ -27,7 +27,7 @@ func parseQuery(typed string) parsedQuery {
 	words := splitWords(typed)
 	for _, candidate := range listNumbers(words) {
 		switch len(candidate) {
-		case organisationTaxIDLength, personTaxIDLength:
+		case organizationTaxIDLength, personTaxIDLength:
 			return parsedQuery{taxID: candidate}
 		case shortRegistryNoLength, longRegistryNoLength:
 			return parsedQuery{registryNo: candidate}

@@ -37,8 +37,8 @@ func TestDecodeEntities_AmpersandOutsideEntity_IsKept(t *testing.T) {
 	require.Equal(t, `"A&REGION" & «Б»`, decodeEntities(`&amp;quot;A&REGION&#34; &amp; &LAQUO;Б&raquo;`))
 }
 
-// FuzzParseQuery checks that no typed text can leave the quotes of a tsquery term.
-func FuzzParseQuery(f *testing.F) {
+// FuzzParseQuery_AnyText_ReturnsAlphanumericWords checks that no typed text can leave the quotes of a tsquery term.
+func FuzzParseQuery_AnyText_ReturnsAlphanumericWords(f *testing.F) {
 	for _, seed := range []string{"ООО «Заря-2»", `a' & b:* \`, "&#39;&#92;&#0;", "ИНН 0000 000 018", "\xff"} {
 		f.Add(seed)
 	}

@@ -51,7 +51,7 @@ func importFile(t *testing.T, pool *pgxpool.Pool, content string) (csvfile.Summa
 	return offices.ImportOffices(t.Context(), pool, reader)
 }
 
-func mustImport(t *testing.T, pool *pgxpool.Pool, content string) csvfile.Summary {
+func requireImport(t *testing.T, pool *pgxpool.Pool, content string) csvfile.Summary {
 	t.Helper()
 	summary, err := importFile(t, pool, content)
 	require.NoError(t, err)
@@ -76,17 +76,17 @@ func TestImportOffices_SameFileTwice_ChangesNothing(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
 	file := formatFile(cells{"parentCode": "R1"}, cells{"code": "R1", "phones": "", "bookingWeekdays": ""})
-	require.Equal(t, csvfile.Summary{RowCount: 2, AddedCount: 2}, mustImport(t, pool, file))
+	require.Equal(t, csvfile.Summary{RowCount: 2, AddedCount: 2}, requireImport(t, pool, file))
 
-	require.Equal(t, csvfile.Summary{RowCount: 2}, mustImport(t, pool, file))
+	require.Equal(t, csvfile.Summary{RowCount: 2}, requireImport(t, pool, file))
 }
 
 func TestImportOffices_LineBreakAndNoBreakSpace_ReadAsSpaces(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
-	mustImport(t, pool, formatFile(cells{}))
+	requireImport(t, pool, formatFile(cells{}))
 
-	summary := mustImport(t, pool, formatFile(cells{"name": "\"Прокуратура\nЗаречья\"", "address": "ул.\u00A0Тестовая,  1"}))
+	summary := requireImport(t, pool, formatFile(cells{"name": "\"Прокуратура\nЗаречья\"", "address": "ул.\u00A0Тестовая,  1"}))
 
 	require.Equal(t, csvfile.Summary{RowCount: 1}, summary)
 }
@@ -95,7 +95,7 @@ func TestImportOffices_ParentAfterChild_LinksThem(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
 
-	mustImport(t, pool, formatFile(cells{"parentCode": "R1"}, cells{"code": "R1"}))
+	requireImport(t, pool, formatFile(cells{"parentCode": "R1"}, cells{"code": "R1"}))
 
 	require.Equal(t, getOffice(t, pool, "R1").ID, *getOffice(t, pool, "D1").ParentID)
 }
@@ -103,11 +103,11 @@ func TestImportOffices_ParentAfterChild_LinksThem(t *testing.T) {
 func TestImportOffices_MissingOptionalColumns_KeepStoredValues(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
-	mustImport(t, pool, formatFile(cells{"parentCode": "R1", "kind": "governmentBody"}, cells{"code": "R1"}))
+	requireImport(t, pool, formatFile(cells{"parentCode": "R1", "kind": "governmentBody"}, cells{"code": "R1"}))
 	expected, expectedSchedule := getOffice(t, pool, "D1"), getSchedule(t, pool)
 	expected.Name = "Новое название"
 
-	mustImport(t, pool, formatColumns(offices.ImportColumns.Required, cells{"name": expected.Name}))
+	requireImport(t, pool, formatColumns(offices.ImportColumns.Required, cells{"name": expected.Name}))
 
 	require.Equal(t, expected, getOffice(t, pool, "D1"))
 	require.Equal(t, expectedSchedule, getSchedule(t, pool))
@@ -116,9 +116,9 @@ func TestImportOffices_MissingOptionalColumns_KeepStoredValues(t *testing.T) {
 func TestImportOffices_OnlyBookingEndColumn_KeepsWeekdaysAndStart(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
-	mustImport(t, pool, formatFile(cells{}))
+	requireImport(t, pool, formatFile(cells{}))
 
-	mustImport(t, pool, formatColumns(slices.Concat(offices.ImportColumns.Required, []string{"bookingEnd"}), cells{"bookingEnd": "12:00"}))
+	requireImport(t, pool, formatColumns(slices.Concat(offices.ImportColumns.Required, []string{"bookingEnd"}), cells{"bookingEnd": "12:00"}))
 
 	start, end := 9*time.Hour+30*time.Minute, 12*time.Hour
 	require.Equal(t, []offices.ScheduleDay{{Weekday: 1, Start: start, End: end}, {Weekday: 3, Start: start, End: end}}, getSchedule(t, pool))
@@ -127,9 +127,9 @@ func TestImportOffices_OnlyBookingEndColumn_KeepsWeekdaysAndStart(t *testing.T) 
 func TestImportOffices_EmptyWeekdays_RemovesSchedule(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
-	mustImport(t, pool, formatFile(cells{}))
+	requireImport(t, pool, formatFile(cells{}))
 
-	mustImport(t, pool, formatFile(cells{"bookingWeekdays": ""}))
+	requireImport(t, pool, formatFile(cells{"bookingWeekdays": ""}))
 
 	require.Empty(t, getSchedule(t, pool))
 }
@@ -139,7 +139,7 @@ func TestImportOffices_ClosedOffice_StaysClosed(t *testing.T) {
 	pool := openPool(t)
 	officestest.CloseOffice(t, pool, officestest.CreateOffice(t, pool, offices.Office{Code: "D1"}))
 
-	mustImport(t, pool, formatFile(cells{}))
+	requireImport(t, pool, formatFile(cells{}))
 
 	require.False(t, getOffice(t, pool, "D1").IsActive)
 }
@@ -147,7 +147,7 @@ func TestImportOffices_ClosedOffice_StaysClosed(t *testing.T) {
 func TestImportOffices_ParentsFormCycle_IsRefused(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
-	mustImport(t, pool, formatFile(cells{"parentCode": "R1"}, cells{"code": "R1"}))
+	requireImport(t, pool, formatFile(cells{"parentCode": "R1"}, cells{"code": "R1"}))
 
 	_, err := importFile(t, pool, formatFile(cells{"code": "R1", "parentCode": "D1"}))
 
@@ -157,7 +157,7 @@ func TestImportOffices_ParentsFormCycle_IsRefused(t *testing.T) {
 func TestImportOffices_FederalOfficeGivenParent_IsRefused(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
-	mustImport(t, pool, formatFile(cells{"code": "F", "level": "federal"}, cells{}))
+	requireImport(t, pool, formatFile(cells{"code": "F", "level": "federal"}, cells{}))
 
 	_, err := importFile(t, pool, formatFile(cells{"code": "F", "level": "federal", "parentCode": "D1"}))
 

@@ -74,7 +74,7 @@ func TestDeleteAccount_QueuedMail_IsDeleted(t *testing.T) {
 	require.Zero(t, f.CountRows(t, "mail_queue"))
 }
 
-func TestDeleteAccount_LowerPlayer_MovesUp(t *testing.T) {
+func TestDeleteAccount_LowerPlayer_GetsHigherRank(t *testing.T) {
 	t.Parallel()
 	f := startFixture(t)
 

@@ -8,7 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func FuzzBuildEntryName(f *testing.F) {
+func FuzzBuildEntryName_AnyStem_IsValidFileName(f *testing.F) {
 	for _, stem := range []string{"", "..", "../../etc/passwd", `C:\scan`, "CON", `что? "где" <когда>`, "a" + strings.Repeat("я", 250)} {
 		f.Add(stem)
 	}

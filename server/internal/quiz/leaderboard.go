@@ -76,7 +76,7 @@ func (s *Service) ListPlayers(ctx context.Context, page paging.Page) (players []
 }
 
 // ResetDisplayName gives the player a generated display name, and returns it.
-func (s *Service) ResetDisplayName(ctx context.Context, editorID uuid.UUID, playerNo int64) (displayName string, err error) {
+func (s *Service) ResetDisplayName(ctx context.Context, staffID uuid.UUID, playerNo int64) (displayName string, err error) {
 	err = database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
 		var userID uuid.UUID
 		err := tx.QueryRow(ctx, `SELECT user_id FROM quiz_totals WHERE player_no = $1`, playerNo).Scan(&userID)
@@ -91,7 +91,7 @@ func (s *Service) ResetDisplayName(ctx context.Context, editorID uuid.UUID, play
 		}
 		target := strconv.FormatInt(playerNo, 10)
 		return audit.Record(ctx, tx, audit.Entry{
-			At: s.clock.Now(), StaffID: editorID, Action: actionResetName, TargetID: target, TargetLabel: target,
+			At: s.clock.Now(), StaffID: staffID, Action: actionResetName, TargetID: target, TargetLabel: target,
 		})
 	})
 	return displayName, err

@@ -22,11 +22,11 @@ const (
 
 // SaveSet creates or replaces set. It returns problem.ErrEditConflict if set.Version is stale.
 // Stored results keep their scores.
-func (s *Service) SaveSet(ctx context.Context, editorID uuid.UUID, set *Set) error {
+func (s *Service) SaveSet(ctx context.Context, staffID uuid.UUID, set *Set) error {
 	if err := set.validateFields(); err != nil {
 		return err
 	}
-	entry := audit.Entry{At: s.clock.Now(), StaffID: editorID, TargetID: set.ID.String(), TargetLabel: set.Title}
+	entry := audit.Entry{At: s.clock.Now(), StaffID: staffID, TargetID: set.ID.String(), TargetLabel: set.Title}
 	return database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
 		var wasPublished bool
 		// The subquery reads the row as it was before the statement.
@@ -61,8 +61,8 @@ func selectSaveAction(wasPublished, isPublished bool) audit.Action {
 }
 
 // DeleteSet deletes a set that has no results, and returns ErrSetHasResults for any other.
-func (s *Service) DeleteSet(ctx context.Context, editorID, id uuid.UUID) error {
-	entry := audit.Entry{At: s.clock.Now(), StaffID: editorID, Action: actionDelete, TargetID: id.String()}
+func (s *Service) DeleteSet(ctx context.Context, staffID, id uuid.UUID) error {
+	entry := audit.Entry{At: s.clock.Now(), StaffID: staffID, Action: actionDelete, TargetID: id.String()}
 	return database.RunInTransaction(ctx, s.pool, func(tx pgx.Tx) error {
 		err := tx.QueryRow(ctx, `DELETE FROM quiz_sets WHERE id = $1 RETURNING title`, id).Scan(&entry.TargetLabel)
 		switch {

@@ -48,7 +48,7 @@ func runShortTrial(t *testing.T, defectSQL string, options options) report {
 	return result
 }
 
-func TestRunTrial_EveryFault_LosesAndDoublesNothing(t *testing.T) {
+func TestRunTrial_EveryFault_LosesAndDuplicatesNothing(t *testing.T) {
 	result := runShortTrial(t, "", options{appealCount: 300, filesPerAppeal: 1, seed: 1})
 
 	require.Len(t, result.faultCounts, 5)

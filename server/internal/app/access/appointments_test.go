@@ -25,12 +25,12 @@ var appointmentRows = []row{
 	{"POST /admin/appointments/:id/attendance", allowOwnOfficer(303), prepareVisitToday},
 	{"POST /admin/appointments/:id/keep", allowOwnOfficer(303), prepareVisitToday},
 	{"GET /admin/schedule", allowOfficers(200), nil},
-	{"POST /admin/schedule", allowOfficers(303), sendFixed(request{body: url.Values{"slotMinutes": {"30"}}})},
+	{"POST /admin/schedule", allowOfficers(303), prepareFixedRequest(request{body: url.Values{"slotMinutes": {"30"}}})},
 	{"GET /admin/schedule/closed-days", allowOfficers(200), nil},
-	{"POST /admin/schedule/closed-days", allowOfficers(303), sendFixed(request{body: url.Values{"date": {"2027-05-10"}}})},
-	{"POST /admin/schedule/closed-days/:date/delete", allowOfficers(303), sendFixed(request{parameters: []any{"2027-05-10"}})},
+	{"POST /admin/schedule/closed-days", allowOfficers(303), prepareFixedRequest(request{body: url.Values{"date": {"2027-05-10"}}})},
+	{"POST /admin/schedule/closed-days/:date/delete", allowOfficers(303), prepareFixedRequest(request{parameters: []any{"2027-05-10"}})},
 	{"GET /admin/own-office", allowOfficers(200), nil},
-	{"POST /admin/own-office", allowOfficers(303), sendFixed(request{body: buildOfficeForm("")})},
+	{"POST /admin/own-office", allowOfficers(303), prepareFixedRequest(request{body: buildOfficeForm("")})},
 }
 
 // allowOfficers is for a page that acts on the caller's own office.

@@ -34,8 +34,8 @@ type request struct {
 // preparer creates what a valid request needs.
 type preparer func(*testing.T, *fixture) request
 
-// sendFixed prepares a request that needs no stored record.
-func sendFixed(fixed request) preparer {
+// prepareFixedRequest prepares a request that needs no stored record.
+func prepareFixedRequest(fixed request) preparer {
 	return func(*testing.T, *fixture) request { return fixed }
 }
 

@@ -16,13 +16,13 @@ import (
 const taxID = "0077001007"
 
 var inspectionRows = []row{
-	{"GET /api/v1/inspections", allowEveryone(200), sendFixed(request{query: "query=" + taxID})},
-	{"GET /api/v1/inspections/plan", allowEveryone(200), sendFixed(request{query: "year=2027"})},
+	{"GET /api/v1/inspections", allowEveryone(200), prepareFixedRequest(request{query: "query=" + taxID})},
+	{"GET /api/v1/inspections/plan", allowEveryone(200), prepareFixedRequest(request{query: "year=2027"})},
 	{"GET /api/v1/inspections/coverage", allowEveryone(200), nil},
 	{"GET /api/v1/inspections/:id", allowEveryone(200), prepareInspection},
 	{"GET /api/v1/me/subscriptions", allowUsers(200), nil},
-	{"PUT /api/v1/me/subscriptions/:taxId", allowUsers(204), sendFixed(request{parameters: []any{taxID}})},
-	{"DELETE /api/v1/me/subscriptions/:taxId", allowUsers(204), sendFixed(request{parameters: []any{taxID}})},
+	{"PUT /api/v1/me/subscriptions/:taxId", allowUsers(204), prepareFixedRequest(request{parameters: []any{taxID}})},
+	{"DELETE /api/v1/me/subscriptions/:taxId", allowUsers(204), prepareFixedRequest(request{parameters: []any{taxID}})},
 }
 
 func prepareInspection(t *testing.T, f *fixture) request {

@@ -12,15 +12,15 @@ var memberForm = url.Values{"email": {"new@example.org"}, "role": {"editor"}}
 
 var staffRows = []row{
 	{"GET /admin", allowMembers(303, members...), nil},
-	{"GET /admin/static/:name", allowEveryone(200), sendFixed(request{parameters: []any{"backoffice.css"}})},
+	{"GET /admin/static/:name", allowEveryone(200), prepareFixedRequest(request{parameters: []any{"backoffice.css"}})},
 	{"POST /admin/language", allowEveryone(303), nil},
 	{"GET /admin/sign-in", allowEveryone(200).except(303, members...), nil},
 	{"POST /admin/sign-in", allowEveryone(422), nil},
 	{"POST /admin/sign-in/code", allowEveryone(422), nil},
-	{"POST /admin/sign-out", allowEveryone(303), sendFixed(request{endsSessions: true})},
+	{"POST /admin/sign-out", allowEveryone(303), prepareFixedRequest(request{endsSessions: true})},
 	{"GET /admin/staff", allowMembers(200, admin), nil},
 	{"GET /admin/staff/new", allowMembers(200, admin), nil},
-	{"POST /admin/staff/new", allowMembers(303, admin), sendFixed(request{body: memberForm})},
+	{"POST /admin/staff/new", allowMembers(303, admin), prepareFixedRequest(request{body: memberForm})},
 	{"GET /admin/staff/:id", allowMembers(200, admin), omitBody(prepareMember)},
 	{"POST /admin/staff/:id", allowMembers(303, admin), prepareMember},
 	{"POST /admin/staff/:id/disable", allowMembers(303, admin), prepareMember},

@@ -20,7 +20,7 @@ func createPDF(sizeBytes int) webtest.File {
 	return webtest.File{Field: "file", Name: "scan.pdf", Content: content}
 }
 
-func TestPreviewAnswer_ShowsApplicantTextAndFile_AndSendsNothing(t *testing.T) {
+func TestPreviewAnswer_TextAndFile_AreShownAndNotSent(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 

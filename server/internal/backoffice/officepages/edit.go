@@ -77,14 +77,14 @@ func (p *pages) submitForm(request *web.Request, original offices.Office, action
 }
 
 func (p *pages) deactivateOffice(request *web.Request) error {
-	return p.changeActivity(request, actionDeactivate, "offices.deactivated")
+	return p.setOfficeActive(request, actionDeactivate, "offices.deactivated")
 }
 
 func (p *pages) activateOffice(request *web.Request) error {
-	return p.changeActivity(request, actionActivate, "offices.activated")
+	return p.setOfficeActive(request, actionActivate, "offices.activated")
 }
 
-func (p *pages) changeActivity(request *web.Request, action audit.Action, flashID string) error {
+func (p *pages) setOfficeActive(request *web.Request, action audit.Action, flashID string) error {
 	office, err := p.getOffice(request)
 	if err != nil {
 		return err

@@ -22,8 +22,8 @@ type Picker struct {
 	index atomic.Pointer[searchIndex]
 }
 
-// New returns a Picker.
-func New(pool *pgxpool.Pool) *Picker {
+// NewPicker returns a Picker.
+func NewPicker(pool *pgxpool.Pool) *Picker {
 	return &Picker{pool: pool}
 }
 

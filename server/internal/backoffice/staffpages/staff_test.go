@@ -65,7 +65,7 @@ func TestSearchStaff_IgnoresCaseYoAndWordOrder(t *testing.T) {
 	require.Equal(t, []string{"Королёв Пётр"}, page.ListTexts("tbody th a"))
 }
 
-func TestDisableMember_EndsSessionsForGood(t *testing.T) {
+func TestDisableMember_OpenSession_IsRevokedPermanently(t *testing.T) {
 	t.Parallel()
 	server, admin := signInAdmin(t)
 	other := webtest.SignIn(t, server, staff.RoleAdmin)

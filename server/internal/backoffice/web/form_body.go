@@ -66,7 +66,7 @@ func (f *Form) readBody(c *gin.Context, limits FileLimits) error {
 	return convertBodyError(err)
 }
 
-// convertBodyError blames the client for every error but one of the temporary file.
+// convertBodyError returns a 4xx problem for any error other than the temporary file's.
 func convertBodyError(err error) error {
 	if _, isFileError := errors.AsType[*fs.PathError](err); err == nil || isFileError {
 		return err

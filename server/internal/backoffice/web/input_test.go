@@ -9,7 +9,7 @@ import (
 	"otklik/server/internal/platform/text"
 )
 
-func FuzzResolveLocalURL_StaysInBackOffice(f *testing.F) {
+func FuzzResolveLocalURL_AnyTarget_StaysInBackOffice(f *testing.F) {
 	for _, seed := range []string{
 		"", "/admin/staff?role=admin", "//other.example/admin", "https://other.example",
 		`/admin/..\..\x`, "/admin/%2e%2e/x", "/administrator",
@@ -24,7 +24,7 @@ func FuzzResolveLocalURL_StaysInBackOffice(f *testing.F) {
 	})
 }
 
-func FuzzCleanText_IsStorableAndTrimmed(f *testing.F) {
+func FuzzCleanText_AnyText_IsStorableAndTrimmed(f *testing.F) {
 	for _, seed := range []string{" текст\r\n", "a\x00b", "\xff\x00 "} {
 		f.Add(seed)
 	}

@@ -51,7 +51,7 @@ func listPaths(files fs.FS, pattern string) []string {
 	return paths
 }
 
-// getStaticURL returns a URL that changes with the file's content, so it can be cached for good.
+// getStaticURL returns a URL that changes with the file's content, so it can be cached indefinitely.
 func getStaticURL(name string) string {
 	return staticPath + name + "?v=" + staticFiles[name].version
 }

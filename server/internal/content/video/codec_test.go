@@ -2,12 +2,14 @@ package video_test
 
 import (
 	"bytes"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"otklik/server/internal/content/contenttest"
 	"otklik/server/internal/content/video"
+	"otklik/server/internal/platform/problem"
 )
 
 func checkCodec(codec string) error {
@@ -27,4 +29,14 @@ func TestCheckCodec_ProResOrAudioOnly_IsRefused(t *testing.T) {
 	for _, codec := range []string{"apcn", "mp4a"} {
 		require.ErrorIs(t, checkCodec(codec), video.ErrUnsupportedCodec, codec)
 	}
+}
+
+func FuzzCheckCodec_AnyFile_CausesNoServerError(f *testing.F) {
+	f.Add(contenttest.BuildMP4())
+	f.Add(contenttest.BuildBox("moov", contenttest.BuildBox("trak")))
+	f.Fuzz(func(t *testing.T, data []byte) {
+		if err := video.CheckCodec(bytes.NewReader(data), int64(len(data))); err != nil {
+			require.Less(t, problem.FromError(err).Status, http.StatusInternalServerError)
+		}
+	})
 }

@@ -67,7 +67,7 @@ func TestEraseMetadata_NoMovieBox_IsRefused(t *testing.T) {
 	require.ErrorIs(t, eraseMetadata(contenttest.BuildBox("ftyp", []byte("isom"))), video.ErrUnreadable)
 }
 
-func FuzzEraseMetadata(f *testing.F) {
+func FuzzEraseMetadata_AcceptedFile_IsIdempotent(f *testing.F) {
 	f.Add(contenttest.BuildMP4())
 	f.Add([]byte("\x00\x00\x00\x00moov\x00\x00\x00\x01udta"))
 	f.Fuzz(func(t *testing.T, input []byte) {

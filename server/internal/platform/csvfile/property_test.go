@@ -35,8 +35,7 @@ func TestParseRows_AnyWrittenFile_ReturnsItsTrimmedValues(t *testing.T) {
 	})
 }
 
-// FuzzParseRows checks that a file which both this reader and encoding/csv accept has the same values in both.
-func FuzzParseRows(f *testing.F) {
+func FuzzParseRows_AcceptedFile_MatchesEncodingCSV(f *testing.F) {
 	for _, seed := range []string{"01,a\n", "01,\"a\"\"b\r\nc\"\r\n", "01, \"a\" \n,\n", "01,\"a", "\xff,\x00"} {
 		f.Add(seed)
 	}

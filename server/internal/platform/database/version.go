@@ -15,14 +15,14 @@ import (
 
 // CheckSchemaVersion fails when a migration of this build has not been applied.
 // A newer schema passes, so that old replicas keep running during an upgrade.
-func CheckSchemaVersion(ctx context.Context, querier Querier) error {
+func CheckSchemaVersion(ctx context.Context, db Querier) error {
 	requiredVersion, err := getLatestVersion()
 	if err != nil {
 		return err
 	}
 	var version uint
 	// A dirty version was started and not finished.
-	err = querier.QueryRow(ctx, "SELECT version - dirty::integer FROM schema_migrations").Scan(&version)
+	err = db.QueryRow(ctx, "SELECT version - dirty::integer FROM schema_migrations").Scan(&version)
 	pgErr, isPgError := errors.AsType[*pgconn.PgError](err)
 	isUnmigrated := errors.Is(err, pgx.ErrNoRows) || (isPgError && pgErr.Code == pgerrcode.UndefinedTable)
 	if err != nil && !isUnmigrated {

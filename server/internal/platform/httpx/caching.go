@@ -16,7 +16,7 @@ func SetDefaultHeaders(c *gin.Context) {
 	c.Header("X-Content-Type-Options", "nosniff")
 }
 
-// bufferedWriter holds the body back. Gin sends the status only with the first byte.
+// bufferedWriter buffers the body. Gin sends the status only with the first byte.
 type bufferedWriter struct {
 	gin.ResponseWriter
 	body bytes.Buffer

@@ -39,7 +39,7 @@ func TestAddParagraph_OneWordOverSeveralPages_PrintsEveryLetter(t *testing.T) {
 	require.Equal(t, 8000, strings.Count(printParagraph(t, strings.Repeat("щ", 8000)), "щ"))
 }
 
-func FuzzAddParagraph(f *testing.F) {
+func FuzzAddParagraph_AnyText_EncodesDocument(f *testing.F) {
 	for _, seed := range []string{"", "\n\n", "а\tб\r\nв", "\x00\xff\ufeff\u202e", "и\u0306 中文"} {
 		f.Add(seed)
 	}

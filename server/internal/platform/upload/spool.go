@@ -1,4 +1,4 @@
-// Package upload receives a file with constant memory, and judges its type by its content.
+// Package upload receives a file with constant memory, and detects its type from its content.
 package upload
 
 import (

@@ -97,10 +97,10 @@ func (d Database) Create(ctx context.Context, templateName string) error {
 	return nil
 }
 
-// Exists reports whether the server that querier is connected to has the database.
-func (d Database) Exists(ctx context.Context, querier database.Querier) (bool, error) {
+// Exists reports whether the server that db is connected to has the database.
+func (d Database) Exists(ctx context.Context, db database.Querier) (bool, error) {
 	var exists bool
-	err := querier.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", d.Name()).Scan(&exists)
+	err := db.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", d.Name()).Scan(&exists)
 	return exists, err
 }
 

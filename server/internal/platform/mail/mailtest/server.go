@@ -94,7 +94,7 @@ func (s *Server) WaitForMessages(t testing.TB, recipient string, count int) []ma
 	return s.ListMessages(recipient)
 }
 
-// DeleteMessages forgets recipient's messages.
+// DeleteMessages removes recipient's messages.
 func (s *Server) DeleteMessages(recipient string) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
