@@ -11,7 +11,7 @@ import (
 
 var appealRows = []row{
 	{"GET /api/v1/appeals", allowUsers(200), nil},
-	{"POST /api/v1/appeals", allowOwner(200).except(409, otherUser), prepareRepeatedFiling},
+	{"POST /api/v1/appeals", allowOwner(200).withStatus(409, otherUser), prepareRepeatedFiling},
 	{"GET /api/v1/appeals/:id", allowOwner(200), prepareAppeal},
 	{"GET /api/v1/appeals/:id/events", allowOwner(200), prepareAppeal},
 	{"GET /api/v1/appeals/:id/receipt", allowOwner(200), prepareAppeal},

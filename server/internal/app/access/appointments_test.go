@@ -14,7 +14,7 @@ var appointmentRows = []row{
 	{"GET /api/v1/offices/:id/slots", allowEveryone(200), omitBody(prepareOffice)},
 	{"GET /api/v1/appointments", allowUsers(200), nil},
 	// The second citizen sends the owner's id.
-	{"POST /api/v1/appointments", allowUsers(200).except(409, otherUser), prepareRepeatedBooking},
+	{"POST /api/v1/appointments", allowUsers(200).withStatus(409, otherUser), prepareRepeatedBooking},
 	{"GET /api/v1/appointments/:id", allowOwner(200), prepareAppointment},
 	{"DELETE /api/v1/appointments/:id", allowOwner(204), prepareAppointment},
 

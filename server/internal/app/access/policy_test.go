@@ -27,8 +27,8 @@ var (
 // policy returns the status that a caller must get. A redirect to the sign-in page counts as 401.
 type policy func(caller) int
 
-// except returns p with another status for the callers in exceptions.
-func (p policy) except(status int, exceptions ...caller) policy {
+// withStatus returns p with another status for the callers in exceptions.
+func (p policy) withStatus(status int, exceptions ...caller) policy {
 	return func(caller caller) int {
 		if slices.Contains(exceptions, caller) {
 			return status
@@ -42,18 +42,18 @@ func allowEveryone(status int) policy {
 }
 
 func allowUsers(status int) policy {
-	return allowEveryone(http.StatusUnauthorized).except(status, users...)
+	return allowEveryone(http.StatusUnauthorized).withStatus(status, users...)
 }
 
 func allowOwner(status int) policy {
-	return allowUsers(http.StatusNotFound).except(status, owner)
+	return allowUsers(http.StatusNotFound).withStatus(status, owner)
 }
 
 func allowMembers(status int, allowed ...caller) policy {
-	return allowEveryone(http.StatusUnauthorized).except(http.StatusForbidden, members...).except(status, allowed...)
+	return allowEveryone(http.StatusUnauthorized).withStatus(http.StatusForbidden, members...).withStatus(status, allowed...)
 }
 
 // allowOwnOfficer is for a record of one office.
 func allowOwnOfficer(status int) policy {
-	return allowMembers(status, officer).except(http.StatusNotFound, otherOfficer)
+	return allowMembers(status, officer).withStatus(http.StatusNotFound, otherOfficer)
 }

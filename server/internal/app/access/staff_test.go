@@ -14,7 +14,7 @@ var staffRows = []row{
 	{"GET /admin", allowMembers(303, members...), nil},
 	{"GET /admin/static/:name", allowEveryone(200), prepareFixedRequest(request{parameters: []any{"backoffice.css"}})},
 	{"POST /admin/language", allowEveryone(303), nil},
-	{"GET /admin/sign-in", allowEveryone(200).except(303, members...), nil},
+	{"GET /admin/sign-in", allowEveryone(200).withStatus(303, members...), nil},
 	{"POST /admin/sign-in", allowEveryone(422), nil},
 	{"POST /admin/sign-in/code", allowEveryone(422), nil},
 	{"POST /admin/sign-out", allowEveryone(303), prepareFixedRequest(request{endsSessions: true})},
