@@ -8,8 +8,8 @@
   </div>
 </div>
 
-<form class="card stack no-print" role="search" action="/admin/audit">
-  <div class="grid">
+<form class="stack no-print" role="search" action="/admin/audit">
+  <div class="filters">
     {{template "input" newField .Form "target" "audit.target" "type" "search" "placeholder" (t "audit.targetPlaceholder")}}
     {{template "combobox" newField .Form "staff" "audit.staff" "source" "/admin/audit/staff-suggestions" "placeholder" (t "audit.staffPlaceholder")}}
     {{template "select" newField .Form "action" "audit.actionColumn" "choices" .Actions "blank" (t "audit.anyAction")}}
@@ -17,7 +17,7 @@
   <div class="filters">
     {{template "input" newField .Form "from" "audit.from" "type" "date"}}
     {{template "input" newField .Form "to" "audit.to" "type" "date"}}
-    <button class="button primary">{{template "icon" "search"}}{{t "common.search"}}</button>
+    <button class="button">{{template "icon" "search"}}{{t "common.search"}}</button>
     <a class="button quiet" href="/admin/audit">{{t "common.reset"}}</a>
   </div>
 </form>

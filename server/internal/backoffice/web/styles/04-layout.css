@@ -53,6 +53,18 @@
   color: inherit;
 }
 
+/* An open popover stays open when the screen widens, as when a tablet is rotated. */
+.menu:popover-open {
+  position: fixed;
+  inset: 3.75rem 0.5rem auto;
+  max-height: calc(100vh - 4.5rem);
+  padding: 0.5rem;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: 18px;
+  box-shadow: var(--popup-shadow);
+}
+
 .sidebar-content > .button {
   display: none;
 }

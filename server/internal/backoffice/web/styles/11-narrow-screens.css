@@ -31,17 +31,6 @@
     display: inline-flex;
   }
 
-  .menu {
-    position: fixed;
-    inset: 3.75rem 0.5rem auto;
-    max-height: calc(100vh - 4.5rem);
-    padding: 0.5rem;
-    overflow-y: auto;
-    border: 1px solid var(--border);
-    border-radius: 18px;
-    box-shadow: var(--popup-shadow);
-  }
-
   .menu:not(:popover-open) {
     display: none;
   }
