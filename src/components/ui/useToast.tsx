@@ -1,4 +1,5 @@
 import { AccessibilityInfo, Keyboard, Text, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast from 'react-native-root-toast';
 
 import { sizes, spacing } from '@/src/constants/theme';
@@ -13,15 +14,25 @@ const BOTTOM_POSITION = -(sizes.tabBar + spacing.page + spacing.xl);
 
 type ShowToast = (message: string, action?: Action) => void;
 
+interface ToastAppearance {
+  styles: ReturnType<typeof useStyles>;
+  isMotionReduced: boolean;
+}
+
 let visibleToast: unknown;
 
 /** Returns a function that shows a short message and hides the previous one. */
 export function useToast(): ShowToast {
   const styles = useStyles();
-  return (message, action) => showToast(styles, message, action);
+  const isMotionReduced = useReducedMotion();
+  return (message, action) => showToast({ styles, isMotionReduced }, message, action);
 }
 
-function showToast(styles: ReturnType<typeof useStyles>, message: string, action?: Action): void {
+function showToast(
+  { styles, isMotionReduced }: ToastAppearance,
+  message: string,
+  action?: Action,
+): void {
   if (visibleToast) {
     Toast.hide(visibleToast);
   }
@@ -37,6 +48,7 @@ function showToast(styles: ReturnType<typeof useStyles>, message: string, action
       duration: action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
       // The library does not avoid a keyboard that is already open.
       position: Keyboard.isVisible() ? Toast.positions.TOP : BOTTOM_POSITION,
+      animation: !isMotionReduced,
       opacity: 1,
       shadow: false,
       containerStyle: styles.toast,
