@@ -146,6 +146,7 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.1,
   title: 1.5,
   heading: 1.75,
+  subheading: 1.75,
 };
 
 // No `lineHeight`: iOS misplaces the text of a single-line input that has one.

@@ -25,6 +25,7 @@ export function LeaveDialog({ title, message, leaveLabel }: LeaveDialogProps): R
   return (
     <Dialog
       isVisible={leaveAction !== null}
+      icon="warning-amber"
       title={title}
       message={message}
       tone="danger"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/src/components/layout';
-import { SkeletonCards } from '@/src/components/ui';
+import { SkeletonDetails } from '@/src/components/ui';
 
 import { QueryErrorState } from './QueryErrorState';
 
@@ -15,7 +15,7 @@ export function QueryPlaceholder({
 }: QueryPlaceholderProps): ReactElement {
   return (
     <ScrollScreen>
-      {error ? <QueryErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={2} />}
+      {error ? <QueryErrorState error={error} onRetry={refetch} /> : <SkeletonDetails />}
     </ScrollScreen>
   );
 }

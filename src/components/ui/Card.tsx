@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
+
 import { AppPressable } from './AppPressable';
 import { useStyles } from './styles/Card.styles';
 
@@ -15,7 +17,9 @@ interface CardProps extends AccessibilityProps {
 
 export function Card({ onPress, isEdgeToEdge, style, ...viewProps }: CardProps): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, isEdgeToEdge ? styles.edgeToEdge : styles.padded, style];
+  const isTextLarge = useIsTextLarge();
+  const paddedStyle = [styles.padded, isTextLarge && styles.narrowPadding];
+  const cardStyle = [styles.card, isEdgeToEdge ? styles.edgeToEdge : paddedStyle, style];
   if (onPress) {
     return <AppPressable onPress={() => onPress()} style={cardStyle} {...viewProps} />;
   }

@@ -1,13 +1,15 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/src/context/PaletteContext';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useStyles } from './styles/Field.styles';
+import { getMultilineMinHeight, useStyles } from './styles/Field.styles';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** How many lines a `multiline` field shows while it is empty. */
+  minLineCount?: number;
 }
 
 export function TextField({
@@ -16,6 +18,7 @@ export function TextField({
   hint,
   error,
   counter,
+  minLineCount = 4,
   onFocus,
   onBlur,
   style,
@@ -23,7 +26,9 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
+  const minHeight = getMultilineMinHeight(minLineCount, fontScale);
   return (
     <FieldFrame label={label} isOptional={isOptional} hint={hint} error={error} counter={counter}>
       <TextInput
@@ -42,7 +47,7 @@ export function TextField({
         style={[
           styles.box,
           styles.text,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [styles.multiline, { minHeight }],
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
           style,

@@ -38,6 +38,8 @@ export { SelectPill } from './SelectPill';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { SkeletonCards } from './SkeletonCards';
+export { SkeletonDetails } from './SkeletonDetails';
+export { SkeletonRows } from './SkeletonRows';
 export { Spinner } from './Spinner';
 export { Column, Row } from './Stack';
 export { TextField, type TextFieldProps } from './TextField';

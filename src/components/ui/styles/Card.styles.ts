@@ -10,5 +10,6 @@ export const useStyles = createThemedStyles((palette) => ({
     boxShadow: shadows.card,
   },
   padded: { padding: spacing.page, gap: spacing.xl },
+  narrowPadding: { padding: spacing.xl },
   edgeToEdge: { overflow: 'hidden' },
 }));

@@ -8,6 +8,8 @@ export const useStyles = createThemedStyles((palette) => ({
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: palette.cardBorder,
     backgroundColor: palette.surface,
     boxShadow: shadows.floating,
   },

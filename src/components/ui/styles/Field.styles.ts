@@ -1,6 +1,13 @@
 import { inputTypography, radii, sizes, spacing } from '@/src/constants/theme';
 import { createThemedStyles } from '@/src/hooks/createThemedStyles';
 
+const LINE_HEIGHT = 22;
+const BORDER_WIDTH = 1;
+
+export function getMultilineMinHeight(lineCount: number, fontScale: number): number {
+  return lineCount * LINE_HEIGHT * fontScale + 2 * (spacing.lg + BORDER_WIDTH);
+}
+
 export const useStyles = createThemedStyles((palette) => ({
   box: {
     minHeight: sizes.field,
@@ -8,12 +15,12 @@ export const useStyles = createThemedStyles((palette) => ({
     paddingRight: spacing.xl,
     paddingVertical: spacing.lg,
     borderRadius: radii.field,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: palette.inputBorder,
     backgroundColor: palette.surface,
   },
   text: { ...inputTypography, color: palette.heading },
-  multiline: { minHeight: 112, lineHeight: 22, textAlignVertical: 'top' },
+  multiline: { lineHeight: LINE_HEIGHT, textAlignVertical: 'top' },
   focused: {
     borderColor: palette.accent,
     outlineColor: palette.accent,

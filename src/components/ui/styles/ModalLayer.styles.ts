@@ -6,5 +6,5 @@ export const useStyles = createThemedStyles((palette) => ({
   fill: { flex: 1 },
   frame: { flex: 1, pointerEvents: 'box-none' },
   center: { justifyContent: 'center', alignItems: 'center', padding: spacing.page },
-  bottom: { justifyContent: 'flex-end', paddingTop: spacing.section },
+  bottom: { justifyContent: 'flex-end', paddingTop: spacing.xl },
 }));

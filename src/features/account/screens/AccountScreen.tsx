@@ -4,29 +4,26 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '@/src/components/layout';
 import { ListRow, RowGroup } from '@/src/components/ui';
 import { DisplayNameRow } from '@/src/features/quiz';
-import { useFormatters } from '@/src/hooks/useFormatters';
 import { useSession } from '@/src/hooks/useSession';
 import type { ScreenProps } from '@/src/types/routes';
 
+import { AccountHeader } from '../components/AccountHeader';
 import { ExportCard } from '../components/ExportCard';
 import { SignOutRow } from '../components/SignOutRow';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation('account');
-  const { formatDate } = useFormatters();
   const { user } = useSession();
 
   return (
     <ScrollScreen>
       {user && (
-        <RowGroup>
-          <ListRow
-            icon="person"
-            title={user.email}
-            description={t('createdAt', { date: formatDate(user.createdAt) })}
-          />
-          <DisplayNameRow displayName={user.displayName} />
-        </RowGroup>
+        <>
+          <AccountHeader user={user} />
+          <RowGroup>
+            <DisplayNameRow displayName={user.displayName} />
+          </RowGroup>
+        </>
       )}
       <RowGroup title={t('groups.sessions')}>
         <SignOutRow scope="thisDevice" />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { AppealStatus } from '@/src/api/generated/sdk';
 import { AppText, Column, Row } from '@/src/components/ui';
 import { usePalette } from '@/src/context/PaletteContext';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 
 import { getAppealState, getProgressStepIndex } from '../rules/appealStatus';
 import { useStyles } from '../styles/AppealProgress.styles';
@@ -16,7 +17,9 @@ export function AppealProgress({ status }: { status: AppealStatus }): ReactEleme
   const { t } = useTranslation('appeals');
   const styles = useStyles();
   const palette = usePalette();
+  const isTextLarge = useIsTextLarge();
   const stepIndex = getProgressStepIndex(status);
+  const labelledSteps = STEPS.filter((_, index) => !isTextLarge || index === stepIndex);
   const tone = getAppealState(status) === 'open' ? 'accent' : STATUS_TONES[status];
   const reachedStyle = { backgroundColor: palette[tone], borderColor: palette[tone] };
 
@@ -37,12 +40,12 @@ export function AppealProgress({ status }: { status: AppealStatus }): ReactEleme
         ))}
       </Row>
       <Row gap="xs" isWrapping isSpread>
-        {STEPS.map((step, index) => (
+        {labelledSteps.map((step) => (
           <AppText
             key={step}
             variant="chip"
-            color={index === stepIndex ? 'heading' : 'secondary'}
-            style={styles[step]}
+            color={step === STEPS[stepIndex] ? 'heading' : 'secondary'}
+            style={[styles[step], isTextLarge && styles.fullWidth]}
           >
             {t(`progress.${step}`)}
           </AppText>

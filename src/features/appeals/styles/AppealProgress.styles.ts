@@ -15,4 +15,5 @@ export const useStyles = createThemedStyles((palette) => ({
   filed: { minWidth: '25%' },
   review: { textAlign: 'center' },
   outcome: { minWidth: '25%', textAlign: 'right' },
+  fullWidth: { width: '100%' },
 }));

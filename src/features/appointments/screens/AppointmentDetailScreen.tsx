@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import { SkeletonCards } from '@/src/components/ui';
+import { SkeletonDetails } from '@/src/components/ui';
 import type { ScreenProps } from '@/src/types/routes';
 
 import { AppointmentDetails } from '../components/AppointmentDetails';
@@ -14,7 +14,7 @@ export function AppointmentDetailScreen({ route }: ScreenProps<'AppointmentDetai
   return (
     <ScrollScreen onRefresh={appointmentQuery.refetch}>
       <StaleDataBanner query={appointmentQuery} />
-      <QueryContent query={appointmentQuery} skeleton={<SkeletonCards count={3} />}>
+      <QueryContent query={appointmentQuery} skeleton={<SkeletonDetails />}>
         {(appointment) => <AppointmentDetails key={appointment.id} appointment={appointment} />}
       </QueryContent>
     </ScrollScreen>

@@ -74,6 +74,7 @@ export function AttachmentsEditor({
       <FilePreviewSheet {...previewProps} />
       <Dialog
         isVisible={attachmentToRemove !== null}
+        icon="delete-outline"
         title={t('removal.title')}
         message={attachmentToRemove?.fileName}
         tone="danger"

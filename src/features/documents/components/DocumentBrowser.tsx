@@ -11,7 +11,7 @@ import {
   EmptyState,
   SearchField,
   SectionTitle,
-  SkeletonCards,
+  SkeletonRows,
 } from '@/src/components/ui';
 import { ContentRow } from '@/src/features/favorites';
 import type { RootNavigation } from '@/src/types/routes';
@@ -72,7 +72,7 @@ export function DocumentBrowser({ collection, categoryId }: DocumentBrowserProps
         </Column>
       }
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<SkeletonCards />}>
+        <QueryContent query={query} skeleton={<SkeletonRows />}>
           {() =>
             isSearching ? (
               <EmptyState

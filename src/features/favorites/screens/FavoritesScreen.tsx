@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/src/components/layout';
 import { QueryContent } from '@/src/components/query';
-import { Banner, Column, EmptyState, Segments, SkeletonCards } from '@/src/components/ui';
+import { Banner, Column, EmptyState, Segments, SkeletonRows } from '@/src/components/ui';
 import { isDocument } from '@/src/features/content';
 import { useErrorMessage } from '@/src/hooks/useErrorMessage';
 import { useOpenSection } from '@/src/hooks/useOpenSection';
@@ -59,7 +59,7 @@ export function FavoritesScreen(): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<SkeletonCards />}>
+        <QueryContent query={query} skeleton={<SkeletonRows />}>
           {() => (
             <EmptyState
               icon="star-border"

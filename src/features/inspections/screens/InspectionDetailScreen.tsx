@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import { SkeletonCards } from '@/src/components/ui';
+import { SkeletonDetails } from '@/src/components/ui';
 import type { ScreenProps } from '@/src/types/routes';
 
 import { InspectionFacts } from '../components/InspectionFacts';
@@ -16,7 +16,7 @@ export function InspectionDetailScreen({ route }: ScreenProps<'InspectionDetail'
   return (
     <ScrollScreen onRefresh={query.refetch}>
       <StaleDataBanner query={query} />
-      <QueryContent query={query} skeleton={<SkeletonCards count={3} />}>
+      <QueryContent query={query} skeleton={<SkeletonDetails />}>
         {(inspection) => (
           <>
             <InspectionSummary inspection={inspection} />

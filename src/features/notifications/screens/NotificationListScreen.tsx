@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner, usePagingProps } from '@/src/components/query';
-import { Column, EmptyState, SkeletonCards } from '@/src/components/ui';
+import { Column, EmptyState, SkeletonRows } from '@/src/components/ui';
 
 import { NotificationCard } from '../components/NotificationCard';
 import { PermissionBanner } from '../components/PermissionBanner';
@@ -29,7 +29,7 @@ export function NotificationListScreen(): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<SkeletonCards />}>
+        <QueryContent query={query} skeleton={<SkeletonRows />}>
           {() => (
             <EmptyState icon="notifications-none" title={t('empty.title')} hint={t('empty.hint')} />
           )}

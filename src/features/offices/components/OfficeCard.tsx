@@ -12,6 +12,7 @@ import {
   IconText,
   Row,
 } from '@/src/components/ui';
+import { useIsTextLarge } from '@/src/hooks/useIsTextLarge';
 import { useLanguage } from '@/src/hooks/useLanguage';
 import type { Coordinates } from '@/src/services';
 
@@ -28,6 +29,7 @@ interface OfficeCardProps {
 export function OfficeCard({ office, position, onOpen }: OfficeCardProps): ReactElement {
   const { t } = useTranslation('offices');
   const language = useLanguage();
+  const isTextLarge = useIsTextLarge();
   const kilometres =
     position && formatKilometres(getDistanceKm(position, getOfficeCoordinates(office)), language);
 
@@ -40,7 +42,7 @@ export function OfficeCard({ office, position, onOpen }: OfficeCardProps): React
           <AppText variant="caption">{office.region}</AppText>
         </Column>
       </Row>
-      <Row isSpread>
+      <Row isSpread isWrapping={isTextLarge}>
         <IconText icon="place" text={office.address} />
         {kilometres ? (
           <Chip tone="accent" icon="near-me" label={t('nearMe.distance', { kilometres })} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { QueryContent } from '@/src/components/query';
-import { EmptyState, SkeletonCards } from '@/src/components/ui';
+import { EmptyState, SkeletonRows } from '@/src/components/ui';
 
 import { OfficeDirectory } from '../components/OfficeDirectory';
 import { useOffices } from '../hooks/useOffices';
@@ -18,7 +18,7 @@ export function ContactsScreen(): ReactElement {
 
   return (
     <ScrollScreen onRefresh={officesQuery.refetch}>
-      <QueryContent query={officesQuery} skeleton={<SkeletonCards count={5} />}>
+      <QueryContent query={officesQuery} skeleton={<SkeletonRows />}>
         {() => <EmptyState icon="place" title={t('empty.title')} hint={t('empty.hint')} />}
       </QueryContent>
     </ScrollScreen>

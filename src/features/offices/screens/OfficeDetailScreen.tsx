@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import { EmptyState, SkeletonCards } from '@/src/components/ui';
+import { EmptyState, SkeletonDetails } from '@/src/components/ui';
 import { useOpenSection } from '@/src/hooks/useOpenSection';
 import type { ScreenProps } from '@/src/types/routes';
 
@@ -19,7 +19,7 @@ export function OfficeDetailScreen({ route }: ScreenProps<'OfficeDetail'>): Reac
   return (
     <ScrollScreen onRefresh={officesQuery.refetch}>
       <StaleDataBanner query={officesQuery} />
-      <QueryContent query={officesQuery} skeleton={<SkeletonCards count={3} />}>
+      <QueryContent query={officesQuery} skeleton={<SkeletonDetails />}>
         {() =>
           office ? (
             <OfficeDetails office={office} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import { AppText, Column, EmptyState, SectionTitle, SkeletonCards } from '@/src/components/ui';
+import { AppText, Column, EmptyState, SectionTitle, SkeletonRows } from '@/src/components/ui';
 
 import { LeaderboardRow } from '../components/LeaderboardRow';
 import { OwnRankSection } from '../components/OwnRankSection';
@@ -34,7 +34,7 @@ export function LeaderboardScreen(): ReactElement {
         ) : null
       }
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<SkeletonCards />}>
+        <QueryContent query={query} skeleton={<SkeletonRows />}>
           {() => (
             <EmptyState
               icon="emoji-events"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import { ActionCard, Column, EmptyState, SectionTitle, SkeletonCards } from '@/src/components/ui';
+import { ActionCard, Column, EmptyState, SectionTitle, SkeletonRows } from '@/src/components/ui';
 
 import { SetCard } from '../components/SetCard';
 import { useLeaderboard } from '../hooks/useLeaderboard';
@@ -38,7 +38,7 @@ export function QuizSetsScreen(): ReactElement {
         </Column>
       }
       ListEmptyComponent={
-        <QueryContent query={setsQuery} skeleton={<SkeletonCards count={3} />}>
+        <QueryContent query={setsQuery} skeleton={<SkeletonRows count={3} />}>
           {() => <EmptyState icon="quiz" title={t('sets.emptyTitle')} hint={t('sets.emptyHint')} />}
         </QueryContent>
       }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ScrollScreen } from '@/src/components/layout';
 import { QueryContent, StaleDataBanner } from '@/src/components/query';
-import { SkeletonCards } from '@/src/components/ui';
+import { SkeletonDetails } from '@/src/components/ui';
 import { createAppealKey, useAppeal } from '@/src/features/appeals';
 import { useAccountId } from '@/src/hooks/useAccountId';
 import type { ScreenProps } from '@/src/types/routes';
@@ -19,7 +19,7 @@ export function AppealDetailScreen({ route }: ScreenProps<'AppealDetail'>): Reac
   return (
     <ScrollScreen key={appealId} onRefresh={() => queryClient.invalidateQueries({ queryKey })}>
       <StaleDataBanner query={appealQuery} />
-      <QueryContent query={appealQuery} skeleton={<SkeletonCards count={3} />}>
+      <QueryContent query={appealQuery} skeleton={<SkeletonDetails />}>
         {(appeal) => <AppealDetails appeal={appeal} />}
       </QueryContent>
     </ScrollScreen>

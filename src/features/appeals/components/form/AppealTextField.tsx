@@ -19,6 +19,7 @@ export function AppealTextField(): ReactElement {
     <FormTextField
       name="text"
       multiline
+      minLineCount={6}
       placeholder={t('text.placeholder')}
       counter={t('text.counter', { length, maxLength: MAX_TEXT_LENGTH })}
       hint={t('text.hint', { minLength: MIN_TEXT_LENGTH })}

@@ -57,6 +57,7 @@ export function ApplicantSection(): ReactElement {
         hint={t('hints.postalAddress')}
         autoComplete="street-address"
         multiline
+        minLineCount={2}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />

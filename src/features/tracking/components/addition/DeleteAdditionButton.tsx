@@ -16,6 +16,7 @@ export function DeleteAdditionButton({ onConfirm }: { onConfirm: () => void }): 
       />
       <Dialog
         isVisible={isDialogVisible}
+        icon="delete-outline"
         tone="danger"
         title={t('deletion.draft.title')}
         message={t('deletion.message')}

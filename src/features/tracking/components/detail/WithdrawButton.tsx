@@ -31,6 +31,7 @@ export function WithdrawButton({ appeal }: { appeal: Appeal }): ReactElement {
       />
       <Dialog
         isVisible={isDialogVisible}
+        icon="undo"
         tone="danger"
         title={t('withdrawal.title')}
         message={t('withdrawal.message')}
