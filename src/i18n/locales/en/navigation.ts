@@ -2,7 +2,7 @@ export const navigation = {
   tabBar: 'Sections',
   sections: {
     News: { tab: 'News', title: 'News', description: 'From the prosecution service' },
-    Appeals: { tab: 'Appeals', title: 'Appeals', description: 'File an appeal, track the answer' },
+    Appeals: { tab: 'Appeals', title: 'Appeals', description: 'File and track your appeals' },
     Contacts: { tab: 'Contacts', title: 'Contacts', description: 'Offices, hours and routes' },
     Register: {
       tab: 'Register',
@@ -12,7 +12,7 @@ export const navigation = {
     Library: { tab: 'Library', title: 'Document Library', description: 'Laws, orders and guides' },
     Samples: { tab: 'Samples', title: 'Sample Documents', description: 'Complaints and requests' },
     Favorites: { tab: 'Favorites', title: 'Favorites', description: 'Saved to read offline' },
-    Quiz: { tab: 'Quiz', title: 'Quiz', description: 'Test how well you know your rights' },
+    Quiz: { tab: 'Quiz', title: 'Quiz', description: 'Do you know your rights?' },
     Settings: { tab: 'Settings', title: 'Settings', description: 'Theme, language and tabs' },
     More: { tab: 'More', title: 'More', description: 'Account and other sections' },
   },
