@@ -6,8 +6,11 @@ import { AppText, Card, Chip, Column, Divider, IconButton, Row } from '@/src/com
 import { AppealProgress, DueDateText, getAppealState, StatusChip } from '@/src/features/appeals';
 import { useCopyText } from '@/src/hooks/useCopyText';
 
+import { useStyles } from '../../styles/StatusCard.styles';
+
 export function StatusCard({ appeal }: { appeal: Appeal }): ReactElement {
   const { t } = useTranslation(['tracking', 'appeals']);
+  const styles = useStyles();
   const copyText = useCopyText();
   const { registrationNo, status } = appeal;
 
@@ -20,7 +23,7 @@ export function StatusCard({ appeal }: { appeal: Appeal }): ReactElement {
             <Chip tone="warning" label={t('extended')} />
           )}
         </Row>
-        <Row isSpread>
+        <Row gap="xxs" isSpread style={styles.numberRow}>
           <AppText role="heading" variant="title">
             {t('appeals:number', { registrationNo })}
           </AppText>
