@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { InteractionManager } from 'react-native';
 
 import { App } from '@/app/App';
 import { runBackgroundTask } from '@/app/runBackgroundTask';
@@ -31,6 +32,8 @@ import { createBrowserPickers } from './browserPickers';
 import { browserSecureStorage } from './browserSecureStorage';
 import { createBrowserSharing } from './browserSharing';
 import type { DeviceControls } from './deviceControls';
+
+const TASK_DEADLINE_MS = 16;
 
 interface BrowserServices extends Services {
   push: FakePushService;
@@ -88,6 +91,10 @@ function createDeviceControls(
 }
 
 export async function loadBrowserApp(): Promise<ComponentType> {
+  // With no deadline, react-native-web adds a list's rows in an idle callback, which a busy browser
+  // may never run.
+  InteractionManager.setDeadline(TASK_DEADLINE_MS);
+
   const device = loadBrowserDeviceState();
   const services = await createBrowserServices(device);
   window.fakeDevice = createDeviceControls(device, services);
