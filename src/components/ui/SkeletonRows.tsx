@@ -7,7 +7,7 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 import { Column, Row } from './Stack';
 
 /** The loading state of a list of cards that have an icon beside their text. */
-export function SkeletonRows({ count = 6 }: { count?: number }): ReactElement {
+export function SkeletonRows({ count = 5 }: { count?: number }): ReactElement {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
