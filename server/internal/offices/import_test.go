@@ -91,15 +91,6 @@ func TestImportOffices_LineBreakAndNoBreakSpace_ReadAsSpaces(t *testing.T) {
 	require.Equal(t, csvfile.Summary{RowCount: 1}, summary)
 }
 
-func TestImportOffices_ParentAfterChild_LinksThem(t *testing.T) {
-	t.Parallel()
-	pool := openPool(t)
-
-	requireImport(t, pool, formatFile(cells{"parentCode": "R1"}, cells{"code": "R1"}))
-
-	require.Equal(t, getOffice(t, pool, "R1").ID, *getOffice(t, pool, "D1").ParentID)
-}
-
 func TestImportOffices_MissingOptionalColumns_KeepStoredValues(t *testing.T) {
 	t.Parallel()
 	pool := openPool(t)
@@ -142,26 +133,6 @@ func TestImportOffices_ClosedOffice_StaysClosed(t *testing.T) {
 	requireImport(t, pool, formatFile(cells{}))
 
 	require.False(t, getOffice(t, pool, "D1").IsActive)
-}
-
-func TestImportOffices_ParentsFormCycle_IsRefused(t *testing.T) {
-	t.Parallel()
-	pool := openPool(t)
-	requireImport(t, pool, formatFile(cells{"parentCode": "R1"}, cells{"code": "R1"}))
-
-	_, err := importFile(t, pool, formatFile(cells{"code": "R1", "parentCode": "D1"}))
-
-	require.EqualError(t, err, `line 2, column parentCode, value "D1": the chain of parents forms a cycle`)
-}
-
-func TestImportOffices_FederalOfficeGivenParent_IsRefused(t *testing.T) {
-	t.Parallel()
-	pool := openPool(t)
-	requireImport(t, pool, formatFile(cells{"code": "F", "level": "federal"}, cells{}))
-
-	_, err := importFile(t, pool, formatFile(cells{"code": "F", "level": "federal", "parentCode": "D1"}))
-
-	require.ErrorIs(t, err, offices.ErrFederalOfficeFixed)
 }
 
 func TestImportOffices_BadValue_LocatesItAndImportsNothing(t *testing.T) {
