@@ -9,7 +9,6 @@ import (
 
 	"otklik/server/internal/app"
 	"otklik/server/internal/platform/clock/clocktest"
-	"otklik/server/internal/platform/storage"
 )
 
 // Login is an account that the seed data creates.
@@ -26,7 +25,6 @@ type step struct {
 // environment is what a step works with.
 type environment struct {
 	Pool     *pgxpool.Pool
-	Bucket   *storage.Bucket
 	Services app.Services
 	// Now is the real time at which loading started.
 	Now time.Time
@@ -39,7 +37,7 @@ func LoadSeedData(ctx context.Context, deps app.Dependencies) error {
 	now := deps.Clock.Now()
 	seedClock := clocktest.NewFake(now)
 	deps.Clock = seedClock
-	env := environment{Pool: deps.Pool, Bucket: deps.Bucket, Services: app.NewServices(deps), Now: now, Clock: seedClock}
+	env := environment{Pool: deps.Pool, Services: app.NewServices(deps), Now: now, Clock: seedClock}
 
 	if _, err := env.Pool.Exec(ctx, `CREATE TABLE IF NOT EXISTS dev_seed_steps (name text PRIMARY KEY)`); err != nil {
 		return fmt.Errorf("create table dev_seed_steps: %w", err)
