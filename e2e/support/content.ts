@@ -76,7 +76,7 @@ export async function expectLoadedImage(image: Locator): Promise<void> {
 /** Waits until the page has images in its viewport, and each has loaded or failed. */
 export async function waitForImages(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const images = [...document.images].filter((image) => {
+    const images = Array.from(document.images).filter((image) => {
       const { top, left } = image.getBoundingClientRect();
       return image.checkVisibility() && top < innerHeight && left < innerWidth;
     });

@@ -51,7 +51,7 @@ export function listHorizontalOverflows(page: Page): Promise<string[]> {
     }
 
     function isContent(element: Element): boolean {
-      const hasText = [...element.childNodes].some(
+      const hasText = Array.from(element.childNodes).some(
         (node) => node instanceof Text && node.data.trim(),
       );
       const isControl = element.matches('a, button, input, select, textarea, [role="button"]');
@@ -67,7 +67,7 @@ export function listHorizontalOverflows(page: Page): Promise<string[]> {
       return (left < -1 && right > 0) || right > viewportWidth + 1;
     }
 
-    return [...document.body.querySelectorAll('*')]
+    return Array.from(document.body.querySelectorAll('*'))
       .filter(
         (element) =>
           crossesViewport(element) &&

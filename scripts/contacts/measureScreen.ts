@@ -27,7 +27,7 @@ async function measureInput(
         // A method, because tsx wraps a named function in a helper that the page does not have.
         const list = {
           readCards() {
-            const cards = [...document.querySelectorAll('button:not([aria-label])')];
+            const cards = Array.from(document.querySelectorAll('button:not([aria-label])'));
             return cards
               .slice(0, 5)
               .map((card) => card.textContent)
