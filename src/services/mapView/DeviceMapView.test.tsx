@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { Button } from '@/src/components/ui';
+import { useSettings } from '@/src/hooks/useSettings';
 import { renderWithProviders } from '@/testing';
 
 import { DeviceMapView } from './DeviceMapView';
@@ -25,14 +27,23 @@ const MOSCOW = createMarker('Moscow', 55.75, 37.62);
 const TVER = createMarker('Tver', 56.86, 35.9);
 const ANADYR = createMarker('Anadyr', 64.73, 177.51);
 
+function DarkThemeButton() {
+  const { updateSettings } = useSettings();
+  return <Button label="Dark" onPress={() => updateSettings({ theme: 'dark' })} />;
+}
+
 async function renderMap(markers: MapMarker[]) {
   const onMarkersPress = jest.fn();
   await renderWithProviders(
-    <DeviceMapView
-      markers={markers}
-      onMarkersPress={onMarkersPress}
-      getClusterLabel={(count) => `${count} offices`}
-    />,
+    <>
+      <DarkThemeButton />
+      <DeviceMapView
+        bottomInset={80}
+        markers={markers}
+        onMarkersPress={onMarkersPress}
+        getClusterLabel={(count) => `${count} offices`}
+      />
+    </>,
   );
   const frame = screen
     .UNSAFE_getByType(MapFrame)
@@ -41,10 +52,46 @@ async function renderMap(markers: MapMarker[]) {
   return { onMarkersPress };
 }
 
+beforeEach(() => jest.clearAllMocks());
+
 test('the map uses the Google provider', async () => {
   await renderMap([]);
 
   expect(screen.getByTestId('map')).toHaveProp('provider', 'google');
+});
+
+test('a map that is not ready gets no padding and no camera command', async () => {
+  await renderMap([MOSCOW]);
+
+  expect(screen.getByTestId('map').props.mapPadding).toBeUndefined();
+  expect(mockMap.setCamera).not.toHaveBeenCalled();
+});
+
+test('a map that is ready gets its padding and camera', async () => {
+  await renderMap([MOSCOW]);
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(screen.getByTestId('map').props.mapPadding).toMatchObject({ bottom: 80 });
+  expect(mockMap.setCamera.mock.lastCall[0].center.latitude).toBeCloseTo(MOSCOW.latitude);
+});
+
+test('a change of theme creates a new native map', async () => {
+  await renderMap([MOSCOW]);
+  const lightMap = screen.getByTestId('map');
+
+  fireEvent.press(screen.getByText('Dark'));
+
+  expect(lightMap).not.toBeOnTheScreen();
+  expect(screen.getByTestId('map')).toHaveProp('userInterfaceStyle', 'dark');
+});
+
+test("a cluster's count stays inside one native view", async () => {
+  await renderMap([MOSCOW, TVER, ANADYR]);
+
+  const badge = screen.getByLabelText('2 offices').findByProps({ collapsable: false });
+
+  expect(within(badge).getByText('2')).toBeOnTheScreen();
 });
 
 test('pressing a marker reports its id', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import NativeMapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -16,7 +16,13 @@ import { useClusteredMap } from './useClusteredMap';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 export function DeviceMapView(props: MapViewProps): ReactElement {
-  return <MapFrame style={props.style}>{(size) => <GoogleMap {...props} size={size} />}</MapFrame>;
+  // Android reads `userInterfaceStyle` only when it creates the map, hence the key.
+  const paletteScheme = usePaletteScheme();
+  return (
+    <MapFrame style={props.style}>
+      {(size) => <GoogleMap key={paletteScheme} {...props} size={size} />}
+    </MapFrame>
+  );
 }
 
 function GoogleMap({ size, ...props }: MapViewProps & { size: MapSize }): ReactElement {
@@ -27,10 +33,13 @@ function GoogleMap({ size, ...props }: MapViewProps & { size: MapSize }): ReactE
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<NativeMapView>(null);
   const { initialCamera, points, setCamera, pressPoint } = useClusteredMap(props, size);
+  // Until then, Android drops a camera command and crashes on a change of padding.
+  const [isReady, setIsReady] = useState(false);
+  const mapPadding = { top: 0, right: 0, bottom: props.bottomInset ?? 0, left: 0 };
 
   useEffect(() => {
-    mapRef.current?.setCamera(initialCamera);
-  }, [initialCamera]);
+    if (isReady) mapRef.current?.setCamera(initialCamera);
+  }, [initialCamera, isReady]);
 
   function moveCamera(camera: MapCamera): void {
     if (isMotionReduced) {
@@ -55,16 +64,17 @@ function GoogleMap({ size, ...props }: MapViewProps & { size: MapSize }): ReactE
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={paletteScheme}
       initialCamera={{ ...initialCamera, heading: 0, pitch: 0 }}
-      mapPadding={{ top: 0, right: 0, bottom: props.bottomInset ?? 0, left: 0 }}
+      mapPadding={isReady ? mapPadding : undefined}
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={readCamera}
     >
       {points.map((point) => (
         <Marker
-          key={`${paletteScheme}:${point.key}`}
+          key={point.key}
           coordinate={{ latitude: point.latitude, longitude: point.longitude }}
           accessibilityLabel={
             point.kind === 'cluster' ? props.getClusterLabel(point.markerCount) : point.marker.title
@@ -81,7 +91,6 @@ function GoogleMap({ size, ...props }: MapViewProps & { size: MapSize }): ReactE
       {/* Not `showsUserLocation`, which would let the Maps SDK read the location by itself. */}
       {props.userPosition && (
         <Marker
-          key={paletteScheme}
           coordinate={props.userPosition}
           accessibilityLabel={t('userPosition')}
           anchor={CENTER_ANCHOR}
