@@ -1,6 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,6 +18,12 @@ export function VideoPage({ url }: { url: string }): ReactElement {
   const source = resolveUrl(useApiClient(), url);
   const player = useVideoPlayer(source, (createdPlayer) => createdPlayer.play());
   const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const isFocused = useIsFocused();
+
+  // The viewer stays mounted under a screen that a notification or a link opens.
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
 
   async function reloadVideo(): Promise<void> {
     await player.replaceAsync(source);
