@@ -12,6 +12,14 @@ const ESM_PACKAGE_PREFIXES = [
   'kdbush',
 ];
 
+/** The code that uses a native library directly, which is tested on both platforms. */
+const DEVICE_CODE_DIRECTORIES = [
+  'app',
+  'src/components',
+  'src/features/{attachments,news,quiz,settings,stories}',
+  'src/services',
+];
+
 const FIRST_PARTY_SOURCE_PATTERN = '^(?!.*(/node_modules/|\\.test\\.)).*\\.tsx?$';
 
 function createProject(platform, testDirectory) {
@@ -38,5 +46,8 @@ function createProject(platform, testDirectory) {
 module.exports = {
   // The first test of a file also pays for transforming React Native's lazily loaded modules.
   testTimeout: 300_000,
-  projects: [createProject('ios', '<rootDir>'), createProject('android', '<rootDir>/src/services')],
+  projects: [
+    createProject('ios', '<rootDir>'),
+    createProject('android', `<rootDir>/{${DEVICE_CODE_DIRECTORIES.join(',')}}`),
+  ],
 };

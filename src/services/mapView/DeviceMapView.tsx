@@ -38,7 +38,9 @@ function GoogleMap({ size, ...props }: MapViewProps & { size: MapSize }): ReactE
   const mapPadding = { top: 0, right: 0, bottom: props.bottomInset ?? 0, left: 0 };
 
   useEffect(() => {
-    if (isReady) mapRef.current?.setCamera(initialCamera);
+    if (isReady) {
+      mapRef.current?.setCamera(initialCamera);
+    }
   }, [initialCamera, isReady]);
 
   function moveCamera(camera: MapCamera): void {

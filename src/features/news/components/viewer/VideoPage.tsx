@@ -22,7 +22,9 @@ export function VideoPage({ url }: { url: string }): ReactElement {
 
   // The viewer stays mounted under a screen that a notification or a link opens.
   useEffect(() => {
-    if (!isFocused) player.pause();
+    if (!isFocused) {
+      player.pause();
+    }
   }, [isFocused, player]);
 
   async function reloadVideo(): Promise<void> {
