@@ -1,7 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { palettes } from '@/src/constants/theme';
+import { i18n } from '@/src/i18n';
 import { readSettings, writeSettings } from '@/src/storage/settings';
 import { pressButton, TEST_API_URL } from '@/testing';
 import { createFakeServices } from '@/testing/fakes';
@@ -33,4 +35,14 @@ test('a start that fails to read the Keychain can be tried again', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByRole('tab', { name: 'More' })).toBeOnTheScreen();
+});
+
+test('a failure to read the settings is reported in the language of the phone', async () => {
+  await i18n.changeLanguage('ru');
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+
+  render(<App services={createFakeServices()} apiUrl={TEST_API_URL} />);
+
+  expect(await screen.findByText('The app could not start')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { fontSources } from '@/src/constants/fontSources';
+import { i18n, resolveLanguage } from '@/src/i18n';
 import type { Services } from '@/src/services';
 
 import { type AppRuntime, loadRuntime } from './loadRuntime';
@@ -22,6 +23,8 @@ export function useStartup(services: Services, apiUrl: string): Startup {
     if (hasFailed) {
       return;
     }
+    // The failure notice needs a language even if the settings cannot be read.
+    void i18n.changeLanguage(resolveLanguage('system'));
     Promise.all([loadRuntime(services, apiUrl), loadAsync(fontSources)]).then(
       ([loadedRuntime]) => setRuntime(loadedRuntime),
       (error: unknown) => {
