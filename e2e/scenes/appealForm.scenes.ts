@@ -60,6 +60,17 @@ defineScenes('appeal-form', {
       .getByText(t('attachments:rejections.diskFull', { fileName: PICTURE.name }))
       .scrollIntoViewIfNeeded();
   },
+  async 'draft-not-saved'(context) {
+    const { page, app, t } = context;
+    await openForm(context);
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('storage quota exceeded');
+      };
+    });
+    await app.getField(t('appealForm:fields.text')).fill('Прошу провести проверку.');
+    await page.getByText(t('appealForm:saveFailure.title')).waitFor();
+  },
   async regions(context) {
     await (await openForm(context)).openPicker('recipientOfficeId');
     await context.page.getByRole('radio').first().waitFor();

@@ -13,6 +13,18 @@ defineScenes('navigation', {
     await app.getButton(t('navigation:more.account')).waitFor();
   },
 
+  'startup-failure': async ({ page, app, t }) => {
+    await page.addInitScript(() => {
+      Object.defineProperty(window, 'localStorage', {
+        get() {
+          throw new Error('localStorage is unavailable');
+        },
+      });
+    });
+    await app.open('/');
+    await page.getByText(t('navigation:startupFailure.title')).waitFor();
+  },
+
   crash: async ({ page, app, t }) => {
     await page.route('**/api/v1/operator', (route) => route.fulfill({ json: {} }));
     await app.open('/about');

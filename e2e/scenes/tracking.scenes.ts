@@ -28,6 +28,7 @@ async function fillAddition(context: AppContext) {
 
 defineScenes('tracking', {
   answered: (context) => openSeededAppeal(context, ({ status }) => status === 'answered'),
+  rejected: (context) => openSeededAppeal(context, ({ status }) => status === 'rejected'),
   redirected: (context) => openSeededAppeal(context, ({ status }) => status === 'redirected'),
   async 'overdue-offline'(context) {
     await openSeededAppeal(context, ({ isOverdue }) => isOverdue);
