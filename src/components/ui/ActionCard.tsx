@@ -14,6 +14,7 @@ interface ActionCardProps {
   icon: IconName;
   title: string;
   description?: string;
+  maxDescriptionLines?: number;
   badge?: string;
   tone?: Tone;
   onPress: () => void;
@@ -24,6 +25,7 @@ export function ActionCard({
   icon,
   title,
   description,
+  maxDescriptionLines,
   badge,
   tone = 'accent',
   onPress,
@@ -38,7 +40,11 @@ export function ActionCard({
         <IconCircle icon={icon} tone={tone} />
         <Column gap="xs" isFlexible>
           <AppText variant="subheading">{title}</AppText>
-          {description ? <AppText variant="caption">{description}</AppText> : null}
+          {description ? (
+            <AppText variant="caption" numberOfLines={maxDescriptionLines}>
+              {description}
+            </AppText>
+          ) : null}
           {badge ? <Chip label={badge} tone={tone} /> : null}
         </Column>
         <Chevron />

@@ -14,6 +14,7 @@ import { useStyles } from './styles/ListRow.styles';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   description?: string;
+  maxDescriptionLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the chevron. It can hold a control only in a row without `onPress`. */
@@ -24,6 +25,7 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   description,
+  maxDescriptionLines,
   icon,
   tone = 'accent',
   trailing,
@@ -38,7 +40,11 @@ export function ListRow({
         <AppText variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'heading'}>
           {title}
         </AppText>
-        {description ? <AppText variant="caption">{description}</AppText> : null}
+        {description ? (
+          <AppText variant="caption" numberOfLines={maxDescriptionLines}>
+            {description}
+          </AppText>
+        ) : null}
       </Column>
     </>
   );

@@ -20,6 +20,7 @@ export function MoreScreen(): ReactElement {
           icon="person"
           title={t('more.account')}
           description={user.email}
+          maxDescriptionLines={1}
           onPress={() => navigation.navigate('Account')}
         />
       ) : (

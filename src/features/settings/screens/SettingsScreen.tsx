@@ -37,6 +37,7 @@ export function SettingsScreen(): ReactElement {
             icon="person-outline"
             title={t('account:title')}
             description={user.email}
+            maxDescriptionLines={1}
             onPress={() => navigation.navigate('Account')}
           />
         )}
