@@ -18,17 +18,14 @@ import (
 
 // escalationOfficesSQL selects each appeal's responsible office and the one above it. The responsible
 // office is that of the reply's author or, without a reply, the nearest one with an active officer.
-const escalationOfficesSQL = `
+// With EXISTS in place of LATERAL, PostgreSQL hashes the whole staff table.
+var escalationOfficesSQL = `
 	SELECT a.id, responsible.id,
 	       coalesce((SELECT id FROM offices WHERE id = responsible.parent_id AND is_active),
 	                (SELECT id FROM federal_office), responsible.id)
 	FROM appeals a JOIN offices responsible ON responsible.id = coalesce(a.reply_office_id, (
-		WITH RECURSIVE ancestors AS (
-			SELECT a.office_id AS id, 0 AS depth
-			UNION ALL
-			SELECT parent_id, depth + 1 FROM ancestors JOIN office_tree USING (id)
-		)
-		SELECT id FROM ancestors WHERE EXISTS (SELECT FROM staff WHERE office_id = ancestors.id AND is_active)
+		` + offices.FormatAncestorsSQL(`a.office_id`) + `
+		SELECT id FROM ancestors, LATERAL (SELECT FROM staff WHERE office_id = ancestors.id AND is_active LIMIT 1) officer
 		ORDER BY depth LIMIT 1), a.office_id)
 	WHERE a.id = ANY ($1)`
 

@@ -18,16 +18,22 @@ const FieldCycle = "cycle"
 // ErrFederalOfficeFixed refuses a change that would close the federal office or put another in its place.
 var ErrFederalOfficeFixed = problem.New(http.StatusUnprocessableEntity, "federal_office_fixed")
 
+// FormatAncestorsSQL returns the CTE ancestors: office idSQL at depth 0, and each office above it.
+// The LIMIT makes each step an index lookup; a plain join reads the whole tree at each depth.
+func FormatAncestorsSQL(idSQL string) string {
+	return `
+		WITH RECURSIVE ancestors AS (
+			SELECT id, 0 AS depth FROM offices WHERE id = ` + idSQL + `
+			UNION ALL
+			SELECT parent_id, depth + 1
+			FROM ancestors, LATERAL (SELECT parent_id FROM office_tree WHERE id = ancestors.id LIMIT 1) office
+			WHERE parent_id IS NOT NULL
+		) `
+}
+
 // ListAncestorIDs returns id and the offices above it, nearest first, ending with the federal office.
 func ListAncestorIDs(ctx context.Context, db database.Querier, id uuid.UUID) ([]uuid.UUID, error) {
-	rows, _ := db.Query(ctx, `
-		WITH RECURSIVE ancestors AS (
-			SELECT id, parent_id, 0 AS depth FROM office_tree WHERE id = $1
-			UNION ALL
-			SELECT parent.id, parent.parent_id, child.depth + 1
-			FROM ancestors child JOIN office_tree parent ON parent.id = child.parent_id
-		)
-		SELECT id FROM ancestors ORDER BY depth`, id)
+	rows, _ := db.Query(ctx, FormatAncestorsSQL(`$1`)+`SELECT id FROM ancestors ORDER BY depth`, id)
 	ids, err := pgx.CollectRows(rows, pgx.RowTo[uuid.UUID])
 	if err != nil {
 		return nil, fmt.Errorf("list ancestors of office %s: %w", id, err)
