@@ -15,8 +15,8 @@ import (
 
 const (
 	userFullName = "Рябинина Анна Сергеевна"
-	// The test login's nearest visit is at least this far ahead, and too near to cancel.
-	minNearVisitDelay = 4 * time.Hour
+	// The test login's nearest visit is this far ahead, which is too late to cancel.
+	nearVisitDelay = 12 * time.Hour
 	// The Moscow office closes on the day of this visit, which leaves it outside the schedule.
 	conflictDayOffset = 16
 )
@@ -90,12 +90,9 @@ func seedUserVisits(ctx context.Context, env environment) error {
 	return nil
 }
 
-// seedNearVisit inserts its row directly: on a weekend or a holiday, no office has such a slot.
+// seedNearVisit inserts its row directly: at night or on a holiday, no office has such a slot.
 func seedNearVisit(ctx context.Context, env environment) error {
-	slotStart := env.Now.Add(minNearVisitDelay + time.Hour).Truncate(time.Hour).In(clock.Moscow)
-	for slotStart.Hour() < 10 || slotStart.Hour() > 16 {
-		slotStart = slotStart.Add(time.Hour)
-	}
+	slotStart := env.Now.Add(nearVisitDelay).Round(30 * time.Minute)
 	_, err := env.Pool.Exec(ctx, `
 		INSERT INTO appointments (id, user_id, office_id, slot_start, slot_end, reason, visitor_name, created_at)
 		SELECT gen_random_uuid(), u.id, o.id, $1, $2, $3, $4, $5 FROM users u, offices o WHERE u.email = $6 AND o.code = 'D7701'`,
